@@ -1,0 +1,52 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+/** Dependencies that publish ES modules only, which Jest must transform. */
+const ESM_PACKAGES = [
+  '@mapbox',
+  'cheap-ruler',
+  'd3-[a-z]+',
+  'flatbush',
+  'flatqueue',
+  'geodesy',
+  'internmap',
+  'is-network-error',
+  'kdbush',
+  'osm-pbf-parser-node',
+  'p-limit',
+  'p-retry',
+  'pbf',
+  'suncalc',
+  'yocto-queue',
+].join('|');
+
+const sharedConfig = {
+  roots: ['app', 'src', 'scripts', 'dev', 'plugins', 'test'].map((directory) => `<rootDir>/${directory}`),
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+};
+
+/** Components and phone adapters need the React Native environment; all other tests run on plain Node. */
+const NATIVE_TEST_PATTERNS = ['\\.test\\.tsx$', '/src/services/device/.*\\.test\\.ts$'];
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'node',
+      testRegex: '\\.test\\.ts$',
+      testPathIgnorePatterns: ['/node_modules/', ...NATIVE_TEST_PATTERNS],
+      transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+      transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES})/)`],
+    },
+    {
+      ...sharedConfig,
+      displayName: 'native',
+      preset: 'jest-expo',
+      testRegex: NATIVE_TEST_PATTERNS,
+      setupFilesAfterEnv: ['<rootDir>/test/support/setupNativeTests.ts'],
+      transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+        pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`),
+      ),
+    },
+  ],
+};

@@ -1,0 +1,46 @@
+import type { PoiKind, RouteData, RouteNote, RoutePoi, RouteShape } from '@/types/route';
+import type { Units } from '@/types/settings';
+
+import { formatDistance, formatDuration, formatHeight, formatShortDistance } from './units';
+
+export const OPTION_LETTERS = ['A', 'B', 'C'] as const;
+export const SHAPE_LABELS: Record<RouteShape, string> = {
+  circular: 'Circular',
+  out_and_back: 'There and back',
+};
+export const POI_LABELS: Record<PoiKind, string> = { pub: 'pub', cafe: 'café' };
+
+const FINISH_TOLERANCE_KM = 0.1;
+const NEAR_FINISH_SHARE = 0.25;
+
+export function formatEstimatedTime(route: Pick<RouteData, 'estMinutes' | 'climbM'>): string {
+  return `${route.climbM === null ? 'approx. ' : ''}${formatDuration(route.estMinutes)}`;
+}
+
+/** "The Old Nag's Head, 300 m before the finish". */
+export function describePoi(poi: RoutePoi, routeDistanceKm: number, units: Units): string {
+  const name = poi.name ?? `A ${POI_LABELS[poi.kind]}`;
+  const remainingKm = routeDistanceKm - poi.atKm;
+  if (remainingKm <= FINISH_TOLERANCE_KM) return `${name}, at the finish`;
+  if (remainingKm <= routeDistanceKm * NEAR_FINISH_SHARE) {
+    return `${name}, ${formatShortDistance(remainingKm * 1000, units)} before the finish`;
+  }
+  return `${name}, ${formatDistance(poi.atKm, units)} in`;
+}
+
+export function describeRouteNote(note: RouteNote, units: Units): string {
+  switch (note.kind) {
+    case 'main_road':
+      return `${formatShortDistance(note.lengthM, units)} along A or B roads`;
+    case 'steep':
+      return 'Steep in places';
+    case 'ford':
+      return note.count === 1 ? 'Crosses a ford' : `Crosses ${note.count} fords`;
+    case 'high_ground':
+      return `High ground, up to ${formatHeight(note.maxElevationM, units)}`;
+    case 'repeated_path':
+      return `Retraces ${formatShortDistance(note.lengthM, units)} of its path`;
+    case 'off_target':
+      return `The closest fit, ${note.direction} than you asked`;
+  }
+}

@@ -1,0 +1,41 @@
+import type { BoundingBox } from './geo';
+
+export interface TileSource {
+  /** Contains `{z}`, `{x}` and `{y}`. */
+  urlTemplate: string;
+  attribution: string;
+  maxConnections: number;
+}
+
+export interface OfflinePack {
+  id: string;
+  routeId: string;
+  bbox: BoundingBox;
+  zoomMin: 10;
+  zoomMax: 16;
+  tileCount: number;
+  bytes: number;
+  state: 'queued' | 'downloading' | 'ready' | 'failed' | 'stale';
+  progress: number;
+  error: string | null;
+  updatedAt: string;
+}
+
+/** Paths are relative to the app's document directory, whose absolute path changes between releases. */
+export interface FileStore {
+  readFile(path: string): Promise<Uint8Array>;
+  /** Creates parent directories. Not atomic: an interrupted write can leave a partial file. */
+  writeFile(path: string, bytes: Uint8Array): Promise<void>;
+  /** Creates parent directories and replaces `destinationPath`. */
+  moveFile(sourcePath: string, destinationPath: string): Promise<void>;
+  /** Recursive; each `path` includes `directory`. Empty when the directory does not exist. */
+  listFiles(directory: string): Promise<{ path: string; bytes: number }[]>;
+  /** Deletes a file or a directory tree; a missing path is not an error. */
+  deletePath(path: string): Promise<void>;
+  getFreeBytes(): Promise<number>;
+}
+
+export type FetchTile = (
+  url: string,
+  signal: AbortSignal,
+) => Promise<Pick<Response, 'status' | 'headers' | 'arrayBuffer'>>;
