@@ -7,6 +7,22 @@ export interface TileSource {
   maxConnections: number;
 }
 
+export interface TileCoordinates {
+  z: number;
+  x: number;
+  y: number;
+}
+
+export type PackErrorCode =
+  | 'network'
+  | 'rate_limited'
+  | 'refused'
+  | 'invalid_image'
+  | 'placeholder'
+  | 'storage'
+  | 'too_large'
+  | 'damaged';
+
 export interface OfflinePack {
   id: string;
   routeId: string;
@@ -17,9 +33,16 @@ export interface OfflinePack {
   bytes: number;
   state: 'queued' | 'downloading' | 'ready' | 'failed' | 'stale';
   progress: number;
+  /** The user-facing text for `errorCode`; both are set only in the `failed` state. */
   error: string | null;
+  errorCode: PackErrorCode | null;
+  /** When the oldest tile was fetched from the tile source; the pack's age is measured from this. */
+  fetchedAt: string;
   updatedAt: string;
 }
+
+export type PackVerification =
+  { status: 'none' } | { status: 'intact' } | { status: 'incomplete'; missingTileCount: number };
 
 /** Paths are relative to the app's document directory, whose absolute path changes between releases. */
 export interface FileStore {
@@ -30,6 +53,8 @@ export interface FileStore {
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Recursive; each `path` includes `directory`. Empty when the directory does not exist. */
   listFiles(directory: string): Promise<{ path: string; bytes: number }[]>;
+  /** Names of the direct children of `directory`. Empty when the directory does not exist. */
+  listChildNames(directory: string): Promise<string[]>;
   /** Deletes a file or a directory tree; a missing path is not an error. */
   deletePath(path: string): Promise<void>;
   getFreeBytes(): Promise<number>;
