@@ -1,3 +1,4 @@
+import type { Change, LengthUnit } from './changes';
 import type { LatLon } from './geo';
 import type { PathGraphCache, PathSource } from './graph';
 import type { CurrentPositionResult } from './location';
@@ -35,6 +36,40 @@ export interface ConversationView {
   selectedOptionId: string | null;
   /** Labels of the chips under the latest reply. */
   chips: string[];
+}
+
+/** A chip whose label alone does not say what to do: it replays `changes`, or parses `text` again. */
+export type ChipAction = { label: string } & ({ changes: Change[] } | { text: string });
+
+export interface UndoEntry {
+  request: RouteRequest;
+  /** Empty in all but the newest entry, to keep the state small; undo then searches again. */
+  options: RouteOption[];
+}
+
+/** Plain JSON of bounded size. */
+export interface ConversationState extends ConversationView {
+  chipActions: ChipAction[];
+  /** The changes of earlier messages that wait for the answer to a question. */
+  pending: { question: 'start' | 'namesake'; changes: Change[] } | null;
+  /** Oldest first. */
+  undoHistory: UndoEntry[];
+  lastLengthUnit: LengthUnit | null;
+}
+
+export interface PlannerTurn {
+  /** Null when a newer message superseded this one; that message's turn includes its changes. */
+  reply: string | null;
+  state: ConversationState;
+  /** The options that this turn produced; empty when the map keeps its lines. */
+  newOptions: RouteOption[];
+}
+
+export interface Planner {
+  /** Turns resolve in the order of their calls. */
+  send(input: PlannerInput): Promise<PlannerTurn>;
+  selectOption(optionId: string | null): ConversationState;
+  getState(): ConversationState;
 }
 
 export interface PlannerServices {
