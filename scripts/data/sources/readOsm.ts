@@ -1,0 +1,116 @@
+import { IdIndex } from '../collections/IdIndex';
+import { TypedList } from '../collections/TypedList';
+import { createCorruptSourceError } from '../DataBuildError';
+import { OsmResolver, type OsmSelection } from './OsmResolver';
+import type { OsmHandler } from './osmTypes';
+import { listBlobs, readBlob, type BlobLocation } from './pbfBlobs';
+import {
+  forEachNode,
+  forEachRelation,
+  forEachWay,
+  parsePrimitiveBlock,
+  type PrimitiveBlock,
+  type RawRelation,
+} from './primitiveBlock';
+
+const PASS_COUNT = 4;
+
+type BlockVisitor = (block: PrimitiveBlock, blob: BlobLocation) => void;
+type PassRunner = (blobs: BlobLocation[], visitBlock: BlockVisitor) => Promise<void>;
+
+interface FileIndex {
+  nodeBlobs: BlobLocation[];
+  wayBlobs: BlobLocation[];
+  relations: Map<number, RawRelation>;
+}
+
+async function listDataBlobs(filePath: string): Promise<BlobLocation[]> {
+  try {
+    return (await listBlobs(filePath)).filter((blob) => blob.type === 'OSMData');
+  } catch (cause) {
+    throw createCorruptSourceError(filePath, cause);
+  }
+}
+
+async function readPrimitiveBlock(blob: BlobLocation): Promise<PrimitiveBlock> {
+  try {
+    return parsePrimitiveBlock(await readBlob(blob));
+  } catch (cause) {
+    throw createCorruptSourceError(blob.filePath, cause);
+  }
+}
+
+function createPassRunner(onProgress?: (fraction: number) => void): PassRunner {
+  let completedPassCount = 0;
+  return async (blobs, visitBlock) => {
+    for (const [index, blob] of blobs.entries()) {
+      visitBlock(await readPrimitiveBlock(blob), blob);
+      onProgress?.((completedPassCount + (index + 1) / blobs.length) / PASS_COUNT);
+    }
+    completedPassCount++;
+  };
+}
+
+async function indexFiles(
+  filePaths: string[],
+  handlers: OsmHandler[],
+  runPass: PassRunner,
+): Promise<FileIndex> {
+  const blobs = (await Promise.all(filePaths.map(listDataBlobs))).flat();
+  const index: FileIndex = { nodeBlobs: [], wayBlobs: [], relations: new Map() };
+  await runPass(blobs, (block, blob) => {
+    if (block.nodeGroups.length > 0) index.nodeBlobs.push(blob);
+    if (block.wayGroups.length > 0) index.wayBlobs.push(blob);
+    forEachRelation(block, (relation) => {
+      const isArea = relation.tags.type === 'multipolygon' || relation.tags.type === 'boundary';
+      if (isArea && handlers.some((handler) => handler.acceptsElement(relation.tags, 'relation'))) {
+        index.relations.set(relation.id, relation);
+      }
+    });
+  });
+  // Ways follow nodes, so a file cut exactly between two blobs usually shows up this way.
+  const emptyFilePath = filePaths.find(
+    (filePath) => !index.wayBlobs.some((blob) => blob.filePath === filePath),
+  );
+  if (emptyFilePath) throw createCorruptSourceError(emptyFilePath, 'it contains no ways');
+  return index;
+}
+
+async function selectElements(
+  index: FileIndex,
+  handlers: OsmHandler[],
+  runPass: PassRunner,
+): Promise<OsmSelection> {
+  const members = [...index.relations.values()].flatMap((relation) => relation.wayMembers);
+  const memberWayIds = new IdIndex(Float64Array.from(members, (member) => member.id));
+  const wayIds = new TypedList(Float64Array);
+  const nodeIds = new TypedList(Float64Array);
+  await runPass(index.wayBlobs, (block) =>
+    forEachWay(block, (way) => {
+      const isAccepted = handlers.some((handler) => handler.acceptsElement(way.tags, 'way'));
+      if (!isAccepted && memberWayIds.indexOf(way.id) < 0) return;
+      wayIds.push(way.id);
+      for (const nodeId of way.nodeIds) nodeIds.push(nodeId);
+    }),
+  );
+  return { memberWayIds, wayIds: new IdIndex(wayIds.toArray()), nodeIds: new IdIndex(nodeIds.toArray()) };
+}
+
+/**
+ * Streams OSM PBF files, which may overlap, to `handlers`. It reads relations, then ways, to learn which
+ * nodes are needed, so memory grows with the accepted elements and not with the files.
+ */
+export async function readOsm(
+  filePaths: string[],
+  handlers: OsmHandler[],
+  onProgress?: (fraction: number) => void,
+): Promise<void> {
+  const runPass = createPassRunner(onProgress);
+  const index = await indexFiles(filePaths, handlers, runPass);
+  const resolver = new OsmResolver(await selectElements(index, handlers, runPass), handlers);
+  await runPass(index.nodeBlobs, (block) =>
+    forEachNode(block, (id, lat, lon, tags) => resolver.addNode(id, lat, lon, tags)),
+  );
+  await runPass(index.wayBlobs, (block) => forEachWay(block, (way) => resolver.addWay(way)));
+  index.relations.forEach((relation) => resolver.addRelation(relation));
+}

@@ -1,0 +1,48 @@
+import { existsSync, readdirSync, statSync } from 'node:fs';
+import path from 'node:path';
+
+import { DOWNLOAD_DIRECTORY, SNAPSHOT_DIRECTORY } from '../directories';
+
+/** Absolute paths of a build's inputs. Only `osm` is required. */
+export interface SourceFiles {
+  osm: string[];
+  terrain?: string;
+  geonames?: string;
+  worldCities?: string;
+  postcodes?: string;
+}
+
+/** The publishers' own file names. */
+export const SOURCE_FILE_NAMES = {
+  terrain: 'terr50_gagg_gb.zip',
+  geonames: 'GB.zip',
+  worldCities: 'cities15000.zip',
+  postcodes: 'codepo_gb.zip',
+} as const;
+
+const DEFAULT_SOURCE_DIRECTORIES = [DOWNLOAD_DIRECTORY, SNAPSHOT_DIRECTORY];
+
+function listOsmFiles(directory: string): string[] {
+  if (!statSync(directory, { throwIfNoEntry: false })?.isDirectory()) return [];
+  return readdirSync(directory)
+    .filter((fileName) => fileName.endsWith('.osm.pbf'))
+    .sort()
+    .map((fileName) => path.resolve(directory, fileName));
+}
+
+/** Takes each source from the first of `directories` that has it. `osm` is empty if none has an extract. */
+export function findSourceFiles(directories = DEFAULT_SOURCE_DIRECTORIES): SourceFiles {
+  const findFile = (fileName: string): string | undefined =>
+    directories.map((directory) => path.resolve(directory, fileName)).find(existsSync);
+  return {
+    osm: directories.map(listOsmFiles).find((filePaths) => filePaths.length > 0) ?? [],
+    terrain: findFile(SOURCE_FILE_NAMES.terrain),
+    geonames: findFile(SOURCE_FILE_NAMES.geonames),
+    worldCities: findFile(SOURCE_FILE_NAMES.worldCities),
+    postcodes: findFile(SOURCE_FILE_NAMES.postcodes),
+  };
+}
+
+export function hasUkSources(): boolean {
+  return findSourceFiles().osm.length > 0;
+}
