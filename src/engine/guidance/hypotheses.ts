@@ -1,0 +1,82 @@
+import type { ProgressHypothesis } from '@/types/navigation';
+
+import type { RouteIndex } from './routeIndex';
+import { wrapDistance } from './routeSections';
+import type { Step } from './steps';
+
+// Costs are in metres of backtracking: a switch to the return leg wins after 60 to 80 m of walking back.
+const SKIP_COST = 60;
+/** Scaled by the fraction of the route covered, so that the shorter of two skips wins. */
+const FULL_LAP_COST = 20;
+const REVERSE_DIRECTION_COST = 30;
+const MAX_BACKTRACK_COST = 90;
+
+const BEAM_WIDTH = 8;
+/** Progress may pass the finish by this much before it counts as a new lap. */
+export const MAX_OVERRUN_M = 250;
+
+interface Candidate {
+  signedProgressM: number;
+  offsetCost: number;
+}
+
+/** Each match can be reached in either direction, and one near the origin also by passing the finish. */
+function listCandidates(route: RouteIndex, originM: number, step: Step): Candidate[] {
+  return step.matches
+    .flatMap((match) =>
+      [0, -1, 1, -2].map((lapCount) => ({
+        signedProgressM: wrapDistance(route, match.alongM - originM) + lapCount * route.lengthM,
+        offsetCost: Math.max(0, match.offsetM - step.accuracyM),
+      })),
+    )
+    .filter((candidate) => Math.abs(candidate.signedProgressM) <= route.lengthM + MAX_OVERRUN_M);
+}
+
+function getTransitionCost(route: RouteIndex, fromM: number, toM: number, step: Step): number {
+  const skipsWholeLap = Math.abs(toM) >= route.lengthM && Math.abs(fromM) < MAX_OVERRUN_M;
+  if (skipsWholeLap) return Infinity;
+
+  const distanceM = Math.abs(toM - fromM);
+  const lengthMismatch = Math.abs(distanceM - step.expectedM) / (step.maxM - step.expectedM);
+  const backtrackM = fromM * toM < 0 ? Math.abs(fromM) : Math.max(0, Math.abs(fromM) - Math.abs(toM));
+  return (
+    SKIP_COST * Math.min(1, lengthMismatch) +
+    (FULL_LAP_COST * distanceM) / route.lengthM +
+    Math.min(backtrackM, MAX_BACKTRACK_COST) +
+    (fromM >= 0 && toM < 0 ? REVERSE_DIRECTION_COST : 0)
+  );
+}
+
+/** A skipped section is not counted: the step is then measured to the nearest candidate along the route. */
+function getStepLengthM(fromM: number, toM: number, candidates: Candidate[], step: Step): number {
+  if (!step.followsRoute) return step.straightLineM;
+  const distanceM = Math.abs(toM - fromM);
+  if (distanceM <= step.maxM) return distanceM;
+  const shortestM = Math.min(...candidates.map((candidate) => Math.abs(candidate.signedProgressM - fromM)));
+  return shortestM <= step.maxM ? Math.max(shortestM, step.straightLineM) : step.straightLineM;
+}
+
+/** One Viterbi iteration with beam pruning. `step.matches` must not be empty. Returns the best first. */
+export function advanceHypotheses(
+  route: RouteIndex,
+  originM: number,
+  hypotheses: ProgressHypothesis[],
+  step: Step,
+): ProgressHypothesis[] {
+  const candidates = listCandidates(route, originM, step);
+  const successors = candidates.map(({ signedProgressM, offsetCost }) => {
+    const costs = hypotheses.map(
+      (hypothesis) =>
+        hypothesis.cost + getTransitionCost(route, hypothesis.signedProgressM, signedProgressM, step),
+    );
+    const minCost = Math.min(...costs);
+    const parent = hypotheses[costs.indexOf(minCost)];
+    const stepLengthM = getStepLengthM(parent.signedProgressM, signedProgressM, candidates, step);
+    return { signedProgressM, travelledM: parent.travelledM + stepLengthM, cost: minCost + offsetCost };
+  });
+  const beam = successors
+    .filter((hypothesis) => Number.isFinite(hypothesis.cost))
+    .sort((first, second) => first.cost - second.cost)
+    .slice(0, BEAM_WIDTH);
+  return beam.map((hypothesis) => ({ ...hypothesis, cost: hypothesis.cost - beam[0].cost }));
+}
