@@ -1,1 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+
+import { jest } from '@jest/globals';
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));

@@ -1,0 +1,38 @@
+import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
+import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+
+import { DARK_COLORS, LIGHT_COLORS, type ThemeColors } from '@/constants/theme';
+
+/** One object that is both a Paper theme and a React Navigation theme. */
+type CombinedTheme = MD3Theme & NavigationTheme;
+
+function combineThemes(baseTheme: MD3Theme, colors: ThemeColors): CombinedTheme {
+  return {
+    ...baseTheme,
+    fonts: { ...baseTheme.fonts, ...DefaultTheme.fonts },
+    colors: {
+      ...baseTheme.colors,
+      primary: colors.primary,
+      onPrimary: colors.onPrimary,
+      primaryContainer: colors.primaryTint,
+      onPrimaryContainer: colors.primary,
+      background: colors.background,
+      onBackground: colors.text,
+      surface: colors.surface,
+      onSurface: colors.text,
+      surfaceVariant: colors.border,
+      onSurfaceVariant: colors.textSecondary,
+      outline: colors.fieldBorder,
+      outlineVariant: colors.border,
+      error: colors.errorText,
+      backdrop: colors.scrim,
+      card: colors.surface,
+      text: colors.text,
+      border: colors.border,
+      notification: colors.error,
+    },
+  };
+}
+
+export const LIGHT_THEME = combineThemes(MD3LightTheme, LIGHT_COLORS);
+export const DARK_THEME = combineThemes(MD3DarkTheme, DARK_COLORS);
