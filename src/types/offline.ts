@@ -38,6 +38,8 @@ export interface OfflinePack {
   errorCode: PackErrorCode | null;
   /** When the oldest tile was fetched from the tile source; the pack's age is measured from this. */
   fetchedAt: string;
+  /** When the pack last became ready. Set on an unfinished pack, it means that the pack is under repair. */
+  completedAt: string | null;
   updatedAt: string;
 }
 

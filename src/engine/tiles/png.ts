@@ -6,6 +6,7 @@ const CHUNK_TYPE = { header: 0x49484452, data: 0x49444154, end: 0x49454e44 };
 const CHUNK_PREFIX_BYTES = 8;
 const CHUNK_CRC_BYTES = 4;
 const HEADER_DATA_BYTES = 13;
+const FILTER_TYPE_BYTES = 1;
 const CHANNELS_BY_COLOR_TYPE: Partial<Record<number, number>> = { 0: 1, 2: 3, 3: 1, 4: 2, 6: 4 };
 
 interface PngHeader {
@@ -48,20 +49,24 @@ export function parsePng(bytes: Uint8Array): Png | null {
   return null;
 }
 
+function isPeriodic(bytes: Uint8Array, period: number): boolean {
+  const length = bytes.length;
+  for (let index = period; index < length; index++) {
+    if (bytes[index] !== bytes[index - period]) return false;
+  }
+  return true;
+}
+
 /**
- * True when no scanline varies along its length. A run of equal pixels stays a run under every PNG
- * filter, except for its first pixel, so the scanlines need no unfiltering. Throws on invalid zlib data.
+ * True for an image of one colour. Under every PNG filter, equal pixels stay equal except for the first
+ * column and the first row, so the scanlines need no unfiltering. Throws on invalid zlib data.
  */
 export function isUniformPng({ width, bitsPerPixel, dataChunks }: Png): boolean {
   const scanlines = unzlibSync(Uint8Array.from(dataChunks.flatMap((chunk) => Array.from(chunk))));
   const pixelBytes = Math.ceil(bitsPerPixel / 8);
-  const rowBytes = Math.ceil((width * bitsPerPixel) / 8);
-  // Each row follows one byte that gives its filter type.
-  for (let rowStart = 1; rowStart < scanlines.length; rowStart += rowBytes + 1) {
-    const rowEnd = Math.min(rowStart + rowBytes, scanlines.length);
-    for (let index = rowStart + 2 * pixelBytes; index < rowEnd; index++) {
-      if (scanlines[index] !== scanlines[index - pixelBytes]) return false;
-    }
-  }
-  return true;
+  const scanlineBytes = FILTER_TYPE_BYTES + Math.ceil((width * bitsPerPixel) / 8);
+  return (
+    isPeriodic(scanlines.subarray(FILTER_TYPE_BYTES + pixelBytes, scanlineBytes), pixelBytes) &&
+    isPeriodic(scanlines.subarray(scanlineBytes), scanlineBytes)
+  );
 }

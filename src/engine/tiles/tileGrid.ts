@@ -28,6 +28,12 @@ export function isTileInRange({ z, x, y }: TileCoordinates, range: TileRange): b
   return z === range.z && x >= range.minX && x <= range.maxX && y >= range.minY && y <= range.maxY;
 }
 
+export function doRangesOverlap(first: TileRange, second: TileRange): boolean {
+  const overlapsInX = first.minX <= second.maxX && second.minX <= first.maxX;
+  const overlapsInY = first.minY <= second.maxY && second.minY <= first.maxY;
+  return first.z === second.z && overlapsInX && overlapsInY;
+}
+
 export function countTiles(bbox: BoundingBox): number {
   return listTileRanges(bbox).reduce(
     (tileCount, range) => tileCount + (range.maxX - range.minX + 1) * (range.maxY - range.minY + 1),

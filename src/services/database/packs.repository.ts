@@ -12,10 +12,11 @@ export interface PacksRepository {
 
 type PackRow = Omit<OfflinePack, 'bbox'> & { bbox: string };
 
-const MUTABLE_COLUMNS = 'bytes, state, progress, error, error_code, fetched_at, updated_at';
+const MUTABLE_COLUMNS = 'bytes, state, progress, error, error_code, fetched_at, completed_at, updated_at';
 
 function listMutableValues(pack: OfflinePack): (string | number | null)[] {
-  return [pack.bytes, pack.state, pack.progress, pack.error, pack.errorCode, pack.fetchedAt, pack.updatedAt];
+  const { bytes, state, progress, error, errorCode, fetchedAt, completedAt, updatedAt } = pack;
+  return [bytes, state, progress, error, errorCode, fetchedAt, completedAt, updatedAt];
 }
 
 export function createPacksRepository(database: SqlConnection): PacksRepository {
@@ -23,7 +24,8 @@ export function createPacksRepository(database: SqlConnection): PacksRepository 
     async listPacks() {
       const rows = await database.getAllAsync<PackRow>(
         `SELECT id, route_id AS routeId, bbox, zoom_min AS zoomMin, zoom_max AS zoomMax, tile_count AS tileCount,
-           bytes, state, progress, error, error_code AS errorCode, fetched_at AS fetchedAt, updated_at AS updatedAt
+           bytes, state, progress, error, error_code AS errorCode, fetched_at AS fetchedAt,
+           completed_at AS completedAt, updated_at AS updatedAt
          FROM offline_packs ORDER BY rowid`,
       );
       return rows.map((row) => ({ ...row, bbox: JSON.parse(row.bbox) }));
@@ -33,13 +35,13 @@ export function createPacksRepository(database: SqlConnection): PacksRepository 
       const { id, routeId, bbox, zoomMin, zoomMax, tileCount } = pack;
       await database.runAsync(
         `INSERT INTO offline_packs (id, route_id, bbox, zoom_min, zoom_max, tile_count, ${MUTABLE_COLUMNS})
-         VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+         VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
         [id, routeId, JSON.stringify(bbox), zoomMin, zoomMax, tileCount, ...listMutableValues(pack)],
       );
     },
 
     async updatePack(pack) {
-      const sql = `UPDATE offline_packs SET (${MUTABLE_COLUMNS}) = (?, ?, ?, ?, ?, ?, ?) WHERE id = ?`;
+      const sql = `UPDATE offline_packs SET (${MUTABLE_COLUMNS}) = (?, ?, ?, ?, ?, ?, ?, ?) WHERE id = ?`;
       await database.runAsync(sql, [...listMutableValues(pack), pack.id]);
     },
 
