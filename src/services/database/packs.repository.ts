@@ -1,5 +1,6 @@
 import type { OfflinePack } from '@/types/offline';
-import type { SqlConnection } from '@/types/services';
+
+import type { Database } from './database';
 
 export interface PacksRepository {
   /** In insertion order, so that a pack precedes the refresh that will replace it. */
@@ -19,10 +20,10 @@ function listMutableValues(pack: OfflinePack): (string | number | null)[] {
   return [bytes, state, progress, error, errorCode, fetchedAt, completedAt, updatedAt];
 }
 
-export function createPacksRepository(database: SqlConnection): PacksRepository {
+export function createPacksRepository(database: Database): PacksRepository {
   return {
     async listPacks() {
-      const rows = await database.getAllAsync<PackRow>(
+      const rows = await database.getAll<PackRow>(
         `SELECT id, route_id AS routeId, bbox, zoom_min AS zoomMin, zoom_max AS zoomMax, tile_count AS tileCount,
            bytes, state, progress, error, error_code AS errorCode, fetched_at AS fetchedAt,
            completed_at AS completedAt, updated_at AS updatedAt
@@ -33,7 +34,7 @@ export function createPacksRepository(database: SqlConnection): PacksRepository 
 
     async insertPack(pack) {
       const { id, routeId, bbox, zoomMin, zoomMax, tileCount } = pack;
-      await database.runAsync(
+      await database.runStatement(
         `INSERT INTO offline_packs (id, route_id, bbox, zoom_min, zoom_max, tile_count, ${MUTABLE_COLUMNS})
          VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
         [id, routeId, JSON.stringify(bbox), zoomMin, zoomMax, tileCount, ...listMutableValues(pack)],
@@ -42,11 +43,11 @@ export function createPacksRepository(database: SqlConnection): PacksRepository 
 
     async updatePack(pack) {
       const sql = `UPDATE offline_packs SET (${MUTABLE_COLUMNS}) = (?, ?, ?, ?, ?, ?, ?, ?) WHERE id = ?`;
-      await database.runAsync(sql, [...listMutableValues(pack), pack.id]);
+      await database.runStatement(sql, [...listMutableValues(pack), pack.id]);
     },
 
     async deletePack(packId) {
-      await database.runAsync('DELETE FROM offline_packs WHERE id = ?', [packId]);
+      await database.runStatement('DELETE FROM offline_packs WHERE id = ?', [packId]);
     },
   };
 }
