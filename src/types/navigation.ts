@@ -68,3 +68,8 @@ export interface NavSession {
 
 /** `searching`: no fix yet. `weak`: too inaccurate for off-route alerts. `stale`: fixes have stopped. */
 export type FixStatus = 'searching' | 'good' | 'weak' | 'stale';
+
+export interface WalkSummary {
+  walkedKm: number;
+  elapsedMs: number;
+}

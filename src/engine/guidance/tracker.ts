@@ -58,3 +58,7 @@ export function trackFix(
     shouldAlert: offRoute.lastAlertTs !== null && offRoute.lastAlertTs !== tracker.offRoute.lastAlertTs,
   };
 }
+
+export function clearOffRouteAlert(tracker: TrackerState): TrackerState {
+  return { ...tracker, offRoute: ON_ROUTE_STATE };
+}
