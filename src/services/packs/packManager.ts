@@ -1,6 +1,12 @@
 import pLimit from 'p-limit';
 
-import { getPackDirectory, isPackInProgress, isPackUsable, PACKS_DIRECTORY } from '@/engine/tiles/packRules';
+import {
+  countMissingTiles,
+  getPackDirectory,
+  isPackInProgress,
+  isPackUsable,
+  PACKS_DIRECTORY,
+} from '@/engine/tiles/packRules';
 import { type PlannedTile, planTiles } from '@/engine/tiles/planTiles';
 import { listTiles } from '@/engine/tiles/tileGrid';
 import type { PacksRepository } from '@/services/database/packs.repository';
@@ -144,7 +150,7 @@ export function createPackManager(
     const pack = listRoutePacks(routeId).at(0);
     if (!pack || pack.bytes === 0) return { status: 'none' };
     if (isPackUsable(pack)) return verifyPackFiles(files, catalog, pack, await planPackTiles(pack));
-    return { status: 'incomplete', missingTileCount: Math.round(pack.tileCount * (1 - pack.progress)) };
+    return { status: 'incomplete', missingTileCount: countMissingTiles(pack) };
   }
 
   return {
