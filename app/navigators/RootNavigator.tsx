@@ -1,20 +1,26 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { ScreenErrorBoundary } from '@/components/layout/ScreenErrorBoundary';
 import type { RootStackParamList } from '@/types/screens';
 
+import { OfflineDownloadScreen } from '../screens/OfflineDownloadScreen';
+import { RouteDetailScreen } from '../screens/RouteDetailScreen';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator(): ReactElement {
+  const isMotionReduced = useReducedMotion();
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
       screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
+      <Stack.Screen name="OfflineDownload" component={OfflineDownloadScreen} />
     </Stack.Navigator>
   );
 }

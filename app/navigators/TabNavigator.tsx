@@ -9,7 +9,9 @@ import { SIZES, TYPOGRAPHY } from '@/constants/theme';
 import { useColors } from '@/hooks/useTheme';
 import type { TabParamList } from '@/types/screens';
 
+import { PlanScreen } from '../screens/PlanScreen';
 import { RoutesScreen } from '../screens/RoutesScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -41,7 +43,9 @@ export function TabNavigator(): ReactElement {
         ),
       })}
     >
+      <Tab.Screen name="Plan" component={PlanScreen} />
       <Tab.Screen name="Routes" component={RoutesScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

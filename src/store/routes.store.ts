@@ -24,8 +24,7 @@ export interface RoutesState {
 interface RoutesStoreDependencies {
   repository: RoutesRepository;
   createId(): string;
-  /** Releases what other stores hold for a route whose rows have been deleted. */
-  onRouteDeleted(routeId: string): Promise<void>;
+  deletePack(routeId: string): Promise<void>;
 }
 
 function patchLoadedRoute(
@@ -40,7 +39,7 @@ function patchLoadedRoute(
 export async function createRoutesStore({
   repository,
   createId,
-  onRouteDeleted,
+  deletePack,
 }: RoutesStoreDependencies): Promise<StoreApi<RoutesState>> {
   const savedSummaries = await repository.listSummaries();
   // The second save of a double tap must find the first one's row.
@@ -98,7 +97,10 @@ export async function createRoutesStore({
         summaries: state.summaries.filter((summary) => summary.id !== routeId),
         loadedRoutes: { ...state.loadedRoutes, [routeId]: undefined },
       }));
-      await onRouteDeleted(routeId);
+      // Not awaited: the route is gone either way, and the next launch deletes any orphaned tiles.
+      deletePack(routeId).catch((error) =>
+        console.warn(`Failed to delete the pack of route ${routeId}.`, error),
+      );
     },
   }));
 }

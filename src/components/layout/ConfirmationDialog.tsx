@@ -1,9 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { SPACING } from '@/constants/theme';
-
-import { AppText } from './AppText';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { Dialog } from './Dialog';
@@ -32,10 +28,13 @@ export function ConfirmationDialog({
   onCancel,
 }: ConfirmationDialogProps): ReactElement {
   return (
-    <Dialog title={title} icon={icon} tone={isDestructive ? 'error' : 'info'} onDismiss={onCancel}>
-      <AppText color="textSecondary" style={styles.message}>
-        {message}
-      </AppText>
+    <Dialog
+      title={title}
+      message={message}
+      icon={icon}
+      tone={isDestructive ? 'error' : 'info'}
+      onDismiss={onCancel}
+    >
       <ButtonRow>
         <Button label={cancelLabel} variant="neutral" onPress={onCancel} />
         <Button
@@ -47,7 +46,3 @@ export function ConfirmationDialog({
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  message: { marginBottom: SPACING.sm, textAlign: 'center' },
-});

@@ -13,6 +13,7 @@ import { IconTile } from './IconTile';
 
 interface DialogProps {
   title: string;
+  message?: string;
   icon?: IconName;
   tone?: Tone;
   /** Called for the system's back action. A tap outside does nothing, so it cannot discard typed text. */
@@ -21,7 +22,7 @@ interface DialogProps {
 }
 
 /** Open while it is mounted. It scrolls when large text or the keyboard leaves too little room. */
-export function Dialog({ title, icon, tone, onDismiss, children }: DialogProps): ReactElement {
+export function Dialog({ title, message, icon, tone, onDismiss, children }: DialogProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   useDialogRegistration();
@@ -46,6 +47,11 @@ export function Dialog({ title, icon, tone, onDismiss, children }: DialogProps):
                 <AppText role="heading" variant="heading" style={styles.title}>
                   {title}
                 </AppText>
+                {message !== undefined && (
+                  <AppText color="textSecondary" style={styles.message}>
+                    {message}
+                  </AppText>
+                )}
               </View>
               {children}
             </View>
@@ -69,6 +75,7 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  header: { alignItems: 'center', gap: SPACING.md },
+  header: { alignItems: 'center', gap: SPACING.sm },
   title: { textAlign: 'center' },
+  message: { marginBottom: SPACING.sm, textAlign: 'center' },
 }));

@@ -17,7 +17,7 @@ export function SavedRouteLoader({ routeId, children }: SavedRouteLoaderProps): 
   if (result.status === 'ready') return children(result.route);
   return (
     <Screen>
-      <PageHeader title="Walk" />
+      <PageHeader title="Saved walk" />
       {result.status === 'failed' && (
         <MessageView
           icon="alert-circle-outline"

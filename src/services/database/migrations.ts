@@ -58,6 +58,7 @@ const CREATE_TABLES = `
     error TEXT,
     error_code TEXT,
     fetched_at TEXT NOT NULL,
+    completed_at TEXT,
     updated_at TEXT NOT NULL
   );
 
