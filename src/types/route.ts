@@ -91,6 +91,7 @@ export type RouteNote =
   | { kind: 'ford'; count: number }
   | { kind: 'high_ground'; maxElevationM: number }
   | { kind: 'repeated_path'; lengthM: number }
+  | { kind: 'distant_start'; distanceM: number }
   | { kind: 'off_target'; direction: 'shorter' | 'longer' };
 
 /** Fields that a saved Route copies from its RouteOption. */

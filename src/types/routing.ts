@@ -8,7 +8,7 @@ export interface RoutingQuery {
   /** One result keeps most of this option's line (a refinement with an option selected). */
   anchorOption?: RouteOption;
   /**
-   * The options just shown, when only `climbPreference` changed. They compete as candidates, so the
+   * The options just shown, when only `climbPreference` changed. The best of them is kept if need be, so the
    * first result is never steeper (for 'less') or flatter (for 'more') than any of them.
    */
   climbBaselineOptions?: RouteOption[];

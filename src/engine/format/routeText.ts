@@ -40,6 +40,8 @@ export function describeRouteNote(note: RouteNote, units: Units): string {
       return `High ground, up to ${formatHeight(note.maxElevationM, units)}`;
     case 'repeated_path':
       return `Retraces ${formatShortDistance(note.lengthM, units)} of its path`;
+    case 'distant_start':
+      return `Starts at the nearest path, ${formatShortDistance(note.distanceM, units)} away`;
     case 'off_target':
       return `The closest fit, ${note.direction} than you asked`;
   }

@@ -8,7 +8,11 @@ export function getPaceKmh(settings: Pick<Settings, 'paceWalk' | 'paceRun'>, act
   return activity === 'run' ? settings.paceRun : settings.paceWalk;
 }
 
+export function estimateExactMinutes(distanceKm: number, climbM: number, paceKmh: number): number {
+  return (distanceKm / paceKmh) * 60 + climbM / CLIMB_M_PER_MINUTE;
+}
+
 /** Whole minutes. A null `climbM` (no terrain data) gives the time for the distance alone. */
 export function estimateMinutes(distanceKm: number, climbM: number | null, paceKmh: number): number {
-  return Math.round((distanceKm / paceKmh) * 60 + (climbM ?? 0) / CLIMB_M_PER_MINUTE);
+  return Math.round(estimateExactMinutes(distanceKm, climbM ?? 0, paceKmh));
 }

@@ -1,0 +1,59 @@
+import { formatCompassPoint } from '@/engine/geo/compass';
+import { getBearingDeg, getBoundingBox, toLatLon } from '@/engine/geo/measure';
+
+import type { SearchContext } from '../searchContext';
+import type { DraftOption } from './buildOption';
+import { listPassedPlaces, type PassedPlace } from './passedPlaces';
+
+const MAX_PLACE_COUNT = 5;
+/** About two lines of a card, and well inside the limit for a saved route's name. */
+const MAX_NAME_LENGTH = 44;
+
+function formatPair(first: PassedPlace, second: PassedPlace): string {
+  return first.pointIndex <= second.pointIndex
+    ? `${first.name} and ${second.name}`
+    : `${second.name} and ${first.name}`;
+}
+
+/** A name, and a key that is the same for the same places in either order. */
+interface NameChoice {
+  name: string;
+  key: string;
+}
+
+function listPlaceNames(context: SearchContext, { geometry, distanceKm, shape }: DraftOption): NameChoice[] {
+  const places = listPassedPlaces(context, geometry, distanceKm * 1000).slice(0, MAX_PLACE_COUNT);
+  return places.flatMap((place, index) => [
+    ...places
+      .slice(index + 1)
+      .filter((other) => !other.name.includes(place.name) && !place.name.includes(other.name))
+      .map((other) => ({ name: formatPair(place, other), key: [place.name, other.name].sort().join('\n') })),
+    { name: `${place.name} ${shape === 'circular' ? 'loop' : 'and back'}`, key: place.name },
+  ]);
+}
+
+function getDirectionName({ geometry, shape }: DraftOption): string {
+  const [minLon, minLat, maxLon, maxLat] = getBoundingBox(geometry);
+  const center = { lat: (minLat + maxLat) / 2, lon: (minLon + maxLon) / 2 };
+  const direction = formatCompassPoint(getBearingDeg(toLatLon(geometry[0]), center));
+  return `${shape === 'circular' ? 'Loop' : 'There and back'} to the ${direction}`;
+}
+
+function numberIfUsed(baseName: string, usedKeys: Set<string>): NameChoice {
+  let name = baseName;
+  for (let number = 2; usedKeys.has(name); number++) name = `${baseName} ${number}`;
+  return { name, key: name };
+}
+
+/** A different name for each option, from what it passes or, failing that, from its direction. */
+export function nameOptions(context: SearchContext, options: DraftOption[]): string[] {
+  const usedKeys = new Set<string>();
+  return options.map((option) => {
+    const choices = listPlaceNames(context, option).filter(({ name }) => name.length <= MAX_NAME_LENGTH);
+    const { name, key } =
+      choices.find((choice) => !usedKeys.has(choice.key)) ??
+      numberIfUsed(choices[0]?.name ?? getDirectionName(option), usedKeys);
+    usedKeys.add(key).add(name);
+    return name;
+  });
+}

@@ -1,0 +1,93 @@
+import type { PathGraph } from '@/types/graph';
+
+import { sumLengthM } from '../network/arcs';
+import type { Candidate } from './candidate';
+
+export const MAX_OPTION_COUNT = 3;
+
+/** Below 70%, because two routes also look alike where they use adjacent edges. */
+const MAX_OVERLAP = 0.66;
+const UNPENALISED_OVERLAP = 0.35;
+const OVERLAP_WEIGHT = 0.5;
+/** A candidate this much worse than the best is not worth offering. */
+const MAX_PENALTY_GAP = 1;
+
+/** The edges of a route that others must differ from. */
+export interface EdgeSet {
+  arcs: number[];
+  isMember: Uint8Array;
+  lengthM: number;
+}
+
+export function createEdgeSet(graph: PathGraph, arcs: number[]): EdgeSet {
+  const isMember = new Uint8Array(graph.edgeCount);
+  arcs.forEach((arc) => (isMember[arc >> 1] = 1));
+  return { arcs, isMember, lengthM: sumLengthM(graph, arcs) };
+}
+
+/** Shared length as a share of the shorter of the two routes. */
+export function getOverlap(
+  { edgeLengthM }: PathGraph,
+  { arcs, pathLengthM }: Candidate,
+  { isMember, lengthM }: EdgeSet,
+): number {
+  let sharedM = 0;
+  for (let index = 0; index < arcs.length; index++) {
+    const edge = arcs[index] >> 1;
+    if (isMember[edge]) sharedM += edgeLengthM[edge];
+  }
+  return sharedM === 0 ? 0 : sharedM / Math.min(pathLengthM, lengthM);
+}
+
+export function isDistinct(graph: PathGraph, candidate: Candidate, edgeSet: EdgeSet): boolean {
+  return getOverlap(graph, candidate, edgeSet) <= MAX_OVERLAP;
+}
+
+function findBestDistinct(
+  graph: PathGraph,
+  ranked: Candidate[],
+  edgeSets: EdgeSet[],
+  maxPenalty: number,
+): Candidate | null {
+  let best: Candidate | null = null;
+  let bestPenalty = maxPenalty;
+  for (const candidate of ranked) {
+    if (candidate.penalty >= bestPenalty) break;
+    const overlap = Math.max(0, ...edgeSets.map((edgeSet) => getOverlap(graph, candidate, edgeSet)));
+    const penalty = candidate.penalty + OVERLAP_WEIGHT * Math.max(0, overlap - UNPENALISED_OVERLAP);
+    if (overlap <= MAX_OVERLAP && penalty < bestPenalty) {
+      best = candidate;
+      bestPenalty = penalty;
+    }
+  }
+  return best;
+}
+
+export interface SelectionRules {
+  count: number;
+  excludedEdgeSets: EdgeSet[];
+  /** A final check that is too slow to run on every candidate. */
+  isValid(candidate: Candidate): boolean;
+}
+
+/** Greedily picks the best candidates that differ. If any passes the requested pub or café, all do. */
+export function selectCandidates(
+  graph: PathGraph,
+  candidates: Candidate[],
+  rules: SelectionRules,
+): Candidate[] {
+  const withPoi = candidates.filter((candidate) => candidate.poiVisit);
+  const ranked = (withPoi.length > 0 ? withPoi : [...candidates]).sort((a, b) => a.penalty - b.penalty);
+  const edgeSets = [...rules.excludedEdgeSets];
+  const selected: Candidate[] = [];
+  while (selected.length < rules.count) {
+    const maxPenalty = selected.length === 0 ? Infinity : selected[0].penalty + MAX_PENALTY_GAP;
+    const candidate = findBestDistinct(graph, ranked, edgeSets, maxPenalty);
+    if (!candidate) break;
+    ranked.splice(ranked.indexOf(candidate), 1);
+    if (!rules.isValid(candidate)) continue;
+    selected.push(candidate);
+    edgeSets.push(createEdgeSet(graph, candidate.arcs));
+  }
+  return selected;
+}

@@ -1,0 +1,48 @@
+import { createPathEvaluator, type Candidate } from '../ranking/candidate';
+import { selectCandidates, type SelectionRules } from '../ranking/selectCandidates';
+import type { GoalContext } from '../searchContext';
+import type { Itinerary } from '../stops/itineraries';
+import { createJoinSearch, ROUND_COUNT } from './joinSearch';
+import { createOutAndBackSearch } from './outAndBackSearch';
+import type { RunRound, SearchState } from './searchState';
+import { buildStems } from './stems';
+
+/** The search stops after this many settled nodes, depending on what it has found. */
+const NODE_BUDGETS = { complete: 6_000, partial: 120_000, empty: 1_000_000 };
+
+async function createSearch(
+  context: GoalContext,
+  state: SearchState,
+  itinerary: Itinerary,
+): Promise<RunRound> {
+  const stems = await buildStems(context, itinerary);
+  return itinerary.endNode === null
+    ? createOutAndBackSearch(context, state, stems)
+    : createJoinSearch(context, state, stems);
+}
+
+function getNodeBudget(selected: Candidate[], { count }: SelectionRules): number {
+  if (selected.length === 0) return NODE_BUDGETS.empty;
+  return selected.length < count ? NODE_BUDGETS.partial : NODE_BUDGETS.complete;
+}
+
+/** Searches each tier of itineraries in rounds of growing effort, until enough candidates differ. */
+export async function findCandidates(context: GoalContext, rules: SelectionRules): Promise<Candidate[]> {
+  const evaluatePath = createPathEvaluator(context);
+  const unpadded = evaluatePath(context.stops.unpaddedPath);
+  const state: SearchState = { evaluatePath, candidates: unpadded ? [unpadded] : [], settledNodeCount: 0 };
+  let selected: Candidate[] = [];
+  for (const itineraries of context.stops.itineraryTiers) {
+    const searches: RunRound[] = [];
+    for (let roundIndex = 0; roundIndex < ROUND_COUNT; roundIndex++) {
+      for (let index = 0; index < itineraries.length; index++) {
+        searches[index] ??= await createSearch(context, state, itineraries[index]);
+        await searches[index](roundIndex);
+        selected = selectCandidates(context.network.graph, state.candidates, rules);
+        if (state.settledNodeCount >= getNodeBudget(selected, rules)) return selected;
+      }
+    }
+    if (selected.length === rules.count) break;
+  }
+  return selected;
+}

@@ -1,0 +1,11 @@
+import type { Candidate, EvaluatePath } from '../ranking/candidate';
+
+export interface SearchState {
+  evaluatePath: EvaluatePath;
+  candidates: Candidate[];
+  /** The measure of effort. Unlike elapsed time, it is the same on every device. */
+  settledNodeCount: number;
+}
+
+/** Runs one round of the search for one itinerary, adding to the SearchState. */
+export type RunRound = (roundIndex: number) => Promise<void>;

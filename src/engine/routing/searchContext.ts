@@ -1,0 +1,24 @@
+import type { RouteRequest } from '@/types/route';
+
+import type { Network } from './network/network';
+import type { LengthGoal } from './ranking/lengthGoal';
+import type { StopPlan } from './stops/planStops';
+
+/** What every stage of one route search reads. */
+export interface SearchContext {
+  request: RouteRequest;
+  paceKmh: number;
+  network: Network;
+  startNode: number;
+  edgeCosts: Float32Array;
+  /** NodeFeature bits of each node. */
+  nodeFeatures: Uint8Array;
+  /** Yields to the event loop when a frame's time is used; rejects once the search is cancelled. */
+  yieldIfDue(): Promise<void>;
+}
+
+/** A SearchContext once the stops are resolved and the length to search for is known. */
+export interface GoalContext extends SearchContext {
+  goal: LengthGoal;
+  stops: StopPlan;
+}

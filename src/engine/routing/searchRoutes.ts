@@ -1,0 +1,38 @@
+import type { RoutingFailure, RoutingQuery } from '@/types/routing';
+
+import { chooseOptions, type ChosenOptions } from './chooseOptions';
+import { CLOSEST_TOLERANCE, createLengthGoal, STRICT_TOLERANCE, type Tolerance } from './ranking/lengthGoal';
+import type { SearchContext } from './searchContext';
+import { planStops, type StopPlan } from './stops/planStops';
+
+/** With no target length, alternatives may be this much shorter or longer than the least-cost route. */
+const OPEN_LENGTH_RATIOS = { minRatio: 0.6, maxRatio: 1.4 };
+
+export interface SearchOutcome extends ChosenOptions {
+  stops: StopPlan;
+}
+
+function listTolerances({ request, acceptClosest }: RoutingQuery): Tolerance[] {
+  if (request.targetDistanceKm === null) {
+    return [STRICT_TOLERANCE, CLOSEST_TOLERANCE].map((tolerance) => ({
+      ...tolerance,
+      ...OPEN_LENGTH_RATIOS,
+    }));
+  }
+  return acceptClosest ? [STRICT_TOLERANCE, CLOSEST_TOLERANCE] : [STRICT_TOLERANCE];
+}
+
+/** Searches with each tolerance that the query allows, strictest first. `options` is empty if none succeeds. */
+export async function searchRoutes(
+  context: SearchContext,
+  query: RoutingQuery,
+): Promise<SearchOutcome | RoutingFailure> {
+  const stops = await planStops(context);
+  if ('reason' in stops) return stops;
+  for (const tolerance of listTolerances(query)) {
+    const goal = createLengthGoal(context, stops.targetKm, tolerance);
+    const chosen = await chooseOptions({ ...context, goal, stops }, query);
+    if (chosen.options.length > 0) return { ...chosen, stops };
+  }
+  return { options: [], anchoredOption: null, stops };
+}

@@ -1,0 +1,96 @@
+import type { RoutingFailure } from '@/types/routing';
+
+import { sumLengthM } from '../network/arcs';
+import { MIN_TARGET_KM, STRICT_TOLERANCE } from '../ranking/lengthGoal';
+import { getPassCount } from '../ranking/penalty';
+import { growTree } from '../search/pathTree';
+import { findUnpaddedPath } from '../search/stems';
+import type { SearchContext } from '../searchContext';
+import { insertStop, type Itinerary } from './itineraries';
+import { choosePois, choosePreferenceStops, type Reach } from './optionalStops';
+import { findPoiCatchment, type PoiCatchment } from './poiCatchment';
+import { addPoiStop, listRequiredWaypoints, resolveRequiredStops } from './requiredStops';
+
+export interface StopPlan {
+  /** The request's target or, when it has none, the length that its waypoints need. */
+  targetKm: number;
+  /** The path that determined `targetKm`; empty when the request has a target. */
+  unpaddedPath: number[];
+  /** The stops that every route must pass. */
+  requiredItinerary: Itinerary;
+  /** Each tier has fewer optional stops than the last, and is searched only if options are still lacking. */
+  itineraryTiers: Itinerary[][];
+  poiCatchments: PoiCatchment[];
+  /** The nodes of all `poiCatchments`. */
+  poiNodes: Set<number>;
+}
+
+export function getRouteLengthKm(context: SearchContext, arcs: number[]): number {
+  return (sumLengthM(context.network.graph, arcs) * getPassCount(context)) / 1000;
+}
+
+/** How far from the start to look for stops. */
+function getStopRangeM({ request }: SearchContext): number {
+  if (request.targetDistanceKm === null || listRequiredWaypoints(request).length > 0) return Infinity;
+  const hasOptionalStops =
+    request.finishPoi || request.preferences.includes('views') || request.preferences.includes('toilets');
+  return hasOptionalStops ? (request.targetDistanceKm * 1000 * STRICT_TOLERANCE.maxRatio) / 2 : 0;
+}
+
+function addApproaches(itineraries: Itinerary[]): Itinerary[] {
+  const withStops = itineraries.filter(({ outboundStops }) => outboundStops.length > 0);
+  return [
+    ...itineraries,
+    ...withStops.slice(0, 1).map((itinerary): Itinerary => ({ ...itinerary, approach: 'alternative' })),
+  ];
+}
+
+function listItineraryTiers(
+  context: SearchContext,
+  reach: Reach,
+  required: Itinerary,
+  optionalPois: PoiCatchment[],
+): Itinerary[][] {
+  const preferenceStops = choosePreferenceStops(context, reach);
+  const addPreferenceStops = (base: Itinerary): Itinerary[] =>
+    preferenceStops.reduce(
+      (itineraries, nodes) =>
+        nodes.flatMap((node) => itineraries.map((itinerary) => insertStop(context, itinerary, node))),
+      [base],
+    );
+  const withPoi = [...new Set(optionalPois.map((catchment) => addPoiStop(context, required, catchment)))];
+  const baseTiers = withPoi.includes(required) ? [withPoi] : [withPoi, [required]];
+  const tiers = baseTiers
+    .filter((tier) => tier.length > 0)
+    .flatMap((tier) => (preferenceStops.length > 0 ? [addPreferenceStops(tier[0]), tier] : [tier]));
+  return [...tiers.map(addApproaches), [{ ...required, approach: 'direct' }]];
+}
+
+export async function planStops(context: SearchContext): Promise<StopPlan | RoutingFailure> {
+  const { request, network, startNode, edgeCosts } = context;
+  const tree = await growTree(context, {
+    root: startNode,
+    edgeCosts,
+    entersDeadEnds: true,
+    maxLengthM: getStopRangeM(context),
+  });
+  const required = resolveRequiredStops(context, tree);
+  if ('reason' in required) return required;
+
+  const { itinerary, namedPoi } = required;
+  const unpaddedPath = request.targetDistanceKm === null ? await findUnpaddedPath(context, itinerary) : [];
+  const targetKm =
+    request.targetDistanceKm ?? Math.max(MIN_TARGET_KM, getRouteLengthKm(context, unpaddedPath));
+  const reach = { tree, routeLengthM: targetKm * 1000 };
+  const pois = request.finishPoi && !namedPoi ? choosePois(context, reach, request.finishPoi) : [];
+  const optionalPois = pois.map((feature) => findPoiCatchment(network, feature));
+  const poiCatchments = namedPoi ? [namedPoi] : optionalPois;
+  return {
+    targetKm,
+    unpaddedPath,
+    requiredItinerary: itinerary,
+    itineraryTiers: listItineraryTiers(context, reach, itinerary, optionalPois),
+    poiCatchments,
+    poiNodes: new Set(poiCatchments.flatMap(({ distanceByNode }) => [...distanceByNode.keys()])),
+  };
+}

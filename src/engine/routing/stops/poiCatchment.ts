@@ -1,0 +1,39 @@
+import type { GraphFeature } from '@/types/graph';
+
+import { NO_ARC, type Network } from '../network/network';
+
+export const MAX_POI_DISTANCE_M = 200;
+
+/** The nodes from which a pub or café is within MAX_POI_DISTANCE_M by path. */
+export interface PoiCatchment {
+  feature: GraphFeature;
+  distanceByNode: Map<number, number>;
+}
+
+export function findPoiCatchment(
+  { graph, firstArc, nextArc, arcTarget }: Network,
+  feature: GraphFeature,
+): PoiCatchment {
+  const distanceByNode = new Map([[feature.nodeIndex, feature.offsetM]]);
+  const queue = [{ node: feature.nodeIndex, distanceM: feature.offsetM }];
+  for (let entry = queue.shift(); entry; entry = queue.shift()) {
+    for (let arc = firstArc[entry.node]; arc !== NO_ARC; arc = nextArc[arc]) {
+      const node = arcTarget[arc];
+      const distanceM = entry.distanceM + graph.edgeLengthM[arc >> 1];
+      if (distanceM >= (distanceByNode.get(node) ?? MAX_POI_DISTANCE_M)) continue;
+      distanceByNode.set(node, distanceM);
+      queue.push({ node, distanceM });
+    }
+  }
+  return { feature, distanceByNode };
+}
+
+/** The POI's own node or, up a short dead end, the junction at its mouth, which spares the route a spur. */
+export function getPoiStopNode(
+  { deadEndExitArc, arcTarget }: Network,
+  { feature, distanceByNode }: PoiCatchment,
+): number {
+  let node = feature.nodeIndex;
+  while (deadEndExitArc[node] !== NO_ARC) node = arcTarget[deadEndExitArc[node]];
+  return distanceByNode.has(node) ? node : feature.nodeIndex;
+}
