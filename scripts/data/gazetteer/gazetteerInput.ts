@@ -1,6 +1,6 @@
 import type { LatLon } from '@/types/geo';
 
-export type OsmTags = Record<string, string | undefined>;
+import type { OsmTags } from '../sources/osmTypes';
 
 /** An OSM node, or the centre of a way or multipolygon. */
 export interface OsmPlaceFeature extends LatLon {

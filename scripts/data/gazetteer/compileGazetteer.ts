@@ -1,0 +1,70 @@
+import { isInsideRing } from '@/engine/geo/polygon';
+import {
+  COUNTIES_KEY,
+  getOutlineBand,
+  type PostcodeSector,
+  TABLE_FILE_NAMES,
+  type TableName,
+  type TableValues,
+} from '@/engine/places/gazetteerFormat';
+import { toNameKey } from '@/engine/places/nameKeys';
+import type { LatLon } from '@/types/geo';
+
+import { applyAliases } from './applyAliases';
+import { assignCouncils, getCounty, listCouncils } from './councils';
+import type { OsmPlaceFeature } from './gazetteerInput';
+import { convertGeoNamesRows } from './geoNamesPlaces';
+import { labelPlaces } from './labelPlaces';
+import { listForeignNames } from './listForeignNames';
+import { mergePlaces } from './mergePlaces';
+import { convertOsmFeatures } from './osmPlaces';
+import { rankPlaces } from './rankPlaces';
+import type { GeoNamesRow } from './readGeoNames';
+import { encodeHashTable } from './tables/encodeHashTable';
+import { buildOutlineTable, type Ring } from './tables/outlineTable';
+import { buildCellTable, buildNameTable, buildSpellingTable } from './tables/placeTables';
+
+export interface GazetteerSources {
+  osmFeatures: OsmPlaceFeature[];
+  geoNamesRows: GeoNamesRow[];
+  worldCities: GeoNamesRow[];
+  postcodes: Map<string, PostcodeSector>;
+  ukOutline: Ring[];
+  dictionary: Set<string>;
+}
+
+function buildTables(sources: GazetteerSources): { [Name in TableName]: Map<string, TableValues[Name]> } {
+  const outline = buildOutlineTable(sources.ukOutline);
+  const isInUk = (position: LatLon): boolean =>
+    (outline.get(String(getOutlineBand(position.lat))) ?? []).some((ring) => isInsideRing(position, ring));
+
+  const councils = listCouncils(sources.geoNamesRows);
+  const mergedPlaces = mergePlaces(
+    convertOsmFeatures(sources.osmFeatures).filter(isInUk),
+    convertGeoNamesRows(sources.geoNamesRows, councils).filter(isInUk),
+  );
+  applyAliases(mergedPlaces);
+  assignCouncils(mergedPlaces);
+  const places = labelPlaces(rankPlaces(mergedPlaces));
+
+  const names = buildNameTable(places, councils, listForeignNames(sources.worldCities), sources.dictionary);
+  const counties = councils
+    .map(({ name }) => getCounty(name))
+    .map((name) => ({ name, key: toNameKey(name) }));
+  return {
+    names,
+    cells: buildCellTable(places, councils),
+    spelling: buildSpellingTable(names),
+    dictionary: new Map(Array.from(sources.dictionary, (word) => [word, true])),
+    postcodes: sources.postcodes,
+    outline,
+    counties: new Map([[COUNTIES_KEY, counties]]),
+  };
+}
+
+/** Returns the contents of the gazetteer's files, by file name. */
+export function compileGazetteer(sources: GazetteerSources): Map<string, Uint8Array> {
+  const tables = buildTables(sources);
+  const tableNames = Object.keys(TABLE_FILE_NAMES) as TableName[];
+  return new Map(tableNames.map((name) => [TABLE_FILE_NAMES[name], encodeHashTable(tables[name])]));
+}

@@ -1,0 +1,55 @@
+import { getDistanceM } from '@/engine/geo/measure';
+import type { LatLon } from '@/types/geo';
+
+import { FOREIGN_RANK } from './gazetteerFormat';
+import { ARTICLE } from './nameKeys';
+import type { PlaceRecord } from './openGazetteer';
+import { BASE_PROMINENCE, isTownOrCity, isVenue } from './placeKinds';
+
+const MAX_LOCAL_PUB_DISTANCE_M = 15_000;
+/** A name that this many pubs share is a pub name wherever it is said. */
+const MIN_COMMON_PUB_NAME_COUNT = 20;
+
+/** Venues, and named spots such as fields and farms. */
+export function isObscure(record: PlaceRecord): boolean {
+  return (
+    isVenue(record.place.kind) ||
+    (record.place.kind === 'landmark' && record.prominence < BASE_PROMINENCE.pub)
+  );
+}
+
+/** "The Craven Arms" is a pub if one is nearby, although "Craven Arms" is a town. */
+export function isPubReference(words: string[], records: PlaceRecord[], near: LatLon | null): boolean {
+  if (words[0] !== ARTICLE) return false;
+  const isWellKnownWithArticle = records.some(
+    ({ place, prominence }) =>
+      place.kind === 'region' || (prominence > BASE_PROMINENCE.hamlet + 2 && place.name.startsWith('The ')),
+  );
+  if (isWellKnownWithArticle) return false;
+  const pubs = records.filter(({ place }) => place.kind === 'pub');
+  return (
+    pubs.length >= MIN_COMMON_PUB_NAME_COUNT ||
+    (near !== null && pubs.some(({ place }) => getDistanceM(near, place) <= MAX_LOCAL_PUB_DISTANCE_M))
+  );
+}
+
+/** A settlement, hill or lake beats the pubs, cafés and car parks that are named after it. */
+export function removeOutrankedVenues<Record extends PlaceRecord>(records: Record[]): Record[] {
+  return records.every(isObscure) ? records : records.filter(({ place }) => !isVenue(place.kind));
+}
+
+/** The highest rank of foreign namesake that a UK place beats. */
+function getMaxOutrankedForeignRank(record: PlaceRecord): number {
+  const { kind } = record.place;
+  if (isTownOrCity(kind) || kind === 'region') return FOREIGN_RANK.major;
+  if (kind === 'village' || record.prominence >= BASE_PROMINENCE.village) return FOREIGN_RANK.wellKnown;
+  return isObscure(record) ? FOREIGN_RANK.none : FOREIGN_RANK.minor;
+}
+
+/** Paris beats a hamlet; a village beats all but capitals and cities of a million; a town beats them all. */
+export function isOutrankedByForeignPlace(records: PlaceRecord[], foreignRank: number): boolean {
+  return (
+    foreignRank > FOREIGN_RANK.none &&
+    records.every((record) => getMaxOutrankedForeignRank(record) < foreignRank)
+  );
+}

@@ -1,0 +1,126 @@
+import type { PlaceQuery, PlaceSearchResult } from '@/types/places';
+
+import { findByLabel } from './findByLabel';
+import { findNearestPlaces } from './findNearestPlaces';
+import { satisfiesQuery } from './matchName';
+import { joinNameKey, splitWords, toNameKey } from './nameKeys';
+import type { Gazetteer } from './openGazetteer';
+import type { EditCounts } from './searchName';
+import { searchPhrase } from './searchPhrase';
+import { searchPosition } from './searchPosition';
+import { listResultPlaces, NOT_FOUND, OUTSIDE_UK, toSingleResult } from './searchResults';
+import { isOrdinaryEnglish } from './spelling';
+import { CONNECTORS, splitTrailingPhrase } from './vocabulary';
+
+/** Longer than any label. */
+const MAX_TEXT_LENGTH = 200;
+const MAX_WORD_COUNT = 30;
+const MAX_FOREIGN_AREA_WORDS = 4;
+/** Covers the 100 m square of a six-figure grid reference. */
+const CAR_PARK_LABEL_TOLERANCE_M = 100;
+
+/** A position in brackets, or a full postcode, at the end of an address. */
+const TRAILING_POSITION_PATTERN =
+  /[\s,(]([a-z]{1,2}\d[a-z\d]?\s*\d[a-z]{2}|[a-z]{2}\s*\d{3,5}\s*\d{3,5}|\d\d\.\d+[\s,]+-?\d\.\d+)[\s).]*$/i;
+
+const NO_EDITS: EditCounts = { name: 0, qualifier: 0 };
+/** Most likely first. */
+const TYPO_EDIT_COUNTS: EditCounts[] = [
+  { name: 1, qualifier: 0 },
+  { name: 0, qualifier: 1 },
+  { name: 2, qualifier: 0 },
+  { name: 0, qualifier: 2 },
+];
+
+/** Resolves "Castleton car park (SK 149 829)" to that car park, and any other address to its position. */
+async function searchTrailingPosition(
+  gazetteer: Gazetteer,
+  text: string,
+  query: PlaceQuery,
+): Promise<PlaceSearchResult> {
+  const match = TRAILING_POSITION_PATTERN.exec(text);
+  const result = match && (await searchPosition(gazetteer, match[1]));
+  if (result?.status !== 'found') return NOT_FOUND;
+
+  const [carPark] = await findNearestPlaces(gazetteer, {
+    position: result.place,
+    kinds: ['car_park'],
+    maxDistanceM: CAR_PARK_LABEL_TOLERANCE_M,
+    maxCount: 1,
+  });
+  if (carPark && toNameKey(carPark.label) === toNameKey(text)) return toSingleResult(carPark);
+  // The words before the position are ignored, so they must be known to be part of the place.
+  return query.exactOnly ? NOT_FOUND : result;
+}
+
+/** True for "Chamonix, France" and "Peel Isle of Man", whether or not the town is in the gazetteer. */
+async function endsWithForeignArea(gazetteer: Gazetteer, words: string[]): Promise<boolean> {
+  for (let count = Math.min(MAX_FOREIGN_AREA_WORDS, words.length - 1); count > 0; count--) {
+    const entry = await gazetteer.names.get(joinNameKey(words.slice(-count)));
+    // "Northern Ireland" must be seen before "Ireland".
+    if (entry?.area && !entry.isForeignArea) return false;
+    if (entry?.isForeignArea) {
+      const leadingWords = words.slice(0, -count);
+      return (
+        splitTrailingPhrase(leadingWords, CONNECTORS) !== null ||
+        words[words.length - count] === ',' ||
+        !(await isOrdinaryEnglish(gazetteer, leadingWords))
+      );
+    }
+  }
+  return false;
+}
+
+async function searchExactly(
+  gazetteer: Gazetteer,
+  words: string[],
+  query: PlaceQuery,
+): Promise<PlaceSearchResult> {
+  const place = await findByLabel(gazetteer, words);
+  if (!place || !satisfiesQuery(place, query)) return searchPhrase(gazetteer, words, query, NO_EDITS);
+  if (place.label !== place.name) return toSingleResult(place);
+
+  // A label that is a bare name, such as "Bristol", can still have namesakes to offer.
+  const namesakes = listResultPlaces(await searchPhrase(gazetteer, words, query, NO_EDITS));
+  const alternatives = namesakes.filter(({ label }) => label !== place.label);
+  return { status: 'found', place, alternatives, isSpellingCorrected: false };
+}
+
+async function searchWithTypos(
+  gazetteer: Gazetteer,
+  words: string[],
+  query: PlaceQuery,
+): Promise<PlaceSearchResult> {
+  for (const editCounts of TYPO_EDIT_COUNTS) {
+    const result = await searchPhrase(gazetteer, words, query, editCounts);
+    if (result.status !== 'not_found') return result;
+  }
+  return NOT_FOUND;
+}
+
+/** Tries each reading of `text`, from the most literal to the least. */
+export async function searchPlaces(
+  gazetteer: Gazetteer,
+  text: string,
+  query: PlaceQuery,
+): Promise<PlaceSearchResult> {
+  if (text.length > MAX_TEXT_LENGTH) return NOT_FOUND;
+  const words = splitWords(text);
+  if (words.length === 0 || words.length > MAX_WORD_COUNT) return NOT_FOUND;
+
+  const positionResult = await searchPosition(gazetteer, text);
+  if (positionResult?.status === 'found' && !satisfiesQuery(positionResult.place, query)) return NOT_FOUND;
+  if (positionResult) return positionResult;
+
+  const searches = [
+    () => searchExactly(gazetteer, words, query),
+    () => searchTrailingPosition(gazetteer, text, query),
+    async () => (query.exactOnly ? NOT_FOUND : searchWithTypos(gazetteer, words, query)),
+    async () => ((await endsWithForeignArea(gazetteer, words)) ? OUTSIDE_UK : NOT_FOUND),
+  ];
+  for (const search of searches) {
+    const result = await search();
+    if (result.status !== 'not_found') return result;
+  }
+  return NOT_FOUND;
+}
