@@ -71,8 +71,8 @@ async function fetchLocation(): Promise<Location.LocationObject | null> {
 
 async function getCurrentPosition(): Promise<CurrentPositionResult> {
   const permission = await requestPermission();
-  if (permission === 'approximate') return { status: 'approximate' };
-  if (permission !== 'granted') return { status: 'denied' };
+  if (permission === 'disabled') return { status: 'unavailable' };
+  if (permission !== 'granted') return { status: permission };
   const location = await fetchLocation().catch(() => null);
   return location ? { status: 'ok', position: toPosition(location) } : { status: 'unavailable' };
 }

@@ -1,0 +1,58 @@
+import { useEffect, useMemo, useState } from 'react';
+
+import { getPackDirectory, isPackUsable } from '@/engine/tiles/packRules';
+import { useIsOnline, useStoreState } from '@/hooks/useAppContext';
+import type { MapTiles } from '@/types/map';
+
+const MAP_READY_TIMEOUT_MS = 4000;
+/** Tiles along the route are downloaded first, so a pack this complete is useful without a signal. */
+const MIN_PARTIAL_PACK_PROGRESS = 0.5;
+
+export interface BaseMap {
+  /** Undefined for the online tile source. */
+  packTiles: MapTiles | undefined;
+  canToggleMap: boolean;
+  /** Stays true after a timeout, so that a tile map that is only slow can still take over. */
+  mountsTileMap: boolean;
+  showsVectorMap: boolean;
+  /** Identifies the visible map. */
+  mapKey: string;
+  markTileMapReady(): void;
+  toggleVectorMap(): void;
+}
+
+/** Chooses between the offline pack, online tiles and the vector map of bundled paths. */
+export function useBaseMap(routeId: string): BaseMap {
+  const isOnline = useIsOnline();
+  const packId = useStoreState('packs', ({ packs }) => {
+    const pack = packs[routeId];
+    return pack && (isPackUsable(pack) || (!isOnline && pack.progress >= MIN_PARTIAL_PACK_PROGRESS))
+      ? pack.id
+      : null;
+  });
+  const packTiles = useMemo<MapTiles | undefined>(
+    () => (packId === null ? undefined : { kind: 'pack', directory: getPackDirectory(packId) }),
+    [packId],
+  );
+  const [prefersVectorMap, setPrefersVectorMap] = useState(false);
+  const [tileMapStatus, setTileMapStatus] = useState<'loading' | 'ready' | 'timed_out'>('loading');
+  const hasTiles = packId !== null || isOnline;
+  const mountsTileMap = hasTiles && !prefersVectorMap;
+  const showsVectorMap = !mountsTileMap || tileMapStatus === 'timed_out';
+
+  useEffect(() => {
+    if (!mountsTileMap || tileMapStatus !== 'loading') return;
+    const timer = setTimeout(() => setTileMapStatus('timed_out'), MAP_READY_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [mountsTileMap, tileMapStatus]);
+
+  return {
+    packTiles,
+    canToggleMap: hasTiles && tileMapStatus !== 'timed_out',
+    mountsTileMap,
+    showsVectorMap,
+    mapKey: showsVectorMap ? 'vector' : `${packId ?? 'online'}:${tileMapStatus}`,
+    markTileMapReady: () => setTileMapStatus('ready'),
+    toggleVectorMap: () => setPrefersVectorMap(!prefersVectorMap),
+  };
+}
