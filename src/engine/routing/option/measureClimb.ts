@@ -16,7 +16,7 @@ export function measureClimbM(elevation: number[]): number {
   for (let step = 1; step < elevation.length; step++) {
     const changeM = elevation[(lowestIndex + step) % elevation.length] - extremeM;
     const isReversal: boolean = changeM > 0 !== isAscending;
-    if (isReversal && Math.abs(changeM) < CLIMB_THRESHOLD_M) continue;
+    if (changeM === 0 || (isReversal && Math.abs(changeM) < CLIMB_THRESHOLD_M)) continue;
     isAscending = changeM > 0;
     climbM += Math.max(0, changeM);
     extremeM += changeM;

@@ -3,7 +3,7 @@ import { NodeFeature } from '../network/nodeFeatures';
 import { getNodeDistanceM, getNodePoint } from '../network/points';
 import type { GoalContext } from '../searchContext';
 import { findPoiVisit, type PoiVisit } from '../stops/poiVisit';
-import { getBearingDeviation } from './bearing';
+import { BEARING_WEIGHT, getBearingDeviation } from './bearing';
 import { createPathMeasurer, type PathMeasures } from './measurePath';
 import { getBasePenalty, getRoundness, getTurningPointReward } from './penalty';
 import { getPreferenceFulfilment } from './preferences';
@@ -13,9 +13,11 @@ const MAX_MAIN_ROAD_LINK_M = 800;
 /** A right angle from the requested direction. */
 const MAX_BEARING_DEVIATION = 0.5;
 
+/** Typical distance from the start to the centre of a loop, as a share of its length. */
+const CENTROID_DISTANCE_SHARE = 0.12;
+
 const REPEATED_SHARE_WEIGHT = 3;
 const CROSSING_PENALTY = 0.04;
-const BEARING_WEIGHT = 4;
 const POI_TIMING_WEIGHT = 2.5;
 const UNMET_PREFERENCE_WEIGHT = 0.4;
 const VIEW_REWARDS = { walk: 0.08, hike: 0.2, run: 0.04 };
@@ -80,7 +82,11 @@ export function createPathEvaluator(context: GoalContext): EvaluatePath {
     if (arcs.length === 0) return null;
     const measures = measurePath(arcs);
     const { lengthM, repeatedM } = measures;
-    const bearingDeviation = getBearingDeviation(context, measures.centroid);
+    const bearingDeviation = getBearingDeviation(
+      context,
+      measures.centroid,
+      lengthM * CENTROID_DISTANCE_SHARE,
+    );
     if (repeatedM > lengthM * context.goal.maxRepeatedShare) return null;
     if (measures.longestMainRoadLinkM > MAX_MAIN_ROAD_LINK_M || bearingDeviation > MAX_BEARING_DEVIATION)
       return null;

@@ -17,6 +17,7 @@ function queueJoinNodes(context: GoalContext, outbound: PathTree, inbound: PathT
   const maxLengthM = context.goal.maxLengthM / getPassCount(context);
   const { nodes, lengthM: outboundLengthM, parentArc: outboundParentArc } = outbound;
   const { cost: inboundCost, lengthM: inboundLengthM, parentArc: inboundParentArc } = inbound;
+  const inboundRoot = inbound.nodes[0];
   const unreachedCost = Infinity;
   const queue = new FlatQueue<number>();
 
@@ -27,11 +28,11 @@ function queueJoinNodes(context: GoalContext, outbound: PathTree, inbound: PathT
     if (lengthM < minLengthM || lengthM > maxLengthM) continue;
 
     const inboundArc = inboundParentArc[node];
-    if (inboundArc >= 0) {
-      const isSpur = outboundParentArc[node] === inboundArc;
-      const isSameAsNextNode = outboundParentArc[arcTarget[inboundArc ^ 1]] === (inboundArc ^ 1);
-      if (isSpur || isSameAsNextNode) continue;
-    }
+    const isSpur = outboundParentArc[node] === inboundArc;
+    if (isSpur) continue;
+    const isSamePathAsNextNode =
+      node !== inboundRoot && outboundParentArc[arcTarget[inboundArc ^ 1]] === (inboundArc ^ 1);
+    if (isSamePathAsNextNode) continue;
 
     const compactness = isLoop
       ? getRoundness(outbound.shoelaceSum[node] - inbound.shoelaceSum[node], lengthM)

@@ -1,5 +1,6 @@
 import { scaleCosts } from '../costs/edgeCosts';
 import { getNodeDistanceM, getNodePoint } from '../network/points';
+import { BEARING_WEIGHT, getBearingDeviation } from '../ranking/bearing';
 import { getBasePenalty, getTurningPointReward } from '../ranking/penalty';
 import type { GoalContext } from '../searchContext';
 import { findBestPerCell } from './bestPerCell';
@@ -63,7 +64,9 @@ export function createOutAndBackSearch(context: GoalContext, state: SearchState,
       network.graph,
       nodes,
       goal.targetM * CELL_SIZE_SHARE,
-      (node) => getBestTurn(context, tree, node).penalty,
+      (node) =>
+        getBestTurn(context, tree, node).penalty +
+        BEARING_WEIGHT * getBearingDeviation(context, getNodePoint(network, node)),
     )
       .sort((a, b) => a.penalty - b.penalty)
       .slice(0, MAX_TRACED_PATHS);

@@ -14,6 +14,7 @@ export interface PathTree {
   stem: number[];
   /** Reached nodes in order of cost; the first is the root. */
   nodes: number[];
+  /** The arc by which the path arrives; at the root, the last arc of the stem. */
   parentArc: Int32Array;
   /** Infinity where the tree does not reach. */
   cost: Float64Array;
@@ -52,6 +53,7 @@ function createRootedTree({ network, edgeCosts }: SearchContext, { root, stem = 
     const edge = arc >> 1;
     const source = arcTarget[arc ^ 1];
     const target = arcTarget[arc];
+    tree.parentArc[root] = arc;
     tree.cost[root] += edgeCosts[edge];
     tree.lengthM[root] += graph.edgeLengthM[edge];
     tree.verticalM[root] += graph.edgeAscentM[edge] + graph.edgeDescentM[edge];
@@ -104,10 +106,15 @@ export async function growTree(context: SearchContext, options: TreeOptions): Pr
   return tree;
 }
 
-/** The arcs from the start of the tree's stem to `node`, which the tree must reach. */
-export function tracePath({ arcTarget }: Network, { stem, parentArc }: PathTree, node: number): number[] {
+/** The arcs from the start of the tree's stem to `lastNode`, which the tree must reach. */
+export function tracePath(
+  { arcTarget }: Network,
+  { stem, nodes, parentArc }: PathTree,
+  lastNode: number,
+): number[] {
+  const root = nodes[0];
   const arcs: number[] = [];
-  for (let arc = parentArc[node]; arc >= 0; arc = parentArc[arcTarget[arc ^ 1]]) arcs.push(arc);
+  for (let node = lastNode; node !== root; node = arcTarget[parentArc[node] ^ 1]) arcs.push(parentArc[node]);
   return stem.concat(arcs.reverse());
 }
 

@@ -7,7 +7,7 @@ import { findBestPerCell, type RankedNode } from './bestPerCell';
 import { listNodesInRange, type PathTree } from './pathTree';
 
 const DETOUR_WEIGHT = 0.6;
-const BEARING_WEIGHT = 3;
+const TURNING_POINT_BEARING_WEIGHT = 3;
 const VIEW_REWARD = 0.1;
 const CROWDING_WEIGHT = 1.5;
 /** Shares of the longest leg to a turning point. */
@@ -55,7 +55,8 @@ export function chooseTurningPoints(context: GoalContext, query: TurningPointQue
   const spacingM = query.maxLegM * SPACING_SHARE;
   let entries = rankNodes(context, query).map(({ node, penalty }) => ({
     node,
-    penalty: penalty + BEARING_WEIGHT * getBearingDeviation(context, getNodePoint(network, node)),
+    penalty:
+      penalty + TURNING_POINT_BEARING_WEIGHT * getBearingDeviation(context, getNodePoint(network, node)),
     crowding: 0,
   }));
 

@@ -1,0 +1,25 @@
+import { describePoi, describeRouteNote, formatEstimatedTime } from './routeText';
+
+describe('formatEstimatedTime', () => {
+  it('labels the time as approximate when the climb is unknown', () => {
+    expect(formatEstimatedTime({ estMinutes: 130, climbM: null })).toBe('approx. 2 h 10 min');
+  });
+});
+
+describe('describePoi', () => {
+  it.each([
+    [8, 'The Crown, at the finish'],
+    [7.7, 'The Crown, 300 m before the finish'],
+    [4, 'The Crown, 4 km in'],
+  ])('places a pub at %d km of 8 as "%s"', (atKm, expected) => {
+    expect(describePoi({ kind: 'pub', name: 'The Crown', atKm }, 8, 'km')).toBe(expected);
+  });
+});
+
+describe('describeRouteNote', () => {
+  it('uses the units of the settings', () => {
+    expect(describeRouteNote({ kind: 'high_ground', maxElevationM: 610 }, 'mi')).toBe(
+      'High ground, up to 2001 ft',
+    );
+  });
+});

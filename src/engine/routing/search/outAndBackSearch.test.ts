@@ -1,0 +1,25 @@
+import { planTestOptions } from '../../../../test/support/planTestRoutes';
+import { buildTestGraph, createWay } from '../../../../test/support/testGraphs';
+
+const NORTHWARD_PATH = '0,0 0,450 0,900 0,1350 0,1800 0,2250 0,2700';
+
+describe('an out-and-back route', () => {
+  it.each([
+    ['along', NORTHWARD_PATH],
+    ['against', NORTHWARD_PATH.split(' ').reverse().join(' ')],
+  ])('turns at half the target, part-way %s an edge', async (_direction, points) => {
+    const [option] = await planTestOptions(buildTestGraph({ ways: [createWay(points)] }), {
+      shape: 'out_and_back',
+    });
+    expect(option.distanceKm).toBeCloseTo(4);
+  });
+
+  it('turns at a viewpoint that is near halfway', async () => {
+    const graph = buildTestGraph({
+      ways: [createWay(NORTHWARD_PATH)],
+      features: [{ at: [0, 1800], kind: 'viewpoint' }],
+    });
+    const [option] = await planTestOptions(graph, { shape: 'out_and_back' });
+    expect(option.distanceKm).toBeCloseTo(3.6);
+  });
+});
