@@ -6,18 +6,12 @@ import type { LocationFix } from '@/types/location';
 
 import {
   createFix,
-  createFixes,
+  createWalkFixes,
   FIX_INTERVAL_MS,
-  type PlanePoint,
-  resampleLine,
+  parsePoints,
   toGeometry,
   WALKING_SPEED_MPS,
 } from './simulateWalk';
-
-/** Parses "0,0 0,1000", as in an SVG polyline, into metres east and north. */
-export function parsePoints(text: string): PlanePoint[] {
-  return text.split(' ').map((pair) => pair.split(',').map(Number) as PlanePoint);
-}
 
 export function createTestRouteIndex(points: string) {
   const geometry = toGeometry(parsePoints(points));
@@ -55,7 +49,7 @@ export function createTrackerDriver(routePoints: string) {
       parsePoints(points).forEach((point) => driver.sendFix({ ...createFix(point, 0), accuracyM }));
     },
     walkThrough(points: string) {
-      createFixes(resampleLine(toGeometry(parsePoints(points)))).forEach(driver.sendFix);
+      createWalkFixes(points).forEach(driver.sendFix);
     },
     skipSeconds(seconds: number) {
       nextTs += seconds * 1000;

@@ -15,6 +15,11 @@ export type PlanePoint = [x: number, y: number];
 
 const projection = createProjection({ lat: 53.37, lon: -1.816 });
 
+/** Parses "0,0 0,1000", as in an SVG polyline, into metres east and north. */
+export function parsePoints(text: string): PlanePoint[] {
+  return text.split(' ').map((pair) => pair.split(',').map(Number) as PlanePoint);
+}
+
 export function toGeometry(points: PlanePoint[]): LatLonTuple[] {
   return points.map(([x, y]) => {
     const { lat, lon } = projection.toLatLon(x, y);
@@ -43,12 +48,17 @@ export function resampleLine(line: LatLonTuple[], spacingM = WALKING_SPEED_MPS):
 }
 
 /** One exact fix a second, at each of `points` in turn. */
-export function createFixes(points: LatLonTuple[], startTs = 0, accuracyM = 10): UsableFix[] {
+export function createFixes(points: LatLonTuple[], accuracyM = 10): UsableFix[] {
   return points.map((point, index) => ({
     ...toLatLon(point),
     accuracyM,
-    ts: startTs + index * FIX_INTERVAL_MS,
+    ts: index * FIX_INTERVAL_MS,
   }));
+}
+
+/** Exact fixes for a walk through `points`, in the format of `parsePoints`. */
+export function createWalkFixes(points: string): UsableFix[] {
+  return createFixes(resampleLine(toGeometry(parsePoints(points))));
 }
 
 function sampleGaussian(random: () => number): number {

@@ -2,7 +2,7 @@ import type { OffRouteState, UsableFix } from '@/types/navigation';
 
 import { isPreciseFix } from './fixAccuracy';
 import type { RouteIndex } from './routeIndex';
-import { findNearestMatch } from './routeMatches';
+import { findMatches } from './routeMatches';
 
 export const OFF_ROUTE_DISTANCE_M = 50;
 export const ON_ROUTE_DISTANCE_M = 25;
@@ -12,9 +12,10 @@ const ALERT_INTERVAL_MS = 60_000;
 export const ON_ROUTE_STATE: OffRouteState = { consecutiveFixCount: 0, lastAlertTs: null };
 
 export function updateOffRoute(route: RouteIndex, state: OffRouteState, fix: UsableFix): OffRouteState {
-  const { offsetM } = findNearestMatch(route, fix);
-  if (offsetM <= ON_ROUTE_DISTANCE_M) return ON_ROUTE_STATE;
-  if (offsetM <= OFF_ROUTE_DISTANCE_M) return { ...state, consecutiveFixCount: 0 };
+  const matches = findMatches(route, fix, OFF_ROUTE_DISTANCE_M);
+  if (matches.length > 0) {
+    return matches[0].offsetM <= ON_ROUTE_DISTANCE_M ? ON_ROUTE_STATE : { ...state, consecutiveFixCount: 0 };
+  }
   if (!isPreciseFix(fix)) return state;
 
   const consecutiveFixCount = state.consecutiveFixCount + 1;
