@@ -4,9 +4,9 @@ import type { Database } from '@/services/database/database';
 import { prepareDatabase } from '@/services/database/prepareDatabase';
 import type { SqlConnection } from '@/types/services';
 
-/** An empty in-memory SQLite database behind expo-sqlite's async interface. Bind an array or an object. */
-export function createTestConnection(): SqlConnection {
-  const sqlite = new WasmDatabase();
+/** Real SQLite behind expo-sqlite's async interface; in memory unless `filePath` is given. */
+export function createTestConnection(filePath?: string): SqlConnection {
+  const sqlite = new WasmDatabase(filePath);
   // This build enables foreign keys by default and expo-sqlite's does not.
   sqlite.exec('PRAGMA foreign_keys = OFF');
   return {

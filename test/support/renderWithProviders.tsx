@@ -1,4 +1,5 @@
-import { renderAsync } from '@testing-library/react-native';
+import { expect } from '@jest/globals';
+import { renderAsync, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 import { AppContext, type AppContextValue } from '@/hooks/useAppContext';
@@ -25,6 +26,14 @@ export function saveTestRoute(
 ): Promise<string> {
   const option = createTestOption({ id: context.services.createId(), ...overrides });
   return context.stores.routes.getState().saveRoute(option, createTestRequest());
+}
+
+/** Resolves once the route's pack is ready. */
+export async function downloadTestPack({ stores }: AppContextValue, routeId: string): Promise<void> {
+  await stores.packs.getState().startDownload(routeId);
+  await waitFor(() => expect(stores.packs.getState().packs[routeId]?.state).toBe('ready'), {
+    timeout: 30_000,
+  });
 }
 
 /** `element` is rendered inside a NavigationContainer, so it may be a navigator. */

@@ -8,7 +8,7 @@ export function truncateRouteName(name: string): string {
 }
 
 export const routeNameSchema = string()
-  .transform((name: string) => name.replace(/[\s\u0000-\u001F]+/g, ' ').trim())
+  .transform((name: string) => name.replace(/[\s\u0000-\u001F\u200B]+/g, ' ').trim())
   .required('Give the walk a name.')
   .test(
     'max-length',
