@@ -10,8 +10,11 @@ export interface Amount {
   unit: LengthUnit | null;
 }
 
-/** `finish` and `stop` name a pub or café where one matches, and otherwise a destination or a via. */
-export type PlaceRole = 'start' | 'destination' | 'summit' | 'via' | 'avoid' | 'finish' | 'stop';
+/**
+ * `area` is a place with no stated role ("near X", a bare name): the start, or a via if there is one already.
+ * `finish` and `stop` name a pub or café where one matches, and otherwise a via.
+ */
+export type PlaceRole = 'start' | 'area' | 'destination' | 'summit' | 'via' | 'avoid' | 'finish' | 'stop';
 
 /** A wish that the data cannot verify or the planner cannot meet; the reply says so. */
 export type Caveat =
@@ -39,7 +42,11 @@ export type Caveat =
   | 'riding'
   | 'one_way'
   | 'climb_amount'
-  | 'home';
+  | 'home'
+  | 'safety'
+  | 'saving';
+
+export type SmallTalk = 'help' | 'greeting' | 'thanks' | 'acknowledgement';
 
 export type QuestionSubject =
   | 'climb'
@@ -50,12 +57,6 @@ export type QuestionSubject =
   | 'parking'
   | 'sunset'
   | 'shape'
-  | 'safety'
-  | 'saving'
-  | 'help'
-  | 'greeting'
-  | 'thanks'
-  | 'acknowledgement'
   | PoiKind
   | Extract<RoutePreference, 'water' | 'coast' | 'woods' | 'green' | 'views' | 'toilets'>;
 
@@ -73,7 +74,8 @@ export type WishChange =
   | { type: 'shape'; shape: RouteShape }
   | { type: 'activity'; activity: Activity }
   | { type: 'climb'; preference: ClimbPreference }
-  | { type: 'poi'; kind: PoiKind }
+  /** A null `kind` ("somewhere to eat") keeps the current kind, or else means a pub. */
+  | { type: 'poi'; kind: PoiKind | null }
   | { type: 'poi_timing'; timing: FinishPoi['timing'] }
   | { type: 'remove_poi'; kind: PoiKind | null }
   | { type: 'preference'; preference: RoutePreference; isEnabled: boolean }
@@ -92,9 +94,10 @@ export type PlaceChange =
   | NamedPlaceChange
   | { type: 'remove_place'; text: string }
   | { type: 'start_here' }
+  /** Starts at the current position only if the request has no start. */
+  | { type: 'start_nearby' }
   | { type: 'start_position'; position: LatLon }
-  | { type: 'start_nearest'; kind: PlaceKind }
-  | { type: 'next_village' };
+  | { type: 'start_nearest'; kind: PlaceKind };
 
 /** `minuteOfDay` is local clock time; null means sunset at the start. */
 export interface DeadlineChange {
@@ -105,17 +108,21 @@ export interface DeadlineChange {
 export type CommandChange =
   | { type: 'undo' }
   | { type: 'reset' }
-  | { type: 'reverse' }
+  | { type: 'reverse'; rotation?: 'clockwise' | 'anticlockwise' }
   | { type: 'different' }
   | { type: 'select'; selector: OptionSelector }
   /** Asks for a walk without constraining it ("a walk, please"). */
   | { type: 'plan' }
+  | { type: 'ask_start' }
+  /** Marks a chip's changes as complete, so that the pending changes are not added again. */
+  | { type: 'replay' }
   | { type: 'accept_closest' }
   | { type: 'use_bundle' };
 
 export type RemarkChange =
   | { type: 'question'; subject: QuestionSubject }
   | { type: 'caveat'; caveat: Caveat }
+  | { type: 'small_talk'; kind: SmallTalk }
   | { type: 'unknown'; text: string };
 
 /** One thing that a message asks for. Changes are plain JSON, and apply in order. */

@@ -41,6 +41,12 @@ export interface ConversationView {
 /** A chip whose label alone does not say what to do: it replays `changes`, or parses `text` again. */
 export type ChipAction = { label: string } & ({ changes: Change[] } | { text: string });
 
+/** The changes of earlier messages that could not be planned yet, and the question that they wait on. */
+export interface PendingChanges {
+  question: 'start' | 'namesake' | null;
+  changes: Change[];
+}
+
 export interface UndoEntry {
   request: RouteRequest;
   /** Empty in all but the newest entry, to keep the state small; undo then searches again. */
@@ -50,8 +56,7 @@ export interface UndoEntry {
 /** Plain JSON of bounded size. */
 export interface ConversationState extends ConversationView {
   chipActions: ChipAction[];
-  /** The changes of earlier messages that wait for the answer to a question. */
-  pending: { question: 'start' | 'namesake'; changes: Change[] } | null;
+  pending: PendingChanges | null;
   /** Oldest first. */
   undoHistory: UndoEntry[];
   lastLengthUnit: LengthUnit | null;

@@ -1,9 +1,12 @@
 import { POI_LABELS, SHAPE_LABELS } from '@/engine/format/routeText';
 import { formatDistance, formatDuration } from '@/engine/format/units';
-import type { FinishPoi, LengthBounds, RoutePreference, RouteRequest } from '@/types/route';
+import { formatCompassPoint } from '@/engine/geo/compass';
+import type { FinishPoi, RoutePreference, RouteRequest } from '@/types/route';
 import type { Units } from '@/types/settings';
 
-/** One part of a request, worded to fit both inside a sentence and, capitalised, on a chip. */
+import { capitaliseText } from './reply/sentences';
+
+/** One part of a request, worded to fit inside a sentence. */
 export interface Constraint {
   key: string;
   phrase: string;
@@ -23,16 +26,6 @@ const PREFERENCE_PHRASES: Record<RoutePreference, string> = {
   no_steps: 'avoiding mapped steps',
   toilets: 'past toilets',
 };
-const COMPASS_POINTS = [
-  'north',
-  'north-east',
-  'east',
-  'south-east',
-  'south',
-  'south-west',
-  'west',
-  'north-west',
-];
 
 function describeTarget(request: RouteRequest, units: Units): string | null {
   const { minKm, maxKm, minMinutes, maxMinutes } = request.bounds;
@@ -58,20 +51,15 @@ function describeFinishPoi(poi: FinishPoi): string {
   return `${poi.timing === 'end' ? 'finishing' : 'stopping'} at ${poi.name ?? `a ${POI_LABELS[poi.kind]}`}`;
 }
 
-function describeBearing(bearingDeg: number): string {
-  const index = Math.round((bearingDeg / 360) * COMPASS_POINTS.length) % COMPASS_POINTS.length;
-  return `heading ${COMPASS_POINTS[index]}`;
-}
-
 export function listConstraints(request: RouteRequest, units: Units): Constraint[] {
   const constraints: Constraint[] = [];
   const addConstraint = (key: string, phrase: string | null, removal: Constraint['removal'] = null): void => {
     if (phrase !== null) constraints.push({ key, phrase, removal });
   };
-  const { minKm, maxKm, minMinutes, maxMinutes }: LengthBounds = request.bounds;
+  const { minKm, maxKm, minMinutes, maxMinutes } = request.bounds;
   const { activity, climbPreference, destination, finishPoi, bearingDeg, preferences } = request;
 
-  addConstraint('start', `from ${request.startLabel}`);
+  addConstraint(`start:${request.start.lat},${request.start.lon}`, `from ${request.startLabel}`);
   addConstraint('length', describeTarget(request, units));
   addConstraint(
     'distance_bounds',
@@ -94,7 +82,8 @@ export function listConstraints(request: RouteRequest, units: Units): Constraint
       avoid: request.avoid.filter((other) => other !== waypoint),
     });
   }
-  if (bearingDeg !== null) addConstraint('bearing', describeBearing(bearingDeg), { bearingDeg: null });
+  if (bearingDeg !== null)
+    addConstraint('bearing', `heading ${formatCompassPoint(bearingDeg)}`, { bearingDeg: null });
   if (climbPreference !== 'any')
     addConstraint('climb', `with ${climbPreference} climbing`, { climbPreference: 'any' });
   for (const preference of preferences) {
@@ -104,4 +93,8 @@ export function listConstraints(request: RouteRequest, units: Units): Constraint
   }
   if (finishPoi) addConstraint('poi', describeFinishPoi(finishPoi), { finishPoi: null });
   return constraints;
+}
+
+export function formatConstraintLabel({ phrase }: Constraint): string {
+  return capitaliseText(phrase.replace(/^(with|a) /, ''));
 }

@@ -2,14 +2,13 @@ import type { RequestChip } from '@/types/chat';
 import type { RouteRequest } from '@/types/route';
 import type { Units } from '@/types/settings';
 
-import { listConstraints } from './listConstraints';
-import { capitaliseText } from './reply/sentences';
+import { formatConstraintLabel, listConstraints } from './listConstraints';
 
 /** A removable chip's `key` is the key of a `remove_constraint` input. */
 export function listRequestChips(request: RouteRequest, units: Units): RequestChip[] {
-  return listConstraints(request, units).map(({ key, phrase, removal }) => ({
-    key,
-    label: capitaliseText(phrase.replace(/^(with|a) /, '')),
-    isRemovable: removal !== null,
+  return listConstraints(request, units).map((constraint) => ({
+    key: constraint.key,
+    label: formatConstraintLabel(constraint),
+    isRemovable: constraint.removal !== null,
   }));
 }

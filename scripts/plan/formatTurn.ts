@@ -1,0 +1,34 @@
+import { DEFAULT_SETTINGS } from '@/constants/settings';
+import {
+  describePoi,
+  describeRouteNote,
+  formatEstimatedTime,
+  OPTION_LETTERS,
+  SHAPE_LABELS,
+} from '@/engine/format/routeText';
+import { formatDistance, formatHeight } from '@/engine/format/units';
+import type { RouteOption } from '@/types/route';
+
+import type { TurnRecord } from './runConversation';
+
+const { units } = DEFAULT_SETTINGS;
+
+function formatOptionLines(option: RouteOption, index: number): string[] {
+  const figures = [
+    SHAPE_LABELS[option.shape],
+    formatDistance(option.distanceKm, units),
+    option.climbM === null ? 'climb unknown' : `${formatHeight(option.climbM, units)} climb`,
+    formatEstimatedTime(option),
+  ];
+  const details = [
+    figures.join(' · '),
+    ...option.pois.map((poi) => describePoi(poi, option.distanceKm, units)),
+    ...option.notes.map((note) => describeRouteNote(note, units)),
+  ];
+  return [`  ${OPTION_LETTERS[index]}  ${option.name}`, ...details.map((detail) => `     ${detail}`)];
+}
+
+export function formatTurn(message: string, turn: TurnRecord): string {
+  const chips = turn.chips.map((label) => `[${label}]`).join(' ');
+  return [`> ${message}`, turn.reply, ...turn.options.flatMap(formatOptionLines), chips, ''].join('\n');
+}

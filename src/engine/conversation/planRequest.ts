@@ -1,0 +1,69 @@
+import { getDistanceM } from '@/engine/geo/measure';
+import { hasChange } from '@/engine/language/changeKinds';
+import type { RouteRequest } from '@/types/route';
+import type { CancellationSignal } from '@/types/routing';
+
+import { getSelectedOption, pushUndoEntry } from './conversationState';
+import { describePlan } from './reply/describePlan';
+import { listShortfalls } from './reply/listShortfalls';
+import { getLastLengthUnit } from './request/applyLength';
+import { buildRequest } from './request/buildRequest';
+import { type SearchQuery, searchOptions } from './searchOptions';
+import type { TurnContext } from './turn';
+
+function isSameRequest(first: RouteRequest, second: RouteRequest | null): boolean {
+  return (
+    second !== null &&
+    JSON.stringify({ ...first, id: second.id, createdAt: second.createdAt }) === JSON.stringify(second)
+  );
+}
+
+function createQuery({ state, changes }: TurnContext, request: RouteRequest): SearchQuery {
+  const previous = state.request;
+  const acceptClosest = hasChange(changes, 'accept_closest');
+  if (!previous || getDistanceM(previous.start, request.start) > 0) return { request, acceptClosest };
+  if (hasChange(changes, 'different')) return { request, acceptClosest, excludedOptions: state.options };
+
+  const isOnlyClimbChanged =
+    request.climbPreference !== 'any' &&
+    isSameRequest({ ...request, climbPreference: previous.climbPreference }, previous);
+  return {
+    request,
+    acceptClosest,
+    anchorOption: getSelectedOption(state),
+    climbBaselineOptions: isOnlyClimbChanged ? state.options : undefined,
+  };
+}
+
+/** Applies the turn's changes to the request and finds its options. Resolves to false if `signal` cancelled it. */
+export async function planRequest(context: TurnContext, signal: CancellationSignal): Promise<boolean> {
+  const { state: previous, changes } = context;
+  const request = await buildRequest(context);
+
+  // A repeated "less climbing" searches again, because the options shown then become the baseline to beat.
+  if (
+    isSameRequest(request, previous.request) &&
+    !hasChange(changes, 'different', 'climb', 'accept_closest')
+  ) {
+    context.state = { ...previous, options: [...previous.options] };
+    context.notes.unshift(
+      'These walks are already planned that way.',
+      ...listShortfalls(request, previous.options).map(({ sentence }) => sentence),
+    );
+    return true;
+  }
+
+  const query = createQuery(context, request);
+  const result = await searchOptions(context, query, signal);
+  if (!result) return false;
+  context.notes = describePlan(context, query, result);
+  context.state = {
+    ...previous,
+    request,
+    options: result.options,
+    selectedOptionId: result.anchoredOptionId,
+    undoHistory: pushUndoEntry(previous),
+    lastLengthUnit: getLastLengthUnit(context),
+  };
+  return true;
+}

@@ -1,0 +1,63 @@
+import { filterChanges, findLastChange } from '@/engine/language/changeKinds';
+import type { Change, SmallTalk } from '@/types/changes';
+
+import type { TurnContext } from '../turn';
+import { answerQuestion } from './answerQuestion';
+import { CAVEAT_SENTENCES } from './caveatSentences';
+import { joinList } from './sentences';
+
+const MAX_QUOTED_RUN_COUNT = 3;
+const MAX_QUOTED_LENGTH = 40;
+
+/** In order of precedence, since a message gets at most one of these. */
+const SMALL_TALK_REPLIES: [SmallTalk, string][] = [
+  [
+    'help',
+    'Tell me how far and from where, such as “8 km loop from here finishing at a pub”. Then refine it: “shorter”, “less climbing”, “by the river”, “something else” or “undo”.',
+  ],
+  ['thanks', "You're welcome. Enjoy your walk."],
+  ['greeting', 'Hello. Tell me how far you would like to walk, and from where.'],
+  ['acknowledgement', 'Right you are.'],
+];
+
+function quoteText(text: string): string {
+  return `“${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}”`;
+}
+
+export function describeMissingPlace(text: string): string {
+  return `I couldn't find that place (${quoteText(text)}). Check the spelling, or try a nearby village or a postcode.`;
+}
+
+export function describeUnknownWords(changes: Change[]): string | null {
+  const quotes = filterChanges(changes, 'unknown')
+    .slice(0, MAX_QUOTED_RUN_COUNT)
+    .map(({ text }) => quoteText(text));
+  return quotes.length > 0 ? `I didn't understand ${joinList(quotes, 'or')}.` : null;
+}
+
+/** The reply to a message that neither changed nor asked anything. */
+function createFallbackReply({ state, changes }: TurnContext): string {
+  const unknown = findLastChange(changes, 'unknown');
+  if (unknown && state.pending?.question) return describeMissingPlace(unknown.text);
+
+  const kinds = filterChanges(changes, 'small_talk').map((change) => change.kind);
+  const [kind, reply] = SMALL_TALK_REPLIES.find(([candidate]) => kinds.includes(candidate)) ?? [];
+  if (reply && kind !== 'acknowledgement' && (!unknown || kind === 'help')) return reply;
+  if (reply && !unknown)
+    return `${reply} ${state.request ? 'Tap “Use this route” to save one, or tell me what to change.' : 'Tell me how far, and from where.'}`;
+
+  const examples = state.request ? '“shorter”, “less climbing” or “add a pub”' : '“8 km loop from here”';
+  return `${describeUnknownWords(changes) ?? "I didn't understand that."} Try something like ${examples}.`;
+}
+
+/** Returns the sentences for the turn's questions, caveats and unknown words. */
+export function answerRemarks(context: TurnContext): string[] {
+  const { changes, notes } = context;
+  const sentences = [
+    ...filterChanges(changes, 'question').map(({ subject }) => answerQuestion(context, subject)),
+    ...filterChanges(changes, 'caveat').map(({ caveat }) => CAVEAT_SENTENCES[caveat]),
+  ];
+  if (sentences.length === 0 && notes.length === 0) return [createFallbackReply(context)];
+  const unknownWords = describeUnknownWords(changes);
+  return unknownWords ? [...sentences, unknownWords] : sentences;
+}

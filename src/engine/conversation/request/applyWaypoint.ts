@@ -1,0 +1,123 @@
+import { getDistanceM } from '@/engine/geo/measure';
+import { listResultPlaces } from '@/engine/places/searchResults';
+import type { NamedPlaceChange } from '@/types/changes';
+import type { LatLon } from '@/types/geo';
+import type { Place } from '@/types/places';
+import type { RouteRequest, Waypoint } from '@/types/route';
+
+import { CAVEAT_SENTENCES } from '../reply/caveatSentences';
+import {
+  createDistantPlaceFailure,
+  createOutsideUkFailure,
+  createPlaceNotFoundFailure,
+} from '../reply/placeFailures';
+import { type TurnContext, TurnFailure } from '../turn';
+import { lookUpNearby } from './lookUpPlace';
+
+const MAX_WAYPOINT_COUNT = 5;
+const SAME_PLACE_TOLERANCE_M = 50;
+/** Beyond this, a pub of the same name is not the one that "the Castle" means. */
+const MAX_PREFERRED_VENUE_DISTANCE_M = 5000;
+
+function isSamePlace(first: LatLon | null | undefined, second: LatLon): boolean {
+  return Boolean(first && getDistanceM(first, second) < SAME_PLACE_TOLERANCE_M);
+}
+
+function removePlace(request: RouteRequest, place: Place): RouteRequest {
+  return {
+    ...request,
+    via: request.via.filter((waypoint) => !isSamePlace(waypoint, place)),
+    avoid: request.avoid.filter((waypoint) => !isSamePlace(waypoint, place)),
+    destination: isSamePlace(request.destination, place) ? null : request.destination,
+    finishPoi: isSamePlace(request.finishPoi?.position, place) ? null : request.finishPoi,
+  };
+}
+
+function appendWaypoint(waypoints: Waypoint[], waypoint: Waypoint): Waypoint[] {
+  if (waypoints.length < MAX_WAYPOINT_COUNT) return [...waypoints, waypoint];
+  throw new TurnFailure(
+    `I can pass or avoid up to ${MAX_WAYPOINT_COUNT} places on one walk. Remove one first.`,
+    [],
+    { question: null, changes: [] },
+  );
+}
+
+async function findWaypointPlace(
+  context: TurnContext,
+  { role, text }: NamedPlaceChange,
+  start: LatLon,
+): Promise<Place | null> {
+  const place = await lookUpNearby(context, text, start);
+  const prefersVenue = (role === 'finish' || role === 'stop') && /^the /i.test(text);
+  if (!prefersVenue) return place;
+  const venue = await lookUpNearby(context, text, start, ['pub', 'cafe']);
+  return venue && (!place || getDistanceM(start, venue) <= MAX_PREFERRED_VENUE_DISTANCE_M) ? venue : place;
+}
+
+async function createMissingPlaceFailure(
+  context: TurnContext,
+  request: RouteRequest,
+  change: NamedPlaceChange,
+): Promise<TurnFailure> {
+  const result = await context.services.geocoder.search(change.text, {
+    near: request.start,
+    exactOnly: true,
+  });
+  if (result.status === 'outside_uk') return createOutsideUkFailure(context);
+  const isKnown = listResultPlaces(result).length > 0;
+  return isKnown
+    ? createDistantPlaceFailure(context, change, request)
+    : createPlaceNotFoundFailure(context, change);
+}
+
+function addPlace(
+  context: TurnContext,
+  previous: RouteRequest,
+  role: NamedPlaceChange['role'],
+  place: Place,
+): RouteRequest {
+  const request = removePlace(previous, place);
+  const { kind, name, lat, lon, radiusM } = place;
+  const waypoint: Waypoint = { name, lat, lon, radiusM };
+  const containsStart = getDistanceM(request.start, place) <= radiusM;
+
+  if (role === 'avoid') {
+    // Rejecting the chosen pub or the previous start only takes that choice back.
+    if (request.finishPoi !== previous.finishPoi) return request;
+    if (containsStart) context.notes.push(`The walk starts in ${name}, so it can't avoid it.`);
+    if (containsStart || isSamePlace(context.state.request?.start, place)) return request;
+    return { ...request, avoid: appendWaypoint(request.avoid, waypoint) };
+  }
+  if (role === 'destination' || role === 'summit') return { ...request, destination: waypoint };
+  if (kind === 'pub' || kind === 'cafe') {
+    return {
+      ...request,
+      finishPoi: { kind, name, position: { lat, lon }, timing: role === 'finish' ? 'end' : 'midway' },
+    };
+  }
+  if (role !== 'via' && (containsStart || kind === 'region')) return request;
+  if (role === 'finish') context.notes.push(CAVEAT_SENTENCES.one_way);
+  return { ...request, via: appendWaypoint(request.via, waypoint) };
+}
+
+/** Adds a place other than the start to the request. Rejects with TurnFailure if a required one is not in reach. */
+export async function applyWaypoint(
+  context: TurnContext,
+  request: RouteRequest,
+  change: NamedPlaceChange,
+): Promise<RouteRequest> {
+  const place = await findWaypointPlace(context, change, request.start);
+  if (place) return addPlace(context, request, change.role, place);
+  if (change.isRequired) throw await createMissingPlaceFailure(context, request, change);
+  context.notes.push(`I don't know “${change.text}” near there, so I've left it out.`);
+  return request;
+}
+
+export async function removeWaypoint(
+  context: TurnContext,
+  request: RouteRequest,
+  text: string,
+): Promise<RouteRequest> {
+  const place = await lookUpNearby(context, text, request.start);
+  return place ? removePlace(request, place) : request;
+}

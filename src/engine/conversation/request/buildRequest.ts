@@ -1,0 +1,113 @@
+import { formatDistance } from '@/engine/format/units';
+import { getDistanceM } from '@/engine/geo/measure';
+import {
+  filterChanges,
+  findLastChange,
+  isFullRequest,
+  isLengthChange,
+  isWishChange,
+} from '@/engine/language/changeKinds';
+import { getPaceKmh } from '@/engine/routing/estimateMinutes';
+import type { Change } from '@/types/changes';
+import type { LatLon } from '@/types/geo';
+import type { RouteRequest } from '@/types/route';
+
+import type { TurnContext } from '../turn';
+import { applyDeadline } from './applyDeadline';
+import { applyLength, createDurationTarget, DEFAULT_DISTANCE_KM } from './applyLength';
+import { applyWaypoint, removeWaypoint } from './applyWaypoint';
+import { applyWish } from './applyWish';
+import { assertValidLength } from './lengthLimits';
+import { findStartChange, resolveStart, type Start } from './resolveStart';
+
+/** A start that moves less than this is the same place. */
+const SAME_START_TOLERANCE_M = 500;
+/** The reach of a request whose waypoints, and not a target, decide its length. */
+const OPEN_LENGTH_REACH_KM = 8;
+
+const DEFAULT_FIELDS: Omit<RouteRequest, keyof Start | 'id' | 'createdAt'> = {
+  shape: 'circular',
+  targetDistanceKm: null,
+  targetMinutes: null,
+  activity: 'walk',
+  climbPreference: 'any',
+  finishPoi: null,
+  bounds: {},
+  destination: null,
+  via: [],
+  avoid: [],
+  bearingDeg: null,
+  preferences: [],
+};
+
+/**
+ * Returns the place-bound wishes that survive a change of start: those still within reach, and none if the message
+ * is a full new request. A named pub that does not survive becomes any pub.
+ */
+function filterPlaceWishes(previous: RouteRequest, start: LatLon, changes: Change[]): Partial<RouteRequest> {
+  if (getDistanceM(previous.start, start) < SAME_START_TOLERANCE_M) return {};
+  const { targetDistanceKm, destination, finishPoi } = previous;
+  const reachKm = targetDistanceKm === null ? OPEN_LENGTH_REACH_KM : targetDistanceKm / 2;
+  const isKept = (place: LatLon): boolean =>
+    !isFullRequest(changes) && getDistanceM(start, place) <= reachKm * 1000;
+  return {
+    via: previous.via.filter(isKept),
+    avoid: previous.avoid.filter(isKept),
+    ...(destination && !isKept(destination) && { destination: null, shape: DEFAULT_FIELDS.shape }),
+    ...(finishPoi?.position &&
+      !isKept(finishPoi.position) && { finishPoi: { ...finishPoi, name: null, position: null } }),
+  };
+}
+
+async function applyChange(
+  context: TurnContext,
+  request: RouteRequest,
+  change: Change,
+): Promise<Partial<RouteRequest>> {
+  if (isWishChange(change)) return applyWish(request, change);
+  if (isLengthChange(change)) return applyLength(context, request, change);
+  if (change.type === 'remove_place') return removeWaypoint(context, request, change.text);
+  return change.type === 'place' && change.role !== 'start' ? applyWaypoint(context, request, change) : {};
+}
+
+function completeLength(context: TurnContext, request: RouteRequest): Partial<RouteRequest> {
+  const { state, changes, settings } = context;
+  const { destination, via, targetMinutes, targetDistanceKm } = request;
+  const hasNewDestination = destination !== null && destination.name !== state.request?.destination?.name;
+  if (hasNewDestination && !changes.some(isLengthChange))
+    return { targetDistanceKm: null, targetMinutes: null, bounds: {} };
+  // The activity may have changed the pace since the duration was stated.
+  if (targetMinutes !== null)
+    return createDurationTarget(targetMinutes, getPaceKmh(settings, request.activity));
+  if (targetDistanceKm !== null || destination || via.length > 0) return {};
+
+  context.notes.push(
+    `You didn't say how far, so I went for ${formatDistance(DEFAULT_DISTANCE_KM, settings.units)}.`,
+  );
+  return { targetDistanceKm: DEFAULT_DISTANCE_KM };
+}
+
+/** Applies the turn's changes, in order, to the request in force. Rejects with TurnFailure if it cannot be planned. */
+export async function buildRequest(context: TurnContext): Promise<RouteRequest> {
+  const { services, state, changes } = context;
+  const startChange = await findStartChange(context);
+  const start = await resolveStart(context, startChange);
+  let request: RouteRequest = {
+    ...DEFAULT_FIELDS,
+    ...(state.request && { ...state.request, ...filterPlaceWishes(state.request, start.start, changes) }),
+    ...start,
+    id: services.createId(),
+    createdAt: services.getCurrentTime().toISOString(),
+  };
+
+  // A timing can precede its pub ("finish at a pub"), so timings apply last.
+  const otherChanges = changes.filter((change) => change !== startChange && change.type !== 'poi_timing');
+  for (const change of [...otherChanges, ...filterChanges(changes, 'poi_timing')]) {
+    request = { ...request, ...(await applyChange(context, request, change)) };
+  }
+  request = { ...request, ...completeLength(context, request) };
+  const deadline = findLastChange(changes, 'deadline');
+  if (deadline) request = { ...request, ...applyDeadline(context, request, deadline) };
+  assertValidLength(context, request);
+  return request;
+}

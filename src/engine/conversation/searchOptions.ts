@@ -1,0 +1,50 @@
+import { hasChange } from '@/engine/language/changeKinds';
+import { getPaceKmh } from '@/engine/routing/estimateMinutes';
+import { getSearchRadiusKm, planRoutes } from '@/engine/routing/planRoutes';
+import type { LatLon } from '@/types/geo';
+import type { CancellationSignal, RoutingQuery, RoutingResult } from '@/types/routing';
+
+import { createNoPathDataFailure, createOfflineFailure, createRoutingFailure } from './reply/searchFailures';
+import type { TurnContext } from './turn';
+
+export type SearchQuery = Omit<RoutingQuery, 'paceKmh'>;
+export type SearchResult = Extract<RoutingResult, { status: 'ok' }>;
+
+/** The offline rule: planning needs a connection, a fresh cache of the area, or the user's choice of the bundle. */
+async function isPlanningAllowed(
+  { services, changes }: TurnContext,
+  center: LatLon,
+  radiusKm: number,
+): Promise<boolean> {
+  return (
+    services.isOnline() ||
+    hasChange(changes, 'use_bundle') ||
+    services.graphCache.hasFreshArea(center, radiusKm)
+  );
+}
+
+/** Resolves to null if `signal` cancelled the search, and rejects with TurnFailure if there is no route. */
+export async function searchOptions(
+  context: TurnContext,
+  query: SearchQuery,
+  signal: CancellationSignal,
+): Promise<SearchResult | null> {
+  const { services, settings } = context;
+  const { request } = query;
+  const radiusKm = getSearchRadiusKm(request);
+  if (!(await isPlanningAllowed(context, request.start, radiusKm))) throw createOfflineFailure(context);
+  if (signal.aborted) return null;
+
+  const graph = await services.pathSource.fetchWays(request.start, radiusKm);
+  if (graph.edgeCount === 0) throw createNoPathDataFailure(context, request);
+  // A failed cache write only affects later offline planning, so it must not fail this search.
+  await services.graphCache.recordArea(request.start, radiusKm).catch(() => undefined);
+
+  const result = await planRoutes(
+    graph,
+    { ...query, paceKmh: getPaceKmh(settings, request.activity) },
+    signal,
+  );
+  if (result.status === 'failed') throw createRoutingFailure(context, query, result);
+  return result.status === 'ok' ? result : null;
+}

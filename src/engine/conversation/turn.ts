@@ -1,0 +1,38 @@
+import type { Change } from '@/types/changes';
+import type { ChipAction, ConversationState, PendingChanges, PlannerServices } from '@/types/chat';
+import type { RouteOption } from '@/types/route';
+import type { Settings } from '@/types/settings';
+
+/** A plain string is parsed like any typed message. */
+export type Chip = string | ChipAction;
+
+export interface TurnContext {
+  services: PlannerServices;
+  settings: Settings;
+  state: ConversationState;
+  changes: Change[];
+  /** Each step appends the sentences and chips that a successful reply must include. */
+  notes: string[];
+  extraChips: Chip[];
+}
+
+export interface TurnOutcome {
+  status: 'planned' | 'answered' | 'failed';
+  reply: string;
+  chips: Chip[];
+  stateUpdate: Partial<ConversationState>;
+  newOptions: RouteOption[];
+}
+
+/** Ends a turn with `reply`, leaving the request and the options unchanged. */
+export class TurnFailure extends Error {
+  override name = 'TurnFailure';
+
+  constructor(
+    readonly reply: string,
+    readonly chips: Chip[] = [],
+    readonly pending: PendingChanges | null = null,
+  ) {
+    super(reply);
+  }
+}

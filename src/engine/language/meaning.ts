@@ -1,0 +1,103 @@
+import type { Amount, Change, LengthUnit, PlaceRole } from '@/types/changes';
+
+/** The user's attitude to a topic: "hills", "no hills", "hills are fine", "forget hills", "is it hilly?". */
+export type Stance = 'requested' | 'rejected' | 'accepted' | 'withdrawn' | 'asked';
+
+/** The changes that a phrase yields under each stance. */
+export type Topic = Record<Stance, Change[]>;
+
+/** A phrase that may introduce a place name, with how reliably it does. */
+export interface PlaceCue {
+  role: PlaceRole;
+  strength: 'certain' | 'likely' | 'possible';
+}
+
+export type BoundSide = 'min' | 'max';
+
+/** A phrase has every field that any vocabulary entry gives it; each rule reads the fields it needs. */
+export interface Meaning {
+  topic?: Topic;
+  /** A common noun for something on the ground ("lake", "pub"), which is not a place name on its own. */
+  isFeature?: boolean;
+  /** A negation extends over "and" to this topic: "no roads and hills". */
+  isDrawback?: boolean;
+  /** "Walk" or "route", which often only refers to the options shown. */
+  isGenericNoun?: boolean;
+  /** A topic that leaves the current stance to the next one: "finish at" in "don't finish at a pub". */
+  isModifier?: boolean;
+  /** Completes the topic before it: "bits" in "steep bits are fine". */
+  isPartNoun?: boolean;
+  stance?: Stance;
+  /** Applies to the preceding topics: "stiles are fine". */
+  trailingStance?: Stance;
+  cue?: PlaceCue;
+  grammar?: 'definite' | 'indefinite' | 'and' | 'or' | 'comma' | 'boundary';
+  /** Never occurs inside a place name, so a candidate name ends before it. */
+  endsName?: boolean;
+  number?: number;
+  /** "A", "one", "a few": a length only when a unit follows. */
+  needsUnit?: boolean;
+  /** `m` may be miles, minutes or metres. */
+  unit?: { name: LengthUnit | 'm'; factor: number };
+  /** A unit that means one of itself without a number: "another mile". */
+  isSingular?: boolean;
+  /** Carries no meaning, and may stand between a number and its unit: "5 or so miles". */
+  isHedge?: boolean;
+  isRangeLink?: boolean;
+  isPercent?: boolean;
+  /** `available` is both a maximum and the target: "I've got two hours". */
+  bound?: BoundSide | 'available';
+  trailingBound?: BoundSide | 'available';
+  /** Makes the following amount relative: "cut 2 km". */
+  sign?: 1 | -1;
+  /** Makes the preceding amount relative: "2 km longer". */
+  trailingSign?: 1 | -1;
+  /** The adjacent amount measures this, and not the walk's length: "300 m of ascent", "10 miles away". */
+  measure?: 'climb' | 'travel';
+  degree?: 'small' | 'large';
+  /** `deadline` introduces a clock time to be back by; `am` and `pm` follow any clock time. */
+  clock?: 'deadline' | 'am' | 'pm' | 'oclock';
+}
+
+/** A run of tokens that has one meaning. */
+export interface Term extends Meaning {
+  /** The normalised text of its tokens. */
+  text: string;
+  /** Token indexes; `endIndex` is exclusive. */
+  startIndex: number;
+  endIndex: number;
+  /** `corrected` matched the vocabulary only after a spelling correction. */
+  match: 'exact' | 'corrected' | 'unknown';
+  /** One amount, or the two ends of a range. */
+  amounts?: Amount[];
+  isPlace?: boolean;
+}
+
+/**
+ * A pattern is a sequence of space-separated slots. A slot lists its words with `|`, and ends in `?` if it is
+ * optional; the first slot is never optional. Words are written as the tokeniser normalises them ("dont").
+ */
+export interface VocabularyEntry {
+  meaning: Meaning;
+  patterns: string[];
+}
+
+/** The type of the change that `term` yields when requested. */
+export function getTopicType(term: Term | undefined): Change['type'] | undefined {
+  return term?.topic?.requested[0]?.type;
+}
+
+export function definePhrases(meaning: Meaning, ...patterns: string[]): VocabularyEntry {
+  return { meaning, patterns };
+}
+
+/** By default, accepting or asking about a topic requests it, and withdrawing it rejects it. */
+export function createTopic(requested: Change[], overrides: Partial<Topic> = {}): Topic {
+  const rejected = overrides.rejected ?? [];
+  return { requested, rejected, accepted: requested, withdrawn: rejected, asked: requested, ...overrides };
+}
+
+/** A topic that yields the same changes under every stance. */
+export function createFixedTopic(...changes: Change[]): Topic {
+  return createTopic(changes, { rejected: changes });
+}

@@ -1,0 +1,23 @@
+import type { Change } from '@/types/changes';
+
+import { markPlaces, type PlaceContext } from './markPlaces';
+import { matchStandalonePhrase } from './matchTerms';
+import { mergeQuantities } from './rules/mergeQuantities';
+import { readChanges } from './rules/readChanges';
+import { tokenise } from './tokenise';
+
+export interface ParseContext extends PlaceContext {
+  /** True when there are options to ask about; otherwise "is there a pub walk?" is a request. */
+  hasOptions: boolean;
+}
+
+export async function parseMessage(rawText: string, context: ParseContext): Promise<Change[]> {
+  const text = rawText.normalize('NFC').replace(/\s+/g, ' ');
+  const tokens = tokenise(text);
+  if (tokens.length === 0) return [];
+  const standaloneChanges = matchStandalonePhrase(tokens);
+  if (standaloneChanges) return standaloneChanges;
+
+  const terms = await markPlaces(text, tokens, context);
+  return readChanges(mergeQuantities(terms), context.hasOptions);
+}

@@ -1,0 +1,100 @@
+import type { Change } from '@/types/changes';
+
+import { filterChanges, hasChange, isLengthChange, isStartChange } from '../changeKinds';
+import { getTopicType, type Term } from '../meaning';
+import { readQuantities } from './readQuantities';
+import { readTopics } from './readTopics';
+
+/** A message states one length: an amount outranks a size ("short"), which outranks a step ("shorter"). */
+function chooseVagueLength(topicChanges: Change[], quantityChanges: Change[]): Change[] {
+  if (quantityChanges.some(isLengthChange)) {
+    // "A short walk, under 2 hours" keeps its size when the amounts only set a maximum.
+    const hasOnlyMaximum = filterChanges(quantityChanges, 'length').some(
+      (length) => !length.target && length.minimums.length === 0,
+    );
+    return hasOnlyMaximum ? filterChanges(topicChanges, 'size').slice(0, 1) : [];
+  }
+  const [size] = filterChanges(topicChanges, 'size');
+  // "Too long, make it much shorter" is one step, and the request follows the complaint.
+  return size ? [size] : filterChanges(topicChanges, 'scale').slice(-1);
+}
+
+/** "Walk" sets the activity in a full request or on its own, but not in "a shorter walk". */
+function readGenericNouns(terms: Term[], changes: Change[]): Change[] {
+  const isFullRequest = changes.some(isStartChange) || hasChange(changes, 'length');
+  const isOnlyRequest = changes.every(
+    (change) => change.type === 'small_talk' && ['greeting', 'help'].includes(change.kind),
+  );
+  if (!isFullRequest && !isOnlyRequest) return [];
+  return terms.flatMap((term, index) =>
+    term.isGenericNoun && terms[index - 1]?.grammar !== 'definite' ? (term.topic?.requested ?? []) : [],
+  );
+}
+
+/** "To X" with no shape is a one-way request, which is offered as a there-and-back. */
+function readImpliedShape(changes: Change[]): Change[] {
+  const hasDestination = filterChanges(changes, 'place').some((place) => place.role === 'destination');
+  if (!hasDestination || hasChange(changes, 'shape')) return [];
+  return [
+    { type: 'shape', shape: 'out_and_back' },
+    { type: 'caveat', caveat: 'one_way' },
+  ];
+}
+
+function readUnknownWords(terms: Term[]): Change[] {
+  const runs: string[] = [];
+  terms.forEach((term, index) => {
+    if (term.match !== 'unknown') return;
+    runs.push(terms[index - 1]?.match === 'unknown' ? `${runs.pop()} ${term.text}` : term.text);
+  });
+  return runs.map((text) => ({ type: 'unknown', text }));
+}
+
+/** With no options to choose from, "the flattest" is a wish and "the first" means nothing. */
+function convertSelection(change: Change): Change[] {
+  if (change.type !== 'select') return [change];
+  if (change.selector === 'flattest') return [{ type: 'climb', preference: 'less' }];
+  return change.selector === 'hilliest' ? [{ type: 'climb', preference: 'more' }] : [];
+}
+
+/** Removes each "on the way" or "at the end" but the one nearest the pub or café, since the others time other things. */
+function removeUnrelatedTimings(terms: Term[]): Term[] {
+  const timings = terms.filter((term) => getTopicType(term) === 'poi_timing');
+  const stopIndex = terms.findLastIndex((term) => getTopicType(term) === 'poi');
+  const hasOtherSubject = terms.some((term) => term.topic && !term.isModifier && !term.isGenericNoun);
+  const getDistance = (term: Term): number => Math.abs(terms.indexOf(term) - stopIndex);
+  const [nearest] =
+    stopIndex < 0 && hasOtherSubject
+      ? []
+      : [...timings].reverse().sort((first, second) => getDistance(first) - getDistance(second));
+  return terms.filter((term) => term === nearest || !timings.includes(term));
+}
+
+export function readChanges(terms: Term[], hasOptions: boolean): Change[] {
+  const quantityChanges = readQuantities(terms);
+  const isNewSearch = terms.some((term) =>
+    term.topic?.requested.some(
+      (change) => change.type === 'start_here' || (change.type === 'place' && isStartChange(change)),
+    ),
+  );
+  const allowsQuestions = hasOptions && !isNewSearch && quantityChanges.length === 0;
+  const topicChanges = readTopics(removeUnrelatedTimings(terms), allowsQuestions).flatMap((change) =>
+    isNewSearch ? convertSelection(change) : [change],
+  );
+  // Length comes last, because a duration converts at the pace of the message's activity.
+  const changes = [
+    ...topicChanges.filter((change) => change.type !== 'size' && change.type !== 'scale'),
+    ...chooseVagueLength(topicChanges, quantityChanges),
+    ...quantityChanges,
+  ];
+  const unknownWords = readUnknownWords(terms);
+  return [
+    ...readGenericNouns(
+      terms,
+      hasOptions ? [...changes, ...unknownWords] : changes.filter((change) => change.type !== 'caveat'),
+    ),
+    ...readImpliedShape(changes),
+    ...changes,
+    ...unknownWords,
+  ];
+}

@@ -1,0 +1,72 @@
+export interface Token {
+  /** `location` is a postcode, a grid reference or a pair of coordinates. */
+  type: 'location' | 'number' | 'word' | 'symbol';
+  /** Lower case, without apostrophes; for a number, its decimal value. */
+  text: string;
+  /** Character offsets into the tokenised text. */
+  startOffset: number;
+  endOffset: number;
+}
+
+const LOCATION_PATTERNS = [
+  /-?\b\d{2}\.\d+ ?°? ?[ns]?(?: ?, ?| )[-−–]?\d{1,3}\.\d+(?: ?°)?(?: ?[ew]\b)?/,
+  /\b\d{2}°[\d .'′’"″”]*[ns][, ]*\d{1,3}°[\d .'′’"″”]*[ew]\b/,
+  /\b(?:[ns][a-z]|h[l-z]|t[abfglmqrvw]) ?(?:\d{5},? \d{5}|\d{4},? \d{4}|\d{3},? \d{3}|\d\d \d\d|(?:\d\d){2,5})\b/,
+  /\b[a-z]{1,2}\d[a-z\d]? ?\d[abd-hjlnp-uw-z]{2}\b/,
+];
+const NUMBER_PATTERN = /\d{1,3}(?:,\d{3})+(?!\d)|1\/[24](?!\d)|3\/4(?= (?:of|h))|\d+(?:[.,]\d+)?|[½¼¾]/;
+/** Ordinals, postcode districts and road numbers count as words. */
+const WORD_PATTERN = /\b(?:1st|2nd|3rd)\b|\b[a-z]{1,2}\d{1,4}[a-j]?\b|[a-zÀ-ÖØ-öø-ɏḀ-ỿ]+(?:['’‘`´ʼ][a-z]+)*/;
+const SYMBOL_PATTERN = /[,.;:!?()&+%/<>–—-]/;
+
+const TOKEN_TYPES: Token['type'][] = ['location', 'word', 'number', 'symbol'];
+const TOKEN_PATTERN = new RegExp(
+  [LOCATION_PATTERNS, [WORD_PATTERN], [NUMBER_PATTERN], [SYMBOL_PATTERN]]
+    .map((patterns) => `(${patterns.map((pattern) => pattern.source).join('|')})`)
+    .join('|'),
+  'gi',
+);
+
+const ROAD_NUMBER_PATTERN = /^(a\d{1,4}|b\d{3,4})$/;
+const FRACTIONS: Record<string, string> = {
+  '½': '0.5',
+  '¼': '0.25',
+  '¾': '0.75',
+  '1/2': '0.5',
+  '1/4': '0.25',
+  '3/4': '0.75',
+};
+
+function normaliseToken(type: Token['type'], source: string): string {
+  if (type === 'number') return FRACTIONS[source] ?? source.replace(/,(?=\d{3})/g, '').replace(',', '.');
+  if (type === 'symbol') return source.replace('&', 'and').replace(/[–—]/, '-');
+  return source
+    .toLowerCase()
+    .replace(/['’‘`´ʼ]/g, '')
+    .replace(/[éè]/g, 'e')
+    .replace(ROAD_NUMBER_PATTERN, 'road');
+}
+
+/** True for the hyphens of "off-road" and "5-mile", but not for those of "4-6" or "Edale - no hills". */
+function isJoiningHyphen(token: Token, previous: Token | undefined, next: Token | undefined): boolean {
+  return (
+    token.text === '-' &&
+    previous?.endOffset === token.startOffset &&
+    next?.startOffset === token.endOffset &&
+    next.type === 'word'
+  );
+}
+
+/** `text` must have single spaces. Emoji, quotation marks and other scripts yield no token. */
+export function tokenise(text: string): Token[] {
+  const tokens = [...text.matchAll(TOKEN_PATTERN)].map((match): Token => {
+    const type = TOKEN_TYPES[match.slice(1).findIndex(Boolean)];
+    return {
+      type,
+      text: normaliseToken(type, match[0]),
+      startOffset: match.index,
+      endOffset: match.index + match[0].length,
+    };
+  });
+  return tokens.filter((token, index) => !isJoiningHyphen(token, tokens[index - 1], tokens[index + 1]));
+}

@@ -1,0 +1,22 @@
+import type { VocabularyEntry } from '../meaning';
+import { CAVEAT_VOCABULARY } from './caveats';
+import { COMMAND_VOCABULARY } from './commands';
+import { FILLER_VOCABULARY } from './fillers';
+import { GRAMMAR_VOCABULARY } from './grammar';
+import { LENGTH_VOCABULARY } from './length';
+import { NUMBER_VOCABULARY } from './numbers';
+import { PLACE_VOCABULARY } from './places';
+import { PREFERENCE_VOCABULARY } from './preferences';
+import { WISH_VOCABULARY } from './wishes';
+
+export const VOCABULARY: VocabularyEntry[] = [
+  ...PLACE_VOCABULARY,
+  ...WISH_VOCABULARY,
+  ...LENGTH_VOCABULARY,
+  ...NUMBER_VOCABULARY,
+  ...PREFERENCE_VOCABULARY,
+  ...GRAMMAR_VOCABULARY,
+  ...COMMAND_VOCABULARY,
+  ...CAVEAT_VOCABULARY,
+  ...FILLER_VOCABULARY,
+];

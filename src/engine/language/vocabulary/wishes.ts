@@ -1,0 +1,235 @@
+import type { Change } from '@/types/changes';
+import type { Activity, ClimbPreference, PoiKind, RouteShape } from '@/types/route';
+
+import { createFixedTopic, createTopic, definePhrases, type Topic, type VocabularyEntry } from '../meaning';
+import { FINISH_CUE_PATTERN, STOP_CUE_PATTERN } from './places';
+
+const RETURN = 'back|return|returning|returns|home';
+const PUB = 'pub|pubs|inn|boozer|tavern|bar|alehouse|hostelry|gastropub';
+const CAFE = 'cafe|cafes|caff|tearoom|tearooms|teashop|coffeeshop|bakery';
+const ANY_CLIMB: Change = { type: 'climb', preference: 'any' };
+const LESS_CLIMB: Change = { type: 'climb', preference: 'less' };
+const MORE_CLIMB: Change = { type: 'climb', preference: 'more' };
+
+function createShapeTopic(shape: RouteShape, opposite: RouteShape): Topic {
+  return createTopic([{ type: 'shape', shape }], {
+    rejected: [{ type: 'shape', shape: opposite }],
+    asked: [{ type: 'question', subject: 'shape' }],
+  });
+}
+
+function createActivityTopic(activity: Activity): Topic {
+  return createTopic([{ type: 'activity', activity }], {
+    rejected: [{ type: 'activity', activity: 'walk' }],
+  });
+}
+
+function createClimbTopic(
+  requested: ClimbPreference,
+  rejected: ClimbPreference,
+  accepted: ClimbPreference,
+): Topic {
+  return {
+    requested: [{ type: 'climb', preference: requested }],
+    rejected: [{ type: 'climb', preference: rejected }],
+    accepted: [{ type: 'climb', preference: accepted }],
+    withdrawn: [ANY_CLIMB],
+    asked: [{ type: 'question', subject: 'climb' }],
+  };
+}
+
+function createPoiTopic(kind: PoiKind): Topic {
+  return createTopic([{ type: 'poi', kind }], {
+    rejected: [{ type: 'remove_poi', kind }],
+    asked: [{ type: 'question', subject: kind }],
+  });
+}
+
+export const WISH_VOCABULARY: VocabularyEntry[] = [
+  definePhrases(
+    { topic: createShapeTopic('circular', 'out_and_back') },
+    'circular|circulars|loop|loops|looped|looping|circuit|circle|roundtrip|horseshoe|lap|circ',
+    'round trip|walk|route',
+    `${RETURN} by|on|via? a? different|another way|route|path`,
+    `and come|coming? ${RETURN} by|on|via? a? different|another way|route|path`,
+    'different|another way|route|path back|home',
+    'ends|end|ending|finishes|finish|finishing|back up|to? where it|i|we starts|start|started|began',
+  ),
+  definePhrases(
+    { topic: createShapeTopic('out_and_back', 'circular') },
+    'there|out|their and|n|+|/? back again?',
+    'and then? straight|come? back again?',
+    'and return',
+    'up and back down?',
+    `${RETURN} by|on? the? same way|route|path`,
+    `${RETURN} the way i|we came`,
+    'same way|route|path back|home',
+    'retrace|retracing|retraces my|our|your|the? steps?',
+    'double|doubling back',
+    'backtrack|backtracking',
+    'return trip|walk|journey',
+  ),
+  definePhrases(
+    {
+      topic: createTopic(
+        [
+          { type: 'shape', shape: 'out_and_back' },
+          { type: 'caveat', caveat: 'one_way' },
+        ],
+        { rejected: [{ type: 'shape', shape: 'circular' }] },
+      ),
+    },
+    'linear|oneway',
+    'one|1 way',
+    'point to point',
+    'a to b',
+    'bus|train|taxi|lift back|home',
+  ),
+
+  definePhrases(
+    { topic: createActivityTopic('run') },
+    'run|runs|running|runner|jog|jogs|jogging|trailrun|runnable|parkrun',
+    'trail|fell run|runs|running',
+  ),
+  definePhrases(
+    { topic: createActivityTopic('hike') },
+    'hike|hikes|hiking|trek|trekking|yomp|hillwalk|hillwalking|fellwalk|fellwalking',
+    'hill|fell|mountain walk|walking',
+  ),
+  definePhrases(
+    { topic: createTopic([{ type: 'activity', activity: 'walk' }]) },
+    'stroll|strolls|amble|wander|ramble|rambling|saunter|potter|mooch|bimble|dander|daunder|pootle|stomp',
+    'walk|walking it|instead',
+    'it|that|as|just|to a walk',
+    'rather|just|ill|well|im|were|be walk|walking',
+  ),
+  definePhrases(
+    { topic: createTopic([{ type: 'activity', activity: 'walk' }]), isGenericNoun: true },
+    'walk|walks|walking|walkies',
+  ),
+  definePhrases(
+    { topic: createTopic([{ type: 'plan' }]), isGenericNoun: true },
+    'route|routes|plan|trail|trails|path|paths|outing|somewhere|something|anything|anywhere|ideas|suggestions|suggest|recommend|exercise',
+    'stretch my|our|the legs',
+    'fresh air',
+  ),
+
+  definePhrases(
+    { topic: createClimbTopic('less', 'more', 'less') },
+    'flat|flattish|flatish|level|easy|easyish|gentle|leisurely|relaxed|relaxing|undemanding|easygoing|lowland|beginner|beginners',
+    'low level',
+  ),
+  definePhrases(
+    { topic: createTopic([LESS_CLIMB]) },
+    'flatter|easier|gentler|flatten|leveller',
+    'stay|keep|staying it? low',
+    'in|to|along the valley floor|bottom?',
+  ),
+  definePhrases(
+    { topic: createFixedTopic(LESS_CLIMB) },
+    'knee|knees|hip|hips|unfit|arthritis|elderly',
+    'not very|that|too? fit',
+    'out of shape|breath|condition',
+    'without|not|dont overdoing|overdo it',
+    'older walkers|people|legs',
+  ),
+  definePhrases(
+    { topic: createClimbTopic('more', 'less', 'any'), isFeature: true, isDrawback: true },
+    'hill|hills|hilly|climb|climbs|climbing|ascent|ascents|uphill|uphills|steep|steepness|incline|inclines|slope|slopes|gradient|gradients|elevation|vert|height|descent|descents',
+    'strenuous|tough|hard|difficult|challenging|challenge|demanding|taxing|arduous|tiring|energetic|undulating|lumpy|mountainous|mountain|mountains|fells|workout|slog',
+    'up|ups and down|downs',
+    'elevation|height gain',
+    'high ground',
+  ),
+  definePhrases(
+    { measure: 'climb' },
+    'climb|climbing|ascent|elevation|vert|height|gain|uphill',
+    'elevation|height gain',
+  ),
+  definePhrases(
+    { topic: createTopic([MORE_CLIMB]) },
+    'hillier|steeper|harder|tougher|higher|lumpier',
+    'leg|thigh|calf|lung burner|buster',
+    'heart|blood pumping|going|racing',
+  ),
+  definePhrases(
+    { topic: createFixedTopic(ANY_CLIMB) },
+    'any amount of climb|climbing|ascent',
+    'any terrain|gradient',
+    'flat or hilly',
+    'hilly or flat|not',
+  ),
+
+  definePhrases(
+    { topic: createPoiTopic('pub'), isFeature: true },
+    PUB,
+    `nearest|closest|local|village|country|good|nice|decent|cosy|proper ${PUB}`,
+    'public house',
+    'watering hole',
+    'beer garden',
+  ),
+  definePhrases(
+    { topic: createPoiTopic('pub') },
+    'pint|pints|beer|beers|ale|ales|cider|lager|shandy|wine|bevvy',
+    'swift half',
+    'cold one',
+    'sunday roast',
+  ),
+  definePhrases(
+    { topic: createPoiTopic('cafe'), isFeature: true },
+    CAFE,
+    `nearest|closest|local|village|good|nice|decent|cosy|little ${CAFE}`,
+    'tea|coffee room|rooms|shop|shops|house',
+  ),
+  definePhrases(
+    { topic: createPoiTopic('cafe') },
+    'coffee|coffees|tea|cuppa|brew|cake|cakes|scone|scones|latte|cappuccino|brunch|icecream',
+    'ice cream|creams',
+    'cream tea',
+    'flat white',
+    'hot chocolate|drink',
+    'bacon butty|sarnie|roll|sandwich',
+    'fry up',
+  ),
+  definePhrases(
+    {
+      topic: createTopic([{ type: 'poi', kind: null }], {
+        rejected: [{ type: 'remove_poi', kind: null }],
+        asked: [{ type: 'question', subject: 'pub' }],
+      }),
+    },
+    'food|refreshments|refreshment|meal|drink|drinks|eat|bite|snack|grub|restaurant',
+    'somewhere|stop|stopping|place off? for lunch|dinner|breakfast',
+    'with|and|then|have|get|grab lunch|dinner|breakfast',
+    'lunch stop',
+  ),
+  definePhrases(
+    { topic: createTopic([{ type: 'poi', kind: null }]), cue: { role: 'stop', strength: 'likely' } },
+    'lunch|dinner|breakfast at|in',
+  ),
+  definePhrases(
+    { topic: createFixedTopic({ type: 'remove_poi', kind: null }, { type: 'poi', kind: 'pub' }) },
+    'any old? pub will|is do|fine',
+  ),
+  definePhrases(
+    { topic: createFixedTopic({ type: 'remove_poi', kind: null }) },
+    'no|without stops|stop|stopping',
+  ),
+  definePhrases(
+    { topic: createTopic([{ type: 'poi_timing', timing: 'end' }]), isModifier: true },
+    FINISH_CUE_PATTERN,
+    'finish|finishes|finishing|end|ends|ending with?',
+    'afterwards',
+    'at|near|towards the end|finish',
+  ),
+  definePhrases(
+    { topic: createTopic([{ type: 'poi_timing', timing: 'midway' }]), isModifier: true },
+    STOP_CUE_PATTERN,
+    'stop|stopping|break|halfway|midway|partway|enroute|pitstop',
+    'half|mid|part way round|through|along?',
+    'on|along the way round?',
+    'en|on route',
+    'in the middle',
+    'mid walk',
+  ),
+];
