@@ -1,9 +1,15 @@
+import { types } from 'node:util';
+
 /** A failure caused by the build's inputs or options. The command prints it without a stack trace. */
 export class DataBuildError extends Error {
   override name = 'DataBuildError';
 }
 
+export function getErrorMessage(error: unknown): string {
+  return types.isNativeError(error) ? error.message : String(error);
+}
+
 export function createCorruptSourceError(filePath: string, cause: unknown): DataBuildError {
-  const detail = cause instanceof Error ? cause.message : String(cause);
-  return new DataBuildError(`${filePath} is truncated or corrupt (${detail}). Download it again.`, { cause });
+  const message = `${filePath} is truncated or corrupt (${getErrorMessage(cause)}). Delete it and download it again.`;
+  return new DataBuildError(message, { cause });
 }

@@ -31,18 +31,15 @@ export interface EdgeShape {
   elevation: number[] | null;
 }
 
-/**
- * The undirected walkable network of one area, in columnar form. It holds no forbidden edge:
- * the compiler drops private ways, scrambles and tidal sands. Codes are in `@/engine/graph/edgeCodes`.
- */
-export interface PathGraph {
-  /** Origin of the local projection: `createProjection(origin)` maps positions to `nodeX`, `nodeY`. */
-  origin: LatLon;
-  hasElevation: boolean;
+export interface GraphNodes {
   nodeCount: number;
   nodeX: Float32Array;
   nodeY: Float32Array;
   nodeElevationM: Int16Array;
+}
+
+/** Codes are in `@/engine/graph/edgeCodes`. An edge joins two different nodes and is at most about 400 m long. */
+export interface GraphEdges {
   edgeCount: number;
   edgeFrom: Int32Array;
   edgeTo: Int32Array;
@@ -53,9 +50,22 @@ export interface PathGraph {
   edgeKind: Uint8Array;
   edgeAccess: Uint8Array;
   edgeFlags: Uint16Array;
+}
+
+/**
+ * The undirected walkable network of one area, in columnar form. It holds no forbidden edge:
+ * the compiler drops private ways, scrambles and tidal sands.
+ */
+export interface PathGraph extends GraphNodes, GraphEdges {
+  /** Origin of the local projection: `createProjection(origin)` maps positions to `nodeX`, `nodeY`. */
+  origin: LatLon;
+  hasElevation: boolean;
+  /** A lake, river, wood or park appears once for each place where a path passes it. */
   features: GraphFeature[];
   /** Decodes lazily, so call it only for the edges of final routes. */
   getEdgeShape(edgeIndex: number): EdgeShape;
+  /** Whether the straight line between two positions crosses the centre line of a river or canal. */
+  isAcrossWater(from: LatLon, to: LatLon): boolean;
 }
 
 export interface PathSource {

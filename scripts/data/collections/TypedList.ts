@@ -1,27 +1,30 @@
-type NumericArray = Float64Array | Int32Array;
+type NumericArray = Float64Array | Int32Array | Uint8Array;
 
 const INITIAL_CAPACITY = 1024;
 
 /** A growable typed array. Its contents live outside the JavaScript heap, which a national build would exceed. */
 export class TypedList<Values extends NumericArray> {
-  /** Backing storage; only the first `length` values are meaningful, and `push` may replace it. */
+  /** Backing storage; only the first `length` values are meaningful, and a write may replace it. */
   values: Values;
   length = 0;
 
-  constructor(
-    private readonly ArrayType: new (length: number) => Values,
-    capacity = INITIAL_CAPACITY,
-  ) {
-    this.values = new ArrayType(Math.max(capacity, INITIAL_CAPACITY));
+  constructor(private readonly ArrayType: new (length: number) => Values) {
+    this.values = new ArrayType(INITIAL_CAPACITY);
   }
 
   push(value: number): void {
-    if (this.length === this.values.length) {
-      const grown = new this.ArrayType(this.length * 2);
-      grown.set(this.values);
+    this.set(this.length, value);
+  }
+
+  /** Extends the list with zeros if `index` is past its end. */
+  set(index: number, value: number): void {
+    if (index >= this.values.length) {
+      const grown = new this.ArrayType(index * 2);
+      grown.set(this.toArray());
       this.values = grown;
     }
-    this.values[this.length++] = value;
+    this.values[index] = value;
+    if (index >= this.length) this.length = index + 1;
   }
 
   /** A view of the contents, not a copy. */

@@ -25,6 +25,8 @@ export interface Terrain {
   getGridElevationM(easting: number, northing: number): number;
 }
 
+export const NO_TERRAIN: Terrain = { getElevationM: () => NaN, getGridElevationM: () => NaN };
+
 /** geodesy's parser is not used because it rejects OV00, a real tile. */
 function getTileIndex(entryName: string): number {
   const [majorLetter, minorLetter, eastDigit, northDigit] = path.basename(entryName).toUpperCase();

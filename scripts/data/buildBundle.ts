@@ -1,0 +1,43 @@
+import { BUNDLE_FORMAT_VERSION } from '@/engine/bundle/blockFormat';
+import type { BundleManifest } from '@/types/bundle';
+
+import { loadCompiler } from './compiler/loadCompiler';
+import type { ProgressListener } from './compiler/messages';
+import { assertReplaceable, findIntactBundle, writeBundleDirectory } from './output/bundleDirectory';
+import { computeBundleId } from './output/computeBundleId';
+import { describeSources } from './output/describeSources';
+import type { SourceFiles } from './sources/sourceFiles';
+
+export interface BundleOptions {
+  sourceFiles: SourceFiles;
+  outputDirectory: string;
+  isSynthetic?: boolean;
+  onProgress?: ProgressListener;
+}
+
+/**
+ * Builds a bundle, unless `outputDirectory` already holds an intact one from the same sources and compiler.
+ * Rejects with DataBuildError for bad sources or a directory with other contents, and then changes nothing.
+ */
+export async function ensureBundle(
+  options: BundleOptions,
+): Promise<{ manifest: BundleManifest; wasBuilt: boolean }> {
+  const { sourceFiles, outputDirectory, isSynthetic = false, onProgress } = options;
+  const input = { sourceFiles, isSynthetic };
+  const compiler = await loadCompiler();
+  const bundleId = await computeBundleId(input, compiler.code);
+  const existingManifest = await findIntactBundle(outputDirectory, bundleId);
+  if (existingManifest) return { manifest: existingManifest, wasBuilt: false };
+
+  assertReplaceable(outputDirectory);
+  const description = await describeSources(input);
+  const files = await compiler.run(input, onProgress);
+  const manifest = {
+    formatVersion: BUNDLE_FORMAT_VERSION,
+    bundleId,
+    ...description,
+    fileNames: [...files.keys()].sort(),
+  };
+  writeBundleDirectory(outputDirectory, manifest, files);
+  return { manifest, wasBuilt: true };
+}

@@ -1,0 +1,94 @@
+import { getCellAddress } from '@/engine/graph/cellGrid';
+import { crossesAnySegment, type PlanePoint } from '@/engine/graph/crossesAnySegment';
+import type { FeatureKind } from '@/types/graph';
+
+import { EdgeTrait } from '../rules/edgeAttributes';
+import { PointGrid } from '../spatial/PointGrid';
+import { countDegrees } from './Adjacency';
+import type { EdgeList } from './EdgeList';
+import type { FeaturePoint } from './FeatureCollector';
+import { VertexMark, type VertexList } from './VertexList';
+import type { WaterwayIndex } from './WaterwayIndex';
+
+export interface AttachedFeature extends FeaturePoint {
+  vertex: number;
+}
+
+interface AttachmentRule {
+  maxOffsetM: number;
+  /** An existing node wins if it is at most this much further away, which saves splitting an edge. */
+  splitPenaltyM: number;
+}
+
+const DESTINATION_RULE: AttachmentRule = { maxOffsetM: 200, splitPenaltyM: 10 };
+const SCENERY_RULE: AttachmentRule = { maxOffsetM: 120, splitPenaltyM: 120 };
+
+const RULE_BY_KIND: Record<FeatureKind, AttachmentRule> = {
+  pub: DESTINATION_RULE,
+  cafe: DESTINATION_RULE,
+  car_park: DESTINATION_RULE,
+  toilets: DESTINATION_RULE,
+  station: DESTINATION_RULE,
+  summit: DESTINATION_RULE,
+  viewpoint: DESTINATION_RULE,
+  settlement: { maxOffsetM: 300, splitPenaltyM: 120 },
+  water: SCENERY_RULE,
+  wood: SCENERY_RULE,
+  park: SCENERY_RULE,
+  landmark: SCENERY_RULE,
+};
+
+/** Omits bridges and tunnels, since a feature cannot be reached from the middle of one. */
+function indexGroundVertices(edges: EdgeList): PointGrid {
+  const { vertices } = edges;
+  const grid = new PointGrid(vertices.count);
+  const isIndexed = new Uint8Array(vertices.count);
+  for (let edge = 0; edge < edges.count; edge++) {
+    if (edges.hasAnyBit(edge, EdgeTrait.Structure)) continue;
+    for (let index = edges.getFirstIndex(edge); index <= edges.getLastIndex(edge); index++) {
+      const vertex = edges.getVertex(index);
+      if (!isIndexed[vertex]) grid.add(vertex, vertices.getLatUnits(vertex), vertices.getLonUnits(vertex));
+      isIndexed[vertex] = 1;
+    }
+  }
+  return grid;
+}
+
+function isAcrossWater(
+  point: FeaturePoint,
+  vertex: number,
+  vertices: VertexList,
+  waterways: WaterwayIndex,
+): boolean {
+  const from: PlanePoint = [point.latUnits, point.lonUnits];
+  const to: PlanePoint = [vertices.getLatUnits(vertex), vertices.getLonUnits(vertex)];
+  return [from, to].some((end) => crossesAnySegment(from, to, waterways.getSegments(getCellAddress(...end))));
+}
+
+/** Pins the nearest vertex on each feature's own bank. Features with no path nearby are dropped. */
+export function attachFeatures(
+  edges: EdgeList,
+  points: FeaturePoint[],
+  waterways: WaterwayIndex,
+): AttachedFeature[] {
+  const { vertices } = edges;
+  const grid = indexGroundVertices(edges);
+  const degrees = countDegrees(edges);
+
+  return points.flatMap((point) => {
+    const { maxOffsetM, splitPenaltyM } = RULE_BY_KIND[point.kind];
+    const candidates: { vertex: number; costM: number }[] = [];
+    grid.forEachCandidate(point.latUnits, point.lonUnits, maxOffsetM, (vertex) => {
+      const offsetM = vertices.getDistanceToPointM(vertex, point.latUnits, point.lonUnits);
+      if (offsetM > maxOffsetM) return;
+      const isNode = degrees[vertex] > 0 || vertices.hasMark(vertex, VertexMark.Pinned);
+      candidates.push({ vertex, costM: isNode ? offsetM : offsetM + splitPenaltyM });
+    });
+    const nearest = candidates
+      .sort((first, second) => first.costM - second.costM)
+      .find(({ vertex }) => !isAcrossWater(point, vertex, vertices, waterways));
+    if (!nearest) return [];
+    vertices.addMark(nearest.vertex, VertexMark.Pinned);
+    return { ...point, vertex: nearest.vertex };
+  });
+}

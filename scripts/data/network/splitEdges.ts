@@ -1,0 +1,47 @@
+import { EdgeList } from './EdgeList';
+
+/** Gives starts and turning points a node nearby. A cut falls on a vertex, so an edge may be one segment longer. */
+const TARGET_EDGE_LENGTH_M = 400;
+/** Three pieces make a self-loop an ordinary cycle, with no parallel edges. */
+const MIN_LOOP_PIECE_COUNT = 3;
+
+export function splitAtVertices(edges: EdgeList, isSplitVertex: (vertex: number) => boolean): EdgeList {
+  const result = new EdgeList(edges.vertices, edges.sequence);
+  for (let edge = 0; edge < edges.count; edge++) {
+    const lastIndex = edges.getLastIndex(edge);
+    for (let start = edges.getFirstIndex(edge), index = start + 1; index <= lastIndex; index++) {
+      if (index < lastIndex && !isSplitVertex(edges.getVertex(index))) continue;
+      result.add(start, index, edges.getAttributes(edge));
+      start = index;
+    }
+  }
+  return result;
+}
+
+export function splitAtJunctions(ways: EdgeList): EdgeList {
+  const useCounts = new Uint8ClampedArray(ways.vertices.count);
+  for (let index = 0; index < ways.sequence.length; index++) useCounts[ways.getVertex(index)]++;
+  return splitAtVertices(ways, (vertex) => useCounts[vertex] > 1);
+}
+
+/** Cuts long edges and self-loops into pieces of about equal length. */
+export function splitLongEdges(edges: EdgeList): EdgeList {
+  const result = new EdgeList(edges.vertices, edges.sequence);
+  for (let edge = 0; edge < edges.count; edge++) {
+    const lengthM = edges.getLengthM(edge);
+    const isLoop = edges.getStartVertex(edge) === edges.getEndVertex(edge);
+    const pieceCount = Math.max(Math.ceil(lengthM / TARGET_EDGE_LENGTH_M), isLoop ? MIN_LOOP_PIECE_COUNT : 1);
+    const lastIndex = edges.getLastIndex(edge);
+    let distanceM = 0;
+    for (let piece = 1, start = edges.getFirstIndex(edge), index = start + 1; index <= lastIndex; index++) {
+      distanceM += edges.getSegmentLengthM(index - 1);
+      const isPieceComplete = piece < pieceCount && distanceM >= (lengthM * piece) / pieceCount;
+      if (index < lastIndex && !isPieceComplete) continue;
+      if (edges.getVertex(start) !== edges.getVertex(index))
+        result.add(start, index, edges.getAttributes(edge));
+      start = index;
+      piece++;
+    }
+  }
+  return result;
+}

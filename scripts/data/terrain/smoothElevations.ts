@@ -1,0 +1,93 @@
+import { Adjacency, countDegrees } from '../network/Adjacency';
+import type { EdgeList } from '../network/EdgeList';
+import { EdgeTrait } from '../rules/edgeAttributes';
+
+/** Longer than most cuttings and embankments, which the terrain grid does not resolve. */
+const LEVEL_WINDOW_M = 800;
+const LEVEL_PASS_COUNT = 2;
+const MAX_STRUCTURE_LENGTH_M = 5000;
+
+/** Sets the interior vertices of `edge` to a constant gradient between its ends. */
+function interpolateEdge(edges: EdgeList, edge: number, elevationsM: Float32Array): void {
+  const vertices = edges.listVertices(edge);
+  const distancesM = edges.listDistancesM(edge);
+  const lastIndex = vertices.length - 1;
+  const gradient =
+    (elevationsM[vertices[lastIndex]] - elevationsM[vertices[0]]) / (distancesM[lastIndex] || 1);
+  for (let index = 1; index < lastIndex; index++) {
+    elevationsM[vertices[index]] = elevationsM[vertices[0]] + gradient * distancesM[index];
+  }
+}
+
+/** Moves each interior vertex halfway to the line between its neighbours. */
+function smoothEdge(edges: EdgeList, edge: number, elevationsM: Float32Array): void {
+  let previousM = elevationsM[edges.getStartVertex(edge)];
+  for (let index = edges.getFirstIndex(edge) + 1; index < edges.getLastIndex(edge); index++) {
+    const vertex = edges.getVertex(index);
+    const runM = edges.getSegmentLengthM(index - 1);
+    const fraction = runM / (runM + edges.getSegmentLengthM(index) || 1);
+    const interpolatedM = previousM + (elevationsM[edges.getVertex(index + 1)] - previousM) * fraction;
+    previousM = elevationsM[vertex];
+    elevationsM[vertex] = (previousM + interpolatedM) / 2;
+  }
+}
+
+function getWeightedMedian(samples: { value: number; weight: number }[]): number {
+  samples.sort((first, second) => first.value - second.value);
+  let remainingWeight = samples.reduce((sum, sample) => sum + sample.weight, 0) / 2;
+  let index = 0;
+  while (remainingWeight > samples[index].weight) remainingWeight -= samples[index++].weight;
+  return samples[index].value;
+}
+
+/** A median filter along the line removes the hillsides that it cuts through, and keeps a steady incline. */
+function filterLevelNodes(edges: EdgeList, levelEdges: Adjacency, elevationsM: Float32Array): void {
+  // A node stands for the length of line beside it, except where that is above or below the ground.
+  const samples = new Map<number, { value: number; weight: number }>();
+  for (let vertex = 0; vertex < elevationsM.length; vertex++) {
+    if (!levelEdges.hasEdges(vertex) || Number.isNaN(elevationsM[vertex])) continue;
+    const groundEdges = levelEdges
+      .listEdges(vertex)
+      .filter((edge) => !edges.hasAnyBit(edge, EdgeTrait.Structure));
+    const weight = groundEdges.reduce((sum, edge) => sum + edges.getLengthM(edge), 0);
+    samples.set(vertex, { value: elevationsM[vertex], weight });
+  }
+  for (const vertex of samples.keys()) {
+    const neighbours = [...levelEdges.findShortestPaths(vertex, LEVEL_WINDOW_M).keys()];
+    elevationsM[vertex] = getWeightedMedian(neighbours.flatMap((neighbour) => samples.get(neighbour) ?? []));
+  }
+}
+
+/** A node inside a bridge or tunnel takes the inverse-distance mean of the nodes where that meets the ground. */
+function interpolateStructureNodes(edges: EdgeList, elevationsM: Float32Array): void {
+  const isStructure = (edge: number): boolean => edges.hasAnyBit(edge, EdgeTrait.Structure);
+  const structures = new Adjacency(edges, isStructure);
+  const groundDegrees = countDegrees(edges, (edge) => !isStructure(edge));
+  const isOnGround = (vertex: number): boolean => groundDegrees[vertex] > 0;
+  for (let vertex = 0; vertex < elevationsM.length; vertex++) {
+    if (!structures.hasEdges(vertex) || isOnGround(vertex)) continue;
+    let weightedSum = 0;
+    let totalWeight = 0;
+    structures
+      .findShortestPaths(vertex, MAX_STRUCTURE_LENGTH_M, isOnGround)
+      .forEach(({ distanceM }, other) => {
+        if (!isOnGround(other)) return;
+        const weight = 1 / Math.max(distanceM, 1);
+        weightedSum += elevationsM[other] * weight;
+        totalWeight += weight;
+      });
+    if (totalWeight > 0) elevationsM[vertex] = weightedSum / totalWeight;
+  }
+}
+
+/** Turns ground elevations into path elevations, in place. Edges share vertices, so they agree at every node. */
+export function smoothElevations(edges: EdgeList, elevationsM: Float32Array): void {
+  const levelEdges = new Adjacency(edges, (edge) => edges.hasAnyBit(edge, EdgeTrait.Level));
+  for (let pass = 0; pass < LEVEL_PASS_COUNT; pass++) filterLevelNodes(edges, levelEdges, elevationsM);
+  interpolateStructureNodes(edges, elevationsM);
+  for (let edge = 0; edge < edges.count; edge++) {
+    if (edges.hasAnyBit(edge, EdgeTrait.Level | EdgeTrait.Structure))
+      interpolateEdge(edges, edge, elevationsM);
+    else smoothEdge(edges, edge, elevationsM);
+  }
+}
