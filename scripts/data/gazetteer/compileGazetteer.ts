@@ -7,11 +7,11 @@ import {
   type TableName,
   type TableValues,
 } from '@/engine/places/gazetteerFormat';
-import { toNameKey } from '@/engine/places/nameKeys';
+import { isSettlement } from '@/engine/places/placeKinds';
 import type { LatLon } from '@/types/geo';
 
-import { applyAliases } from './applyAliases';
-import { assignCouncils, getCounty, listCouncils } from './councils';
+import { applyWellKnownPlaces } from './applyWellKnownPlaces';
+import { assignCouncils, listCouncils } from './councils';
 import type { OsmPlaceFeature } from './gazetteerInput';
 import { convertGeoNamesRows } from './geoNamesPlaces';
 import { labelPlaces } from './labelPlaces';
@@ -39,26 +39,27 @@ function buildTables(sources: GazetteerSources): { [Name in TableName]: Map<stri
     (outline.get(String(getOutlineBand(position.lat))) ?? []).some((ring) => isInsideRing(position, ring));
 
   const councils = listCouncils(sources.geoNamesRows);
+  const osmPlaces = convertOsmFeatures(sources.osmFeatures);
   const mergedPlaces = mergePlaces(
-    convertOsmFeatures(sources.osmFeatures).filter(isInUk),
+    // The Irish border runs over summits such as Cuilcagh.
+    osmPlaces.filter((place) => place.kind === 'hill' || isInUk(place)),
     convertGeoNamesRows(sources.geoNamesRows, councils).filter(isInUk),
   );
-  applyAliases(mergedPlaces);
+  applyWellKnownPlaces(mergedPlaces);
   assignCouncils(mergedPlaces);
   const places = labelPlaces(rankPlaces(mergedPlaces));
 
-  const names = buildNameTable(places, councils, listForeignNames(sources.worldCities), sources.dictionary);
-  const counties = councils
-    .map(({ name }) => getCounty(name))
-    .map((name) => ({ name, key: toNameKey(name) }));
+  const borderSettlements = osmPlaces.filter((place) => isSettlement(place.kind) && !isInUk(place));
+  const foreignNames = listForeignNames(sources.worldCities, borderSettlements);
+  const names = buildNameTable(places, councils, foreignNames, sources.dictionary);
   return {
     names,
-    cells: buildCellTable(places, councils),
+    cells: buildCellTable(places),
     spelling: buildSpellingTable(names),
     dictionary: new Map(Array.from(sources.dictionary, (word) => [word, true])),
     postcodes: sources.postcodes,
     outline,
-    counties: new Map([[COUNTIES_KEY, counties]]),
+    counties: new Map([[COUNTIES_KEY, councils.map(({ county }) => county)]]),
   };
 }
 

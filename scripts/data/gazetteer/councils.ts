@@ -14,26 +14,30 @@ const COUNTY_BY_COUNCIL = new Map(
   ),
 );
 
+const NATION_NAMES: Record<string, string> = {
+  ENG: 'England',
+  SCT: 'Scotland',
+  WLS: 'Wales',
+  NIR: 'Northern Ireland',
+};
+
 export interface Council {
+  index: number;
   code: string;
-  nationCode: string;
   /** Without its title: "Wirral", not "Metropolitan Borough of Wirral". */
   name: string;
+  /** The county that people name for a place in this council. */
+  county: County;
 }
 
 export function listCouncils(rows: GeoNamesRow[]): Council[] {
   return rows
     .filter((row) => row.featureCode === COUNCIL_FEATURE_CODE)
-    .map((row) => ({
-      code: row.councilCode,
-      nationCode: row.nationCode,
-      name: row.name.replace(COUNCIL_TITLE_PATTERN, ''),
-    }));
-}
-
-/** The county that people name for a place in `council`. */
-export function getCounty(council: string): string {
-  return COUNTY_BY_COUNCIL.get(council) ?? council;
+    .map((row, index) => {
+      const name = row.name.replace(COUNCIL_TITLE_PATTERN, '');
+      const county = { name: COUNTY_BY_COUNCIL.get(name) ?? name, nation: NATION_NAMES[row.nationCode] };
+      return { index, code: row.councilCode, name, county };
+    });
 }
 
 /** No source has council boundaries, so a place takes the council of the nearest place that has one. */

@@ -3,7 +3,7 @@ import type { StoredKind } from '@/engine/places/placeKinds';
 import type { Council } from './councils';
 import { getDisplayName, splitNames } from './placeNames';
 import type { GeoNamesRow } from './readGeoNames';
-import type { SourcePlace } from './sourcePlace';
+import { createSourcePlace, type SourcePlace } from './sourcePlace';
 
 /** See https://www.geonames.org/export/codes.html. */
 const FEATURE_CODES: [kind: StoredKind, codes: string][] = [
@@ -11,7 +11,7 @@ const FEATURE_CODES: [kind: StoredKind, codes: string][] = [
   ['village', 'PPLA PPLA2 PPLA3 PPLA4 PPLC'],
   ['suburb', 'PPLX'],
   ['hill', 'HLL HLLS MT MTS PK RDGE UPLD'],
-  ['water', 'LK LKS RSV PND PNDS LGN'],
+  ['water', 'LK LKS RSV PND PNDS POOL LGN'],
   ['wood', 'FRST RESF'],
   ['park', 'PRK CMN RESN RESW GDN HTH'],
   ['station', 'RSTN RSTP MTRO'],
@@ -23,6 +23,7 @@ const KIND_BY_FEATURE_CODE = new Map(
 );
 const PARISH_FEATURE_CODES = ['ADM3', 'ADM4'];
 const MIN_POPULATION = { town: 8000, village: 200 };
+const MAX_LOCAL_NAME_COUNT = 12;
 
 function getParishKey(row: GeoNamesRow): string {
   return `${row.councilCode} ${row.name}`;
@@ -32,12 +33,19 @@ function getParishKey(row: GeoNamesRow): string {
 function classifyRow(row: GeoNamesRow, parishKeys: Set<string>): StoredKind | undefined {
   const kind = KIND_BY_FEATURE_CODE.get(row.featureCode);
   if (kind !== 'hamlet' && kind !== 'village') return kind;
-  if (row.population >= MIN_POPULATION.town) return 'town';
+  // A populous "locality" is a district, such as High Peak.
+  if (row.population >= MIN_POPULATION.town) return row.featureCode === 'PPLL' ? undefined : 'town';
   return row.population >= MIN_POPULATION.village || parishKeys.has(getParishKey(row)) ? 'village' : kind;
 }
 
+/** The dump gives no languages, so this drops the lists that are foreign forms: "Bostona", "Gare de Hope". */
+function listLocalNames(row: GeoNamesRow, kind: StoredKind): string[] {
+  const isWidelyTranslated = row.nationCode === 'ENG' && row.translationCount > MAX_LOCAL_NAME_COUNT;
+  return isWidelyTranslated || kind === 'station' ? [] : row.alternateNames;
+}
+
 export function convertGeoNamesRows(rows: GeoNamesRow[], councils: Council[]): SourcePlace[] {
-  const councilNames = new Map(councils.map(({ code, name }) => [code, name]));
+  const councilsByCode = new Map(councils.map((council) => [council.code, council]));
   const parishKeys = new Set(
     rows.filter((row) => PARISH_FEATURE_CODES.includes(row.featureCode)).map(getParishKey),
   );
@@ -45,27 +53,16 @@ export function convertGeoNamesRows(rows: GeoNamesRow[], councils: Council[]): S
   return rows.flatMap((row): SourcePlace[] => {
     const kind = classifyRow(row, parishKeys);
     if (!kind) return [];
-    const [name, ...otherNames] = [row.name, ...row.alternateNames]
+    const names = [row.name, ...listLocalNames(row, kind)]
       .flatMap(splitNames)
       .map((sourceName) => getDisplayName(sourceName, kind));
-    if (!name) return [];
-    const { lat, lon, population, elevationM } = row;
-    return [
-      {
-        source: 'geonames',
-        name,
-        // A station's alternate names are "Gare de X" and the like, which say nothing of its fame.
-        otherNames: kind === 'station' ? [] : otherNames,
-        translationCount: kind === 'station' ? 0 : row.translationCount,
-        kind,
-        isLocality: false,
-        lat,
-        lon,
-        radiusM: 0,
-        population,
-        elevationM,
-        council: councilNames.get(row.councilCode) ?? null,
-      },
-    ];
+    if (names.length === 0) return [];
+    const place = createSourcePlace('geonames', names, kind, row, {
+      population: row.population,
+      elevationM: row.elevationM,
+      translationCount: row.translationCount,
+      council: councilsByCode.get(row.councilCode) ?? null,
+    });
+    return [place];
   });
 }

@@ -2,21 +2,21 @@ import type { Area } from '@/engine/places/gazetteerFormat';
 import { toNameKey } from '@/engine/places/nameKeys';
 import { BASE_PROMINENCE, isSettlement, isTownOrCity } from '@/engine/places/placeKinds';
 
-import { hasName } from './applyAliases';
-import { type Council, getCounty } from './councils';
+import type { Council } from './councils';
 import { createSpatialIndex } from './createSpatialIndex';
+import { appendToGroup } from './groupBy';
 import { AREA_NAMES } from './reference/counties';
 import { REGIONS } from './reference/regions';
-import type { LabelledPlace } from './sourcePlace';
+import { hasName, type SourcePlace } from './sourcePlace';
 
 export interface NamedArea {
   key: string;
   area: Area;
   /** Where a walk in the area starts; null if the name already belongs to a town in it. */
-  start: LabelledPlace | null;
+  start: SourcePlace | null;
 }
 
-function createStart(areaName: string, base: LabelledPlace): LabelledPlace {
+function createStart(areaName: string, base: SourcePlace): SourcePlace {
   return {
     ...base,
     name: areaName,
@@ -27,7 +27,7 @@ function createStart(areaName: string, base: LabelledPlace): LabelledPlace {
 }
 
 /** Omits the regions whose base is not in `settlements`. */
-function listRegions(settlements: LabelledPlace[]): NamedArea[] {
+function listRegions(settlements: SourcePlace[]): NamedArea[] {
   const index = createSpatialIndex(settlements);
   return REGIONS.flatMap(([joinedNames, baseName, lat, lon, radiusKm]) => {
     const [base] = index
@@ -45,17 +45,15 @@ function listRegions(settlements: LabelledPlace[]): NamedArea[] {
   });
 }
 
-function groupCouncilsByAreaName(councils: Council[]): Map<string, Set<number>> {
-  const groups = new Map<string, Set<number>>();
-  councils.forEach(({ name, nationCode }, councilIndex) => {
-    const identifiers = [name, getCounty(name), nationCode];
+function groupCouncilsByAreaName(councils: Council[]): Map<string, number[]> {
+  const groups = new Map<string, number[]>();
+  for (const { index, name, county } of councils) {
+    const ownNames = [name, county.name, county.nation];
     const otherNames = Object.entries(AREA_NAMES)
-      .filter(([, members]) => members.some((member) => identifiers.includes(member)))
+      .filter(([, members]) => members.some((member) => ownNames.includes(member)))
       .flatMap(([joinedNames]) => joinedNames.split('|'));
-    for (const areaName of [name, getCounty(name), ...otherNames]) {
-      groups.set(areaName, (groups.get(areaName) ?? new Set<number>()).add(councilIndex));
-    }
-  });
+    for (const areaName of new Set([...ownNames, ...otherNames])) appendToGroup(groups, areaName, index);
+  }
   return groups;
 }
 
@@ -63,20 +61,19 @@ function groupCouncilsByAreaName(councils: Council[]): Map<string, Set<number>> 
  * Lists walking regions, then counties, councils and nations; a later area replaces an earlier one of the
  * same key. `places` must be sorted most prominent first.
  */
-export function listAreas(places: LabelledPlace[], councils: Council[]): NamedArea[] {
+export function listAreas(places: SourcePlace[], councils: Council[]): NamedArea[] {
   const regions = listRegions(places.filter(({ kind }) => isSettlement(kind)));
   const towns = places.filter(({ kind }) => isTownOrCity(kind));
 
-  const counties = [...groupCouncilsByAreaName(councils)].map(([name, indexes]): NamedArea => {
+  const counties = [...groupCouncilsByAreaName(councils)].map(([name, councilIndexes]): NamedArea => {
     const key = toNameKey(name);
-    const area = { councilIndexes: [...indexes], circles: [] };
-    const councilNames = new Set<string | null>(area.councilIndexes.map((index) => councils[index].name));
-    const areaTowns = towns.filter((town) => councilNames.has(town.council));
+    const area = { councilIndexes, circles: [] };
+    const isInArea = (place: SourcePlace | null): boolean =>
+      councilIndexes.includes(place?.council?.index ?? -1);
+    const areaTowns = towns.filter(isInArea);
     if (areaTowns.some((town) => hasName(town, name))) return { key, area, start: null };
 
-    const region =
-      regions.find((other) => other.key === key) ??
-      regions.find(({ start }) => start && councilNames.has(start.council));
+    const region = regions.find((other) => other.key === key) ?? regions.find(({ start }) => isInArea(start));
     if (region?.start) return { key, area, start: { ...region.start, name } };
     return { key, area, start: areaTowns.length > 0 ? createStart(name, areaTowns[0]) : null };
   });

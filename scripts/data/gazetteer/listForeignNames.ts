@@ -1,4 +1,5 @@
 import { FOREIGN_RANK } from '@/engine/places/gazetteerFormat';
+import type { NamedPoint } from '@/types/geo';
 
 import type { GeoNamesRow } from './readGeoNames';
 import {
@@ -45,13 +46,19 @@ function listCityNames(city: GeoNamesRow): ForeignName[] {
   return [...rankNames(names, rank, false), ...rankNames(alternateNames, FOREIGN_RANK.minor, false)];
 }
 
-export function listForeignNames(worldCities: GeoNamesRow[]): ForeignName[] {
+/** `borderSettlements` are those that the OSM extract holds beyond the Irish border. */
+export function listForeignNames(worldCities: GeoNamesRow[], borderSettlements: NamedPoint[]): ForeignName[] {
   const irishCounties = REPUBLIC_OF_IRELAND_COUNTIES.flatMap((county) => [county, `County ${county}`]);
   return [
     ...rankNames([...listCountryNames(), ...MAJOR_FOREIGN_AREAS], FOREIGN_RANK.major, true),
     ...rankNames([...OTHER_FOREIGN_AREAS, ...irishCounties], FOREIGN_RANK.wellKnown, true),
     ...rankNames(MAJOR_FOREIGN_CITIES, FOREIGN_RANK.major, false),
     ...rankNames(WELL_KNOWN_FOREIGN_PLACES, FOREIGN_RANK.wellKnown, false),
+    ...rankNames(
+      borderSettlements.map(({ name }) => name),
+      FOREIGN_RANK.minor,
+      false,
+    ),
     ...worldCities.filter((city) => !UK_COUNTRY_CODES.includes(city.countryCode)).flatMap(listCityNames),
   ];
 }

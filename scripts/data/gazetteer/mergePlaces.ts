@@ -4,30 +4,58 @@ import { BASE_PROMINENCE, isSettlement, isTownOrCity, isVenue } from '@/engine/p
 
 import { createSpatialIndex } from './createSpatialIndex';
 import { appendToGroup } from './groupBy';
-import type { SourcePlace } from './sourcePlace';
+import { getDisplayName } from './placeNames';
+import { listNameKeys, type SourcePlace } from './sourcePlace';
 
 /** How far apart two records of one name can be and still describe the same place. */
-const DUPLICATE_DISTANCE_M = { venue: 300, sameSource: 1000, otherSource: 3500 };
-/** Over twice the half-diagonal of a 100 m grid square, so that a grid reference identifies one car park. */
+const DUPLICATE_DISTANCE_M = { venue: 300, osm: 1000, geonames: 3500 };
+/** More than the diagonal of a 100 m grid square, so that a grid reference identifies one car park. */
 const MIN_CAR_PARK_SPACING_M = 180;
 
-function isDuplicate(kept: SourcePlace, place: SourcePlace): boolean {
-  const isSameKind = kept.kind === place.kind || (isSettlement(kept.kind) && isSettlement(place.kind));
-  const distanceM = getDistanceM(kept, place);
-  if (isVenue(place.kind) || isVenue(kept.kind)) return isSameKind && distanceM <= DUPLICATE_DISTANCE_M.venue;
-  if (!isSameKind && !kept.isLocality && !place.isLocality) return false;
-  const maxDistanceM = DUPLICATE_DISTANCE_M[kept.source === place.source ? 'sameSource' : 'otherSource'];
-  return distanceM <= maxDistanceM + kept.radiusM + place.radiusM;
+/** A landmark is often a second record of a natural feature, such as the viewpoint on a summit. */
+function canDescribeSamePlace(first: SourcePlace, second: SourcePlace): boolean {
+  if (first.kind === second.kind) return true;
+  const pair = [first, second];
+  if (pair.some(({ kind }) => isVenue(kind))) return false;
+  if (pair.some(({ isLocality }) => isLocality)) return true;
+  if (pair.some(({ kind }) => isSettlement(kind))) return pair.every(({ kind }) => isSettlement(kind));
+  return (
+    pair.some(({ kind }) => kind === 'landmark') ||
+    pair.every(({ kind }) => kind === 'wood' || kind === 'park')
+  );
 }
 
-/** `kept` retains its name and position. */
+function getMaxDuplicateDistanceM(kept: SourcePlace, place: SourcePlace): number {
+  if (isVenue(place.kind)) return DUPLICATE_DISTANCE_M.venue;
+  return DUPLICATE_DISTANCE_M[place.source === 'osm' ? 'osm' : 'geonames'] + kept.radiusM + place.radiusM;
+}
+
+function isDuplicate(kept: SourcePlace, place: SourcePlace): boolean {
+  // Within one source, neighbours such as Upper and Lower Slaughter can share an alternate name.
+  if (kept.source === place.source && kept.key !== place.key) return false;
+  return (
+    getDistanceM(kept, place) <= getMaxDuplicateDistanceM(kept, place) && canDescribeSamePlace(kept, place)
+  );
+}
+
+/** Prefers the nearest record, but a locality only if there is no other. */
+function getMergeCost(kept: SourcePlace, place: SourcePlace): number {
+  return getDistanceM(kept, place) + (kept.isLocality ? DUPLICATE_DISTANCE_M.geonames : 0);
+}
+
+/** `kept` retains its position. */
 function mergeInto(kept: SourcePlace, place: SourcePlace): void {
+  const names = new Set([kept.name, ...kept.otherNames, place.name, ...place.otherNames]);
+  // Where OSM gives two languages, GeoNames says which is used in English.
+  if (isSettlement(place.kind) && kept.otherNames.includes(place.name)) {
+    kept.name = place.name;
+    kept.key = place.key;
+  }
+  kept.otherNames = [...names].filter((name) => name !== kept.name);
+
   const isLargerSettlement = kept.kind === 'hamlet' && (place.kind === 'village' || isTownOrCity(place.kind));
   if (kept.isLocality || isLargerSettlement) kept.kind = place.kind;
   kept.isLocality &&= place.isLocality;
-  kept.otherNames = [...new Set([...kept.otherNames, place.name, ...place.otherNames])].filter(
-    (name) => name !== kept.name,
-  );
   kept.radiusM = Math.max(kept.radiusM, place.radiusM);
   kept.population = Math.max(kept.population, place.population);
   kept.translationCount = Math.max(kept.translationCount, place.translationCount);
@@ -46,14 +74,10 @@ function mergeNamedPlaces(places: SourcePlace[]): SourcePlace[] {
   const keptPlaces: SourcePlace[] = [];
   const keptByKey = new Map<string, SourcePlace[]>();
   for (const place of places) {
-    const keys = [...new Set([place.name, ...place.otherNames].map(toNameKey))];
-    // Within one source, neighbours such as Upper and Lower Slaughter can share an alternate name.
-    const duplicate = keys
-      .flatMap((key) => keptByKey.get(key) ?? [])
-      .find(
-        (kept) =>
-          isDuplicate(kept, place) && (kept.source !== place.source || toNameKey(kept.name) === keys[0]),
-      );
+    const keys = listNameKeys(place);
+    const [duplicate] = keys
+      .flatMap((key) => keptByKey.get(key)?.filter((kept) => isDuplicate(kept, place)) ?? [])
+      .sort((first, second) => getMergeCost(first, place) - getMergeCost(second, place));
     if (duplicate) {
       mergeInto(duplicate, place);
     } else {
@@ -77,8 +101,19 @@ function selectUnnamedCarParks(places: SourcePlace[]): SourcePlace[] {
   return [...selected];
 }
 
+/** A car park that is named after the pub beside it is for that pub's customers. */
+function removePubCarParks(places: SourcePlace[]): SourcePlace[] {
+  const pubIndex = createSpatialIndex(places.filter(({ kind }) => kind === 'pub'));
+  const isPubCarPark = (carPark: SourcePlace): boolean =>
+    pubIndex
+      .findNearest(carPark, DUPLICATE_DISTANCE_M.venue, Infinity)
+      .some((pub) => carPark.key === toNameKey(getDisplayName(pub.name, 'car_park')));
+  return places.filter((place) => place.kind !== 'car_park' || !isPubCarPark(place));
+}
+
 /** Merges the records that describe one place. OSM's position wins, because GeoNames can be 1 km out. */
 export function mergePlaces(osmPlaces: SourcePlace[], geoNamesPlaces: SourcePlace[]): SourcePlace[] {
   const places = [...sortLargestFirst(osmPlaces), ...sortLargestFirst(geoNamesPlaces)];
-  return [...mergeNamedPlaces(places.filter((place) => place.name !== '')), ...selectUnnamedCarParks(places)];
+  const namedPlaces = mergeNamedPlaces(places.filter((place) => place.name !== ''));
+  return [...removePubCarParks(namedPlaces), ...selectUnnamedCarParks(places)];
 }

@@ -1,7 +1,7 @@
 import { classifyOsmFeature } from './classifyOsmFeature';
 import type { OsmPlaceFeature } from './gazetteerInput';
 import { getDisplayName, splitNames } from './placeNames';
-import type { SourcePlace } from './sourcePlace';
+import { createSourcePlace, type SourcePlace } from './sourcePlace';
 
 /** The display name, then its English, Welsh, Gaelic, Irish, Scots, Cornish and informal forms. */
 const NAME_KEYS = [
@@ -17,34 +17,35 @@ const NAME_KEYS = [
   'loc_name',
 ];
 
-function parseNumericTag(value = ''): number {
-  return Math.max(0, parseFloat(value.replace(/,/g, '')) || 0);
+function parseNumericTag(value: string | undefined): number {
+  return value ? Math.max(0, parseFloat(value.replaceAll(',', '')) || 0) : 0;
 }
 
 function convertOsmFeature({ tags, lat, lon, radiusM }: OsmPlaceFeature): SourcePlace | null {
   const placeClass = classifyOsmFeature(tags);
   if (!placeClass) return null;
   const kind = placeClass === 'locality' ? 'landmark' : placeClass;
-  const [name = '', ...otherNames] = NAME_KEYS.flatMap((key) => (tags[key] ? splitNames(tags[key]) : []))
+  const names = NAME_KEYS.map((key) => tags[key])
+    .filter((value) => value !== undefined)
+    .flatMap(splitNames)
     .map((sourceName) => getDisplayName(sourceName, kind))
     .filter(Boolean);
-  if (name === '' && kind !== 'car_park') return null;
+  if (names.length === 0 && kind !== 'car_park') return null;
 
-  return {
-    source: 'osm',
-    name,
-    otherNames,
+  return createSourcePlace(
+    'osm',
+    names,
     kind,
-    isLocality: placeClass === 'locality',
-    lat,
-    lon,
-    radiusM,
-    population: parseNumericTag(tags.population),
-    elevationM: parseNumericTag(tags.ele),
-    translationCount: Object.keys(tags).filter((key) => key.startsWith('name:') || key === 'wikipedia')
-      .length,
-    council: null,
-  };
+    { lat, lon },
+    {
+      isLocality: placeClass === 'locality',
+      radiusM,
+      population: parseNumericTag(tags.population),
+      elevationM: parseNumericTag(tags.ele),
+      translationCount: Object.keys(tags).filter((key) => key.startsWith('name:') || key === 'wikipedia')
+        .length,
+    },
+  );
 }
 
 export function convertOsmFeatures(features: OsmPlaceFeature[]): SourcePlace[] {

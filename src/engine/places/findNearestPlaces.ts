@@ -1,21 +1,22 @@
-import type { Place } from '@/types/places';
+import type { Place, PlaceKind } from '@/types/places';
 
 import { formatPosition } from './coordinates';
 import { findNearestRecords, type NearestQuery } from './findNearestRecords';
 import type { Gazetteer } from './openGazetteer';
 import { SETTLEMENT_KINDS } from './placeKinds';
 
+const NAMING_KINDS: PlaceKind[] = [...SETTLEMENT_KINDS, 'hill', 'water', 'wood', 'park'];
 const MAX_NAMING_DISTANCE_M = 3000;
 
-/** Names an unnamed car park after the nearest settlement. The position in its label identifies it. */
+/** Names an unnamed car park after the nearest place. The position in its label identifies it. */
 async function nameCarPark(gazetteer: Gazetteer, carPark: Place): Promise<Place> {
-  const settlements = await findNearestRecords(gazetteer, {
+  const neighbours = await findNearestRecords(gazetteer, {
     position: carPark,
-    kinds: SETTLEMENT_KINDS,
+    kinds: NAMING_KINDS,
     maxDistanceM: MAX_NAMING_DISTANCE_M,
     maxCount: 1,
   });
-  const name = settlements.length > 0 ? `${settlements[0].place.name} car park` : 'Car park';
+  const name = neighbours.length > 0 ? `${neighbours[0].place.name} car park` : 'Car park';
   return { ...carPark, name, label: `${name} (${formatPosition(carPark)})` };
 }
 

@@ -7,13 +7,13 @@ import type { PlaceKind } from '@/types/places';
 import { BASE_PROMINENCE, isSettlement, isVenue, type StoredKind } from './placeKinds';
 
 export const TABLE_FILE_NAMES = {
-  names: 'places-names.bin',
-  cells: 'places-cells.bin',
-  spelling: 'places-spelling.bin',
-  dictionary: 'places-dictionary.bin',
-  postcodes: 'places-postcodes.bin',
-  outline: 'places-outline.bin',
-  counties: 'places-counties.bin',
+  names: 'places_names.bin',
+  cells: 'places_cells.bin',
+  spelling: 'places_spelling.bin',
+  dictionary: 'places_dictionary.bin',
+  postcodes: 'places_postcodes.bin',
+  outline: 'places_outline.bin',
+  counties: 'places_counties.bin',
 };
 
 export type TableName = keyof typeof TABLE_FILE_NAMES;
@@ -37,7 +37,7 @@ export interface TableValues {
 
 export interface County {
   name: string;
-  key: string;
+  nation: string;
 }
 
 export type PlaceRow = [
@@ -114,6 +114,8 @@ export function getSpellingKeys(text: string, nameLength: number): string[] {
   return [`${text.slice(0, prefixLength)}-${nameLength}`, `${nameLength}-${text.slice(-suffixLength)}`];
 }
 
-export function formatLabel(name: string, labelSuffix: string, county: string | null): string {
-  return county === null || county === name ? name + labelSuffix : `${name}${labelSuffix}, ${county}`;
+/** A city that is its own county takes its nation instead: "Newport, Wales". */
+export function formatLabel(name: string, labelSuffix: string, county: County | undefined): string {
+  if (!county) return name + labelSuffix;
+  return `${name}${labelSuffix}, ${county.name === name ? county.nation : county.name}`;
 }

@@ -1,11 +1,15 @@
 import { getDistanceM } from '@/engine/geo/measure';
 import type { LatLon } from '@/types/geo';
+import type { PlaceQuery } from '@/types/places';
 
 import { FOREIGN_RANK } from './gazetteerFormat';
 import { ARTICLE } from './nameKeys';
 import type { PlaceRecord } from './openGazetteer';
 import { BASE_PROMINENCE, isTownOrCity, isVenue } from './placeKinds';
 
+const MAX_COMMON_NOUN_DISTANCE_M = 3000;
+/** That of a large village. */
+const MIN_COMMON_NOUN_PROMINENCE = 33;
 const MAX_LOCAL_PUB_DISTANCE_M = 15_000;
 /** A name that this many pubs share is a pub name wherever it is said. */
 const MIN_COMMON_PUB_NAME_COUNT = 20;
@@ -18,14 +22,24 @@ export function isObscure(record: PlaceRecord): boolean {
   );
 }
 
+/** "The bridge" means one nearby, but "Bridge" can also mean the village in Kent. */
+export function isMeantByCommonNoun(
+  { place, prominence }: PlaceRecord,
+  words: string[],
+  query: PlaceQuery,
+): boolean {
+  if (isVenue(place.kind)) return query.kinds !== undefined;
+  if (words[0] !== ARTICLE && prominence >= MIN_COMMON_NOUN_PROMINENCE) return true;
+  return query.near !== null && getDistanceM(query.near, place) <= MAX_COMMON_NOUN_DISTANCE_M;
+}
+
+function isKnownWithArticle({ place, prominence }: PlaceRecord): boolean {
+  return place.kind === 'region' || (prominence >= BASE_PROMINENCE.suburb && place.name.startsWith('The '));
+}
+
 /** "The Craven Arms" is a pub if one is nearby, although "Craven Arms" is a town. */
 export function isPubReference(words: string[], records: PlaceRecord[], near: LatLon | null): boolean {
-  if (words[0] !== ARTICLE) return false;
-  const isWellKnownWithArticle = records.some(
-    ({ place, prominence }) =>
-      place.kind === 'region' || (prominence > BASE_PROMINENCE.hamlet + 2 && place.name.startsWith('The ')),
-  );
-  if (isWellKnownWithArticle) return false;
+  if (words[0] !== ARTICLE || records.some(isKnownWithArticle)) return false;
   const pubs = records.filter(({ place }) => place.kind === 'pub');
   return (
     pubs.length >= MIN_COMMON_PUB_NAME_COUNT ||

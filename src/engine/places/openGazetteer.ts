@@ -44,16 +44,16 @@ function decodeRow(row: PlaceRow, counties: County[]): PlaceRecord {
   const name = row[0];
   const kind = STORED_KINDS[row[1]];
   const councilIndex = row[5];
-  const county = counties[councilIndex]?.name ?? null;
+  const county = councilIndex < 0 ? undefined : counties[councilIndex];
   return {
     place: {
       name,
       kind,
       lat: row[2] / UNITS_PER_DEGREE,
       lon: row[3] / UNITS_PER_DEGREE,
-      county,
+      county: county?.name ?? null,
       radiusM: row[6],
-      label: formatLabel(name, row[7], kind === 'region' ? null : county),
+      label: formatLabel(name, row[7], kind === 'region' ? undefined : county),
     },
     prominence: row[4],
     councilIndex,

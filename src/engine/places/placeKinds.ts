@@ -14,7 +14,7 @@ export const BASE_PROMINENCE = {
   suburb: 24,
   hamlet: 18,
   region: 55,
-  hill: 15,
+  hill: 16,
   water: 16,
   wood: 15,
   park: 15,

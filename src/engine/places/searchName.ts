@@ -3,13 +3,19 @@ import type { PlaceQuery, PlaceSearchResult } from '@/types/places';
 import { applyQualifiers } from './applyQualifiers';
 import { FOREIGN_RANK } from './gazetteerFormat';
 import { getForeignRank, matchName, type NameMatches, satisfiesQuery } from './matchName';
-import { countWordsBeforeSeparator, getContentWords, joinNameKey } from './nameKeys';
-import { isObscure, isOutrankedByForeignPlace, isPubReference, removeOutrankedVenues } from './namesakeRules';
+import { ARTICLE, countWordsBeforeSeparator, getContentWords, joinNameKey } from './nameKeys';
+import {
+  isMeantByCommonNoun,
+  isObscure,
+  isOutrankedByForeignPlace,
+  isPubReference,
+  removeOutrankedVenues,
+} from './namesakeRules';
 import type { Gazetteer, PlaceRecord } from './openGazetteer';
 import { type Candidate, rankCandidates } from './rankCandidates';
 import { NOT_FOUND, OUTSIDE_UK } from './searchResults';
 import { isOrdinaryEnglish } from './spelling';
-import { CONNECTORS, splitLeadingPhrase } from './vocabulary';
+import { COMMON_NOUNS, CONNECTORS, splitLeadingPhrase } from './vocabulary';
 
 /** How many edits the name and its last qualifier are from their correct spellings. */
 export interface EditCounts {
@@ -17,13 +23,19 @@ export interface EditCounts {
   qualifier: number;
 }
 
-function toCandidates(records: PlaceRecord[]): Candidate[] {
-  return records.map(({ place, prominence, councilIndex }) => ({
-    place,
-    prominence,
-    councilIndex,
-    score: prominence,
-  }));
+/** "The Roaches" is more likely the hill of that name than a suburb called Roaches. */
+const ARTICLE_MATCH_BONUS = 6;
+
+function toCandidates(records: PlaceRecord[], words: string[]): Candidate[] {
+  return records.map(({ place, prominence, councilIndex }) => {
+    const isArticleMatch = words[0] === ARTICLE && !isVenue(place.kind) && place.name.startsWith('The ');
+    return {
+      place,
+      prominence,
+      councilIndex,
+      score: prominence + (isArticleMatch ? ARTICLE_MATCH_BONUS : 0),
+    };
+  });
 }
 
 async function resolveUnqualifiedName(
@@ -33,6 +45,9 @@ async function resolveUnqualifiedName(
   query: PlaceQuery,
 ): Promise<PlaceRecord[] | 'abroad'> {
   const { records, entries } = matches;
+  if (COMMON_NOUNS.has(joinNameKey(words)))
+    return records.filter((record) => isMeantByCommonNoun(record, words, query));
+
   const isForeignArea = entries.some((entry) => entry.isForeignArea);
   if (!isForeignArea && isPubReference(words, records, query.near)) {
     return records.filter(({ place }) => place.kind === 'pub');
@@ -42,7 +57,7 @@ async function resolveUnqualifiedName(
   const foreignRank = isLocalMatch ? FOREIGN_RANK.none : getForeignRank(entries);
   if (isOutrankedByForeignPlace(records, foreignRank)) return 'abroad';
 
-  // Some café is called "Home" or "Work", but that is not what the walker means.
+  // Some café is called "Shorter" or "Relax", but that is not what the walker means.
   const mayBeOrdinaryWord = !query.kinds && getContentWords(words).length === 1 && records.some(isObscure);
   if (mayBeOrdinaryWord && (await isOrdinaryEnglish(gazetteer, words))) {
     return records.filter((record) => !isObscure(record));
@@ -77,7 +92,7 @@ export async function searchName(
 
     const candidates = await applyQualifiers(
       gazetteer,
-      toCandidates(records),
+      toCandidates(records, words),
       qualifierWords,
       editCounts.qualifier,
     );

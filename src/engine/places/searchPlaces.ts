@@ -9,8 +9,6 @@ import type { EditCounts } from './searchName';
 import { searchPhrase } from './searchPhrase';
 import { searchPosition } from './searchPosition';
 import { listResultPlaces, NOT_FOUND, OUTSIDE_UK, toSingleResult } from './searchResults';
-import { isOrdinaryEnglish } from './spelling';
-import { CONNECTORS, splitTrailingPhrase } from './vocabulary';
 
 /** Longer than any label. */
 const MAX_TEXT_LENGTH = 200;
@@ -24,13 +22,6 @@ const TRAILING_POSITION_PATTERN =
   /[\s,(]([a-z]{1,2}\d[a-z\d]?\s*\d[a-z]{2}|[a-z]{2}\s*\d{3,5}\s*\d{3,5}|\d\d\.\d+[\s,]+-?\d\.\d+)[\s).]*$/i;
 
 const NO_EDITS: EditCounts = { name: 0, qualifier: 0 };
-/** Most likely first. */
-const TYPO_EDIT_COUNTS: EditCounts[] = [
-  { name: 1, qualifier: 0 },
-  { name: 0, qualifier: 1 },
-  { name: 2, qualifier: 0 },
-  { name: 0, qualifier: 2 },
-];
 
 /** Resolves "Castleton car park (SK 149 829)" to that car park, and any other address to its position. */
 async function searchTrailingPosition(
@@ -53,22 +44,15 @@ async function searchTrailingPosition(
   return query.exactOnly ? NOT_FOUND : result;
 }
 
-/** True for "Chamonix, France" and "Peel Isle of Man", whether or not the town is in the gazetteer. */
-async function endsWithForeignArea(gazetteer: Gazetteer, words: string[]): Promise<boolean> {
+/** Recognises "Annecy, France" and "Sulby Isle of Man", whether or not the town is in the gazetteer. */
+async function searchForeignQualifier(gazetteer: Gazetteer, words: string[]): Promise<PlaceSearchResult> {
+  // Longest first, so that "Northern Ireland" is seen before "Ireland".
   for (let count = Math.min(MAX_FOREIGN_AREA_WORDS, words.length - 1); count > 0; count--) {
     const entry = await gazetteer.names.get(joinNameKey(words.slice(-count)));
-    // "Northern Ireland" must be seen before "Ireland".
-    if (entry?.area && !entry.isForeignArea) return false;
-    if (entry?.isForeignArea) {
-      const leadingWords = words.slice(0, -count);
-      return (
-        splitTrailingPhrase(leadingWords, CONNECTORS) !== null ||
-        words[words.length - count] === ',' ||
-        !(await isOrdinaryEnglish(gazetteer, leadingWords))
-      );
-    }
+    if (entry?.isForeignArea) return OUTSIDE_UK;
+    if (entry?.area || entry?.rows) return NOT_FOUND;
   }
-  return false;
+  return NOT_FOUND;
 }
 
 async function searchExactly(
@@ -78,24 +62,10 @@ async function searchExactly(
 ): Promise<PlaceSearchResult> {
   const place = await findByLabel(gazetteer, words);
   if (!place || !satisfiesQuery(place, query)) return searchPhrase(gazetteer, words, query, NO_EDITS);
-  if (place.label !== place.name) return toSingleResult(place);
 
-  // A label that is a bare name, such as "Bristol", can still have namesakes to offer.
   const namesakes = listResultPlaces(await searchPhrase(gazetteer, words, query, NO_EDITS));
   const alternatives = namesakes.filter(({ label }) => label !== place.label);
   return { status: 'found', place, alternatives, isSpellingCorrected: false };
-}
-
-async function searchWithTypos(
-  gazetteer: Gazetteer,
-  words: string[],
-  query: PlaceQuery,
-): Promise<PlaceSearchResult> {
-  for (const editCounts of TYPO_EDIT_COUNTS) {
-    const result = await searchPhrase(gazetteer, words, query, editCounts);
-    if (result.status !== 'not_found') return result;
-  }
-  return NOT_FOUND;
 }
 
 /** Tries each reading of `text`, from the most literal to the least. */
@@ -112,11 +82,17 @@ export async function searchPlaces(
   if (positionResult?.status === 'found' && !satisfiesQuery(positionResult.place, query)) return NOT_FOUND;
   if (positionResult) return positionResult;
 
+  const searchWithTypos = async (editCounts: EditCounts): Promise<PlaceSearchResult> =>
+    query.exactOnly ? NOT_FOUND : searchPhrase(gazetteer, words, query, editCounts);
   const searches = [
     () => searchExactly(gazetteer, words, query),
     () => searchTrailingPosition(gazetteer, text, query),
-    async () => (query.exactOnly ? NOT_FOUND : searchWithTypos(gazetteer, words, query)),
-    async () => ((await endsWithForeignArea(gazetteer, words)) ? OUTSIDE_UK : NOT_FOUND),
+    () => searchWithTypos({ name: 1, qualifier: 0 }),
+    () => searchWithTypos({ name: 0, qualifier: 1 }),
+    // After single edits ("Nothern Ireland"), but before double ones, which could absorb "USA".
+    () => searchForeignQualifier(gazetteer, words),
+    () => searchWithTypos({ name: 2, qualifier: 0 }),
+    () => searchWithTypos({ name: 0, qualifier: 2 }),
   ];
   for (const search of searches) {
     const result = await search();

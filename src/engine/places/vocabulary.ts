@@ -50,6 +50,17 @@ export const PLACE_PARTS = createPhraseTable<true>([
   [true, 'harbour|seafront|sea front|beach|pier|quay'],
 ]);
 
+/** Each is also the name of some distant hamlet or pub, which is not what a walker means by it. */
+export const COMMON_NOUNS = createPhraseTable<true>([
+  [true, 'home|house|work|office|school|hotel|cottage|farm|camp|campsite|here|there|start|finish|end|top'],
+  [
+    true,
+    'coast|sea|seaside|beach|bay|cove|cliff|cliffs|sands|shore|harbour|quay|pier|island|river|riverside',
+  ],
+  [true, 'canal|brook|stream|water|waterside|waterfall|pond|moor|moors|hills|fells|mountains|ridge|valley'],
+  [true, 'common|green|field|fields|meadow|meadows|heath|church|castle|abbey|bridge|centre|square|road|lane'],
+]);
+
 /** "next" excludes the place that the walker is already in. */
 export const DETERMINERS = createPhraseTable<'nearest' | 'next'>([
   ['nearest', 'the|a|an|any|some|my|our|nearest|closest|nearby|local|main|public|national trust|nt'],

@@ -72,14 +72,13 @@ export const COUNTY_COUNCILS: Record<string, string[]> = {
 
 /**
  * Other names that qualify a place: abbreviations, Welsh forms and historic counties. Each key lists names,
- * separated by "|". Its value lists the counties, councils or GeoNames nation codes that the area overlaps.
+ * separated by "|". Its value lists the counties, councils or nations that the area overlaps.
  */
 export const AREA_NAMES: Record<string, string[]> = {
-  'UK|United Kingdom|Britain|Great Britain|GB': ['ENG', 'SCT', 'WLS', 'NIR'],
-  England: ['ENG'],
-  'Scotland|Alba': ['SCT'],
-  'Wales|Cymru': ['WLS'],
-  'Northern Ireland|N Ireland|NI|Ulster|Ireland': ['NIR'],
+  'UK|United Kingdom|Britain|Great Britain|GB': ['England', 'Scotland', 'Wales', 'Northern Ireland'],
+  Alba: ['Scotland'],
+  Cymru: ['Wales'],
+  'N Ireland|NI|Ulster|Ireland': ['Northern Ireland'],
 
   Beds: ['Bedfordshire'],
   Berks: ['Berkshire'],

@@ -61,7 +61,7 @@ export const REGIONS: [names: string, base: string, lat: number, lon: number, ra
   ['Jurassic Coast|Dorset Coast', 'West Lulworth', 50.68, -2.68, 55],
   ['Purbeck|Purbecks|Isle of Purbeck', 'Corfe Castle', 50.64, -2.08, 14],
   ['North Wessex Downs|Marlborough Downs', 'Avebury', 51.45, -1.55, 36],
-  ['Lizard Peninsula', 'Lizard', 50.03, -5.18, 12],
+  ['Lizard Peninsula|The Lizard', 'Lizard', 50.03, -5.18, 12],
   ['Bodmin Moor', 'Minions', 50.56, -4.58, 13],
   ['Charnwood Forest|Charnwood', 'Woodhouse Eaves', 52.72, -1.25, 10],
   ['Isle of Wight', 'Freshwater', 50.67, -1.32, 20],

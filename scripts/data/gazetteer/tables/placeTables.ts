@@ -14,55 +14,64 @@ import { isSettlement, isVenue } from '@/engine/places/placeKinds';
 import { MIN_CORRECTED_LENGTH } from '@/engine/places/spelling';
 
 import type { Council } from '../councils';
-import { appendToGroup } from '../groupBy';
+import { appendToGroup, groupBy } from '../groupBy';
 import { listAreas } from '../listAreas';
 import type { ForeignName } from '../listForeignNames';
 import { listShortNames } from '../placeNames';
-import type { LabelledPlace } from '../sourcePlace';
+import { listNameKeys, type SourcePlace } from '../sourcePlace';
 
-/** A place is a weaker match for a short form of its name than for the name in full. */
-const SHORT_NAME_PENALTY = { venue: 1, other: 3 };
+/** A short form is a weaker match, the more so the more places have it as their full name: "Newton". */
+const SHORT_NAME_PENALTY = { base: 1, perNamesakeDoubling: 3 };
 
-type RowEncoder = (place: LabelledPlace, prominence?: number) => PlaceRow;
-
-function createRowEncoder(councils: Council[]): RowEncoder {
-  const councilIndexes = new Map<string | null, number>(councils.map(({ name }, index) => [name, index]));
-  return (place, prominence = place.prominence) => [
+function encodeRow(place: SourcePlace, prominence = place.prominence): PlaceRow {
+  return [
     place.name,
     STORED_KINDS.indexOf(place.kind),
     Math.round(place.lat * UNITS_PER_DEGREE),
     Math.round(place.lon * UNITS_PER_DEGREE),
     prominence,
-    councilIndexes.get(place.council) ?? -1,
+    place.council?.index ?? -1,
     place.radiusM,
     place.labelSuffix,
   ];
 }
 
-/** Maps each key that finds `place` to its prominence under that key. */
-function getProminenceByKey(place: LabelledPlace, dictionary: Set<string>): Map<string, number> {
-  const names = [place.name, ...place.otherNames];
-  const penalty = SHORT_NAME_PENALTY[isVenue(place.kind) ? 'venue' : 'other'];
-  // "The Plough" is a pub and "Wells" a town, but "Box" and "Long" are not hills.
-  const allowsOrdinaryWord = isSettlement(place.kind) || isVenue(place.kind) || place.kind === 'station';
-  const shortKeys = names
-    .flatMap((name) => listShortNames(name, place.kind))
-    .map(toNameKey)
-    .filter((key) => allowsOrdinaryWord || !dictionary.has(key));
+/** Returns a function that maps each key of a place to its prominence under that key. */
+function createKeyLister(
+  places: SourcePlace[],
+  dictionary: Set<string>,
+): (place: SourcePlace) => Map<string, number> {
+  const settlementsByKey = groupBy(
+    places.filter(({ kind }) => isSettlement(kind)),
+    ({ key }) => key,
+  );
 
-  const prominenceByKey = new Map(shortKeys.map((key) => [key, place.prominence - penalty]));
-  for (const name of names) prominenceByKey.set(toNameKey(name), place.prominence);
-  prominenceByKey.delete('');
-  return prominenceByKey;
+  return (place) => {
+    const { name, otherNames, kind, prominence } = place;
+    const fullNames = [name, ...otherNames];
+    // "The Plough" is a pub and "Wells" a town, but "Box" and "Long" are not hills.
+    const allowsOrdinaryWord = isSettlement(kind) || isVenue(kind) || kind === 'station';
+    const prominenceByKey = new Map<string, number>();
+    for (const key of fullNames.flatMap((fullName) => listShortNames(fullName, kind)).map(toNameKey)) {
+      if (!allowsOrdinaryWord && dictionary.has(key)) continue;
+      const namesakeCount = isVenue(kind) ? 0 : (settlementsByKey.get(key)?.length ?? 0);
+      const penalty =
+        SHORT_NAME_PENALTY.base + SHORT_NAME_PENALTY.perNamesakeDoubling * Math.log2(1 + namesakeCount);
+      prominenceByKey.set(key, Math.max(0, Math.round(prominence - penalty)));
+    }
+    for (const key of listNameKeys(place)) prominenceByKey.set(key, prominence);
+    prominenceByKey.delete('');
+    return prominenceByKey;
+  };
 }
 
 export function buildNameTable(
-  places: LabelledPlace[],
+  places: SourcePlace[],
   councils: Council[],
   foreignNames: ForeignName[],
   dictionary: Set<string>,
 ): Map<string, NameEntry> {
-  const encodeRow = createRowEncoder(councils);
+  const listKeys = createKeyLister(places, dictionary);
   const table = new Map<string, NameEntry>();
   function ensureEntry(key: string): NameEntry {
     const entry = table.get(key) ?? {};
@@ -71,7 +80,7 @@ export function buildNameTable(
   }
 
   for (const place of places.filter(({ name }) => name !== '')) {
-    for (const [key, prominence] of getProminenceByKey(place, dictionary)) {
+    for (const [key, prominence] of listKeys(place)) {
       (ensureEntry(key).rows ??= []).push(encodeRow(place, prominence));
     }
   }
@@ -91,8 +100,7 @@ export function buildNameTable(
   return table;
 }
 
-export function buildCellTable(places: LabelledPlace[], councils: Council[]): Map<string, PlaceRow[]> {
-  const encodeRow = createRowEncoder(councils);
+export function buildCellTable(places: SourcePlace[]): Map<string, PlaceRow[]> {
   const table = new Map<string, PlaceRow[]>();
   for (const place of places.filter(({ isLocality }) => !isLocality)) {
     const [row, column] = [place.lat, place.lon].map((degrees) => Math.floor(degrees * CELLS_PER_DEGREE));
@@ -109,5 +117,7 @@ export function buildSpellingTable(nameTable: Map<string, NameEntry>): Map<strin
     if (!isTarget || key.length < MIN_CORRECTED_LENGTH) continue;
     for (const spellingKey of getSpellingKeys(key, key.length)) appendToGroup(table, spellingKey, key);
   }
+  // Sorted keys compress better.
+  table.forEach((keys) => keys.sort());
   return table;
 }
