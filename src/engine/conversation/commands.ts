@@ -8,7 +8,7 @@ import { EMPTY_CONVERSATION, pushUndoEntry } from './conversationState';
 import { describeRequest } from './reply/describePlan';
 import { joinList } from './reply/sentences';
 import { searchOptions } from './searchOptions';
-import { type TurnContext, TurnFailure } from './turn';
+import { NEVER_CANCELLED, type TurnContext, TurnFailure } from './turn';
 
 /** The selected option is the one with the lowest value. */
 const SELECTION_KEYS: Record<
@@ -40,7 +40,7 @@ export async function undoLastPlan(context: TurnContext): Promise<void> {
   const result =
     entry.options.length > 0
       ? entry
-      : await searchOptions(context, { request, acceptClosest: true }, { aborted: false });
+      : await searchOptions(context, { request, acceptClosest: true }, NEVER_CANCELLED);
   context.state = {
     ...context.state,
     request,
@@ -101,7 +101,16 @@ export function reverseOptions(context: TurnContext, rotation: ChangeOf<'reverse
     rotation && isClockwise(option) === (rotation === 'clockwise') ? option : reverseOption(option),
   );
   const selectedIndex = previousOptions.findIndex((option) => option.id === selectedOptionId);
-  context.state = { ...context.state, options, selectedOptionId: options[selectedIndex]?.id ?? null };
+  // A plan earlier in this turn has already pushed the turn's undo entry.
+  const undoHistory = context.changes.some(isPlanningChange)
+    ? context.state.undoHistory
+    : pushUndoEntry(context.state);
+  context.state = {
+    ...context.state,
+    options,
+    selectedOptionId: options[selectedIndex]?.id ?? null,
+    undoHistory,
+  };
 
   const hasLoop = options.some((option) => option.shape === 'circular');
   context.notes.push(

@@ -1,4 +1,4 @@
-import { hasChange, isPlanningChange } from '@/engine/language/changeKinds';
+import { combineChanges, hasChange, isPlanningChange } from '@/engine/language/changeKinds';
 import type { Change } from '@/types/changes';
 import type { ConversationState, Planner, PlannerInput, PlannerServices, PlannerTurn } from '@/types/chat';
 import type { CancellationSignal } from '@/types/routing';
@@ -8,12 +8,18 @@ import { applyOutcome, EMPTY_CONVERSATION } from './conversationState';
 import { createFailureOutcome } from './createFailureOutcome';
 import { isLikelyToReplan, readInput } from './readInput';
 import { runTurn } from './runTurn';
-import type { TurnOutcome } from './turn';
+import { NEVER_CANCELLED, type TurnOutcome } from './turn';
 
-const NEVER_CANCELLED: CancellationSignal = { aborted: false };
+interface SupersededTurns {
+  inputs: PlannerInput[];
+  changes: Change[];
+}
 
 /** False for changes that refer to the options of the turn before them, which must then be found first. */
-function canSupersedeSearch(changes: Change[]): boolean {
+function canSupersedeSearch(earlier: Change[], changes: Change[]): boolean {
+  // A waypoint can decide the length that "shorter" is relative to.
+  const hasWaypoint = earlier.some((change) => change.type === 'place' && change.role !== 'start');
+  if (hasWaypoint && hasChange(changes, 'scale', 'adjust')) return false;
   return changes.some(isPlanningChange) && !hasChange(changes, 'undo', 'reset', 'select', 'different');
 }
 
@@ -26,46 +32,55 @@ export function createPlanner(
   let queue: Promise<unknown> = Promise.resolve();
   /** The signal of the newest turn, until that turn ends. */
   let activeSignal: { aborted: boolean } | null = null;
-  /** The changes of turns whose search was cancelled. The next turn applies them before its own. */
-  let supersededChanges: Change[] = [];
+  /** The inputs whose search was cancelled, and their combined changes. The next turn includes them. */
+  let superseded: SupersededTurns | null = null;
+
+  /** Resolves to null, and records `inputs` as superseded, if the search was cancelled. */
+  async function runChanges(
+    inputs: PlannerInput[],
+    changes: Change[],
+    signal: CancellationSignal,
+  ): Promise<TurnOutcome | null> {
+    const outcome = await runTurn(services, state, changes, signal);
+    if (!outcome) superseded = { inputs, changes };
+    return outcome;
+  }
 
   function commitOutcome(outcome: TurnOutcome | null): PlannerTurn {
     if (outcome) state = applyOutcome(state, outcome);
     return { reply: outcome?.reply ?? null, state, newOptions: outcome?.newOptions ?? [] };
   }
 
-  /** Resolves to null if the search was cancelled. */
-  async function runChanges(changes: Change[], signal: CancellationSignal): Promise<TurnOutcome | null> {
-    const outcome = await runTurn(services, state, changes, signal);
-    supersededChanges = outcome ? [] : changes;
-    return outcome;
-  }
-
-  async function runInput(input: PlannerInput, signal: CancellationSignal): Promise<PlannerTurn> {
+  async function runSingleInput(input: PlannerInput, signal: CancellationSignal): Promise<PlannerTurn> {
     const outcome = await readInput(services, state, input).then(
-      (changes) => runChanges(changes, signal),
+      (changes) => runChanges([input], changes, signal),
       (error) => createFailureOutcome(error, state, { text: input.type === 'text' ? input.text : '' }),
     );
     return commitOutcome(outcome);
   }
 
-  /** One search serves both messages. If that fails, each runs alone, so that neither spoils the other. */
-  async function runAfterCancellation(input: PlannerInput, signal: CancellationSignal): Promise<PlannerTurn> {
-    const earlierChanges = supersededChanges;
-    // A rejection here recurs in `runInput` below, which reports it.
-    const changes = await readInput(services, state, input).catch(() => []);
-    if (canSupersedeSearch(changes)) {
-      const outcome = await runChanges([...earlierChanges, ...changes], signal);
-      if (outcome?.status !== 'failed') return commitOutcome(outcome);
-    }
-    const earlier = commitOutcome(await runChanges(earlierChanges, NEVER_CANCELLED));
-    const later = await runInput(input, NEVER_CANCELLED);
-    const keepsEarlierOptions = later.newOptions.length === 0 && state.options === earlier.state.options;
+  async function runInputsSeparately(inputs: PlannerInput[]): Promise<PlannerTurn> {
+    const previousOptions = state.options;
+    const replies: (string | null)[] = [];
+    for (const input of inputs) replies.push((await runSingleInput(input, NEVER_CANCELLED)).reply);
     return {
-      reply: `${earlier.reply}\n\n${later.reply}`,
+      reply: replies.join('\n\n'),
       state,
-      newOptions: (keepsEarlierOptions ? earlier : later).newOptions,
+      newOptions: state.options === previousOptions ? [] : state.options,
     };
+  }
+
+  /** One search serves the superseded inputs and this one. If it fails, each runs alone, so none spoils another. */
+  async function runInput(input: PlannerInput, signal: CancellationSignal): Promise<PlannerTurn> {
+    if (!superseded) return runSingleInput(input, signal);
+    const earlier = superseded;
+    superseded = null;
+    const inputs = [...earlier.inputs, input];
+    // A rejection here recurs when the input runs alone, and is reported then.
+    const changes = await readInput(services, state, input).catch(() => []);
+    if (!canSupersedeSearch(earlier.changes, changes)) return runInputsSeparately(inputs);
+    const outcome = await runChanges(inputs, combineChanges(earlier.changes, changes), signal);
+    return outcome?.status === 'failed' ? runInputsSeparately(inputs) : commitOutcome(outcome);
   }
 
   async function send(input: PlannerInput): Promise<PlannerTurn> {
@@ -73,9 +88,7 @@ export function createPlanner(
     const signal = { aborted: false };
     activeSignal = signal;
     const turn = queue
-      .then(() =>
-        supersededChanges.length > 0 ? runAfterCancellation(input, signal) : runInput(input, signal),
-      )
+      .then(() => runInput(input, signal))
       .finally(() => {
         if (activeSignal === signal) activeSignal = null;
       });

@@ -1,13 +1,14 @@
 import {
+  combineChanges,
   filterChanges,
   findLastChange,
   hasChange,
-  isFullRequest,
   isPlanningChange,
   isStartChange,
 } from '@/engine/language/changeKinds';
 import type { Change } from '@/types/changes';
 import type { ConversationState, PlannerServices } from '@/types/chat';
+import type { RouteRequest } from '@/types/route';
 import type { CancellationSignal } from '@/types/routing';
 
 import { applySelection, resetConversation, reverseOptions, undoLastPlan } from './commands';
@@ -17,17 +18,17 @@ import { answerRemarks } from './reply/answerRemarks';
 import { joinSentences } from './reply/sentences';
 import type { TurnContext, TurnOutcome } from './turn';
 
+/** With nothing planned yet, even a wish that cannot be checked ("no cows") asks for a walk. */
+function needsPlan(request: RouteRequest | null, changes: Change[]): boolean {
+  const isFirstWish = !request && filterChanges(changes, 'caveat').some(({ caveat }) => caveat !== 'saving');
+  return isFirstWish || changes.some(isPlanningChange);
+}
+
 /** Pending changes wait for any message while nothing is planned, and otherwise only for the start they asked for. */
-function listResumedChanges({ request, pending }: ConversationState, changes: Change[]): Change[] {
-  if (!pending || !changes.some(isPlanningChange) || hasChange(changes, 'reset', 'replay')) return [];
-  if (request && !(pending.question && changes.some(isStartChange))) return [];
-  const replacesStart = changes.some(
-    (change) => isStartChange(change) && !hasChange([change], 'start_nearest', 'start_nearby'),
-  );
-  return pending.changes.filter(
-    (change) =>
-      !(replacesStart && isStartChange(change)) && !(change.type === 'place' && isFullRequest(changes)),
-  );
+function addPendingChanges({ request, pending }: ConversationState, changes: Change[]): Change[] {
+  if (!pending || hasChange(changes, 'reset', 'replay')) return changes;
+  const isAnswer = request ? pending.question && changes.some(isStartChange) : needsPlan(null, changes);
+  return isAnswer ? combineChanges(pending.changes, changes) : changes;
 }
 
 /** Each step updates `context.state` and appends to `context.notes`. Resolves to false if the search was cancelled. */
@@ -40,10 +41,7 @@ async function runSteps(context: TurnContext, signal: CancellationSignal): Promi
   else if (hasChange(changes, 'undo')) await undoLastPlan(context);
   else if (selection) applySelection(context, selection.selector);
 
-  // With nothing planned yet, even a wish that cannot be checked ("no cows") asks for a walk.
-  const isFirstWish =
-    !context.state.request && filterChanges(changes, 'caveat').some(({ caveat }) => caveat !== 'saving');
-  if ((isFirstWish || changes.some(isPlanningChange)) && !(await planRequest(context, signal))) return false;
+  if (needsPlan(context.state.request, changes) && !(await planRequest(context, signal))) return false;
   if (reversal) reverseOptions(context, reversal.rotation);
   context.notes.push(...answerRemarks(context));
   return true;
@@ -56,9 +54,7 @@ export async function runTurn(
   messageChanges: Change[],
   signal: CancellationSignal,
 ): Promise<TurnOutcome | null> {
-  const changes = [...listResumedChanges(state, messageChanges), ...messageChanges].filter(
-    (change) => change.type !== 'replay',
-  );
+  const changes = addPendingChanges(state, messageChanges).filter((change) => change.type !== 'replay');
   const context: TurnContext = {
     services,
     settings: services.getSettings(),

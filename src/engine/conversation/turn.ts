@@ -1,7 +1,10 @@
 import type { Change } from '@/types/changes';
 import type { ChipAction, ConversationState, PendingChanges, PlannerServices } from '@/types/chat';
 import type { RouteOption } from '@/types/route';
+import type { CancellationSignal } from '@/types/routing';
 import type { Settings } from '@/types/settings';
+
+export const NEVER_CANCELLED: CancellationSignal = { aborted: false };
 
 /** A plain string is parsed like any typed message. */
 export type Chip = string | ChipAction;

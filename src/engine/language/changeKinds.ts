@@ -60,3 +60,15 @@ export function isWishChange(change: Change): change is WishChange {
 export function isFullRequest(changes: Change[]): boolean {
   return changes.some(isStartChange) && hasChange(changes, 'length', 'size');
 }
+
+/** Joins two messages' changes. A later start replaces the earlier one, and a full request every earlier place. */
+export function combineChanges(earlier: Change[], later: Change[]): Change[] {
+  const replacesStart = later.some(
+    (change) => isStartChange(change) && !hasChange([change], 'start_nearest', 'start_nearby'),
+  );
+  const isReplaced = (change: Change): boolean =>
+    isStartChange(change)
+      ? replacesStart && change.type !== 'start_nearest'
+      : change.type === 'place' && isFullRequest(later);
+  return [...earlier.filter((change) => !isReplaced(change)), ...later];
+}

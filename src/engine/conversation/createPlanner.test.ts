@@ -1,0 +1,245 @@
+import { DEFAULT_SETTINGS } from '@/constants/settings';
+
+import {
+  createFixedPathSource,
+  createTestPlanner,
+  runMessages,
+  sendMessages,
+  summariseRequest,
+} from '../../../test/support/conversation/createTestPlanner';
+import { createGridWays, toPosition } from '../../../test/support/testGraphs';
+import { listRequestChips } from './listRequestChips';
+import { SAMPLE_PROMPTS } from './samplePrompts';
+
+/** Sunset at the test origin is at about 15:52 UTC on this day. */
+const createWinterPlanner = (time) =>
+  createTestPlanner({ getCurrentTime: () => new Date(`2026-12-21T${time}Z`) });
+
+describe('a first request', () => {
+  test.each(SAMPLE_PROMPTS)('plans the sample prompt "%s"', async (prompt) => {
+    expect((await runMessages(prompt)).newOptions.length).toBeGreaterThan(0);
+  });
+
+  test('says what was understood', async () => {
+    const { reply } = await runMessages('8 km loop from Edale finishing at a pub');
+    expect(reply).toContain('Here are three circular walks from Edale: 8 km, finishing at a pub.');
+  });
+
+  test('says that it assumed 5 km when no length is given', async () => {
+    expect((await runMessages('a walk from Hope')).reply).toContain('so I went for 5 km');
+  });
+
+  test("replies in the user's units", async () => {
+    const planner = createTestPlanner({ getSettings: () => ({ ...DEFAULT_SETTINGS, units: 'mi' }) });
+    expect((await sendMessages(planner, '8 km from here')).reply).toContain('5 mi');
+  });
+
+  test('converts a duration at the pace setting', async () => {
+    const planner = createTestPlanner({ getSettings: () => ({ ...DEFAULT_SETTINGS, paceWalk: 3 }) });
+    expect((await sendMessages(planner, 'two hours from here')).state.request.targetDistanceKm).toBe(6);
+  });
+
+  test('says what it took a misspelt place for', async () => {
+    expect((await runMessages('5 km from Amblside')).reply).toContain('I took “Amblside” to mean Ambleside.');
+  });
+
+  test('starts at a position pressed on the map', async () => {
+    const position = toPosition([750, 750]);
+    const { state } = await createTestPlanner().send({ type: 'map_start', position });
+    expect(state.request).toMatchObject({ start: position, startLabel: 'a spot near Edale' });
+  });
+});
+
+describe('a wish that is not met', () => {
+  test.each([
+    ['no cows', /can't check for cows/],
+    ['with the dog', /can't check where dogs/],
+    ['OK for a wheelchair', /can't check wheelchair access/],
+    ['through woods', /couldn't find one with a good stretch of woodland/],
+    ['with llamas', /didn't understand “llamas”/],
+    ['to Box Hill', /includes the way back/],
+  ])('"%s" is named in the reply, and the rest is planned', async (wish, expectedReply) => {
+    const { reply, newOptions } = await runMessages(`5 km from here ${wish}`);
+    expect(reply).toMatch(expectedReply);
+    expect(newOptions).not.toHaveLength(0);
+  });
+
+  test('a pub is not promised where there is none', async () => {
+    const planner = createTestPlanner({
+      pathSource: createFixedPathSource({ ways: createGridWays(2000, 250) }),
+    });
+    const { reply } = await sendMessages(planner, '5 km from here with a pub');
+    expect(reply).toContain("from Edale: 5 km. I couldn't find one with a pub on the way.");
+  });
+
+  test('less climbing is not promised where there are no heights', async () => {
+    const pathSource = createFixedPathSource({ ways: createGridWays(2000, 250), getElevationM: null });
+    const { reply } = await sendMessages(createTestPlanner({ pathSource }), 'flat 5 km from here');
+    expect(reply).toContain('5 km. I have no heights for this area');
+  });
+});
+
+describe('a refinement', () => {
+  test('says only what changed', async () => {
+    const { reply } = await runMessages('8 km from here with a pub', 'shorter, no pub');
+    expect(reply).toBe("Now 5.6 km. I've dropped “Finishing at a pub”.");
+  });
+
+  test('to a run keeps a duration and changes its distance', async () => {
+    const { state } = await runMessages('an hour from here', 'make it a run');
+    expect(state.request).toMatchObject({ targetMinutes: 60, targetDistanceKm: 9 });
+  });
+
+  test('that is a full new request drops the places of the old start, and says so', async () => {
+    const turn = await runMessages('8 km from Edale via Mam Tor ending at the Bull', 'a 10 km run from Hope');
+    expect(summariseRequest(turn)).toBe('From Hope, 10 km, Run, Finishing at a pub');
+    expect(turn.reply).toContain("I've dropped “Via Mam Tor”.");
+  });
+
+  test('keeps the selected walk as the selected result', async () => {
+    const { state, reply } = await runMessages('8 km from here', 'the second one', 'a bit shorter');
+    expect(state.options.map((option) => option.id)).toContain(state.selectedOptionId);
+    expect(reply).toContain('follows the one you chose');
+  });
+
+  test('removes exactly the constraint of a request chip', async () => {
+    const { state } = await runMessages(
+      'flat run from Edale under 9 km via Mam Tor avoiding Beer, head south, woods, pub',
+    );
+    const chips = listRequestChips(state.request, 'km').filter((chip) => chip.isRemovable);
+    expect(chips).toHaveLength(8);
+    for (const { key } of chips) {
+      const turn = await createTestPlanner({}, state).send({ type: 'remove_constraint', key });
+      const remaining = listRequestChips(turn.state.request, 'km').filter((chip) => chip.isRemovable);
+      expect(remaining).toEqual(chips.filter((chip) => chip.key !== key));
+    }
+  });
+});
+
+describe('a command', () => {
+  test('"undo" brings back the very options shown before', async () => {
+    const planner = createTestPlanner();
+    const before = await sendMessages(planner, '8 km from here', 'something else');
+    expect((await sendMessages(planner, 'shorter', 'undo')).newOptions).toEqual(before.newOptions);
+  });
+
+  test('"undo" goes back through several refinements', async () => {
+    const turn = await runMessages(
+      '8 km from here',
+      'shorter',
+      'add a pub',
+      'flatter',
+      'undo',
+      'undo',
+      'undo',
+    );
+    expect(summariseRequest(turn)).toBe('8 km');
+    expect(turn.newOptions).toHaveLength(3);
+  });
+
+  test('"the other way round" reverses each line', async () => {
+    const planner = createTestPlanner();
+    const [before] = (await sendMessages(planner, '8 km from here')).newOptions;
+    const [after] = (await sendMessages(planner, 'the other way round')).newOptions;
+    expect(after.geometry).toEqual([...before.geometry].reverse());
+  });
+
+  test('"undo" takes back a reversal', async () => {
+    const planner = createTestPlanner();
+    const before = await sendMessages(planner, '8 km from here', 'shorter');
+    expect((await sendMessages(planner, 'reverse it', 'undo')).newOptions).toEqual(before.newOptions);
+  });
+
+  test('"clockwise" passes the northernmost point heading east', async () => {
+    const [{ geometry }] = (await runMessages('8 km from here heading north', 'clockwise')).newOptions;
+    const maxLat = Math.max(...geometry.map(([lat]) => lat));
+    const northernPoints = geometry.filter(([lat]) => lat === maxLat);
+    expect(northernPoints[1][1]).toBeGreaterThan(northernPoints[0][1]);
+  });
+
+  test('"something else" shows none of the same lines', async () => {
+    const planner = createTestPlanner();
+    const lines = (await sendMessages(planner, '8 km from here')).newOptions.map((option) => option.geometry);
+    expect(lines).not.toContainEqual((await sendMessages(planner, 'something else')).newOptions[0].geometry);
+  });
+
+  test.each(['the second one', 'B', 'option 2', "I'll take b please"])(
+    '"%s" selects without planning again',
+    async (text) => {
+      const { state, newOptions } = await runMessages('8 km from here', text);
+      expect([state.selectedOptionId, newOptions]).toEqual([state.options[1].id, []]);
+    },
+  );
+
+  test('"start again" clears the request and the options', async () => {
+    expect((await runMessages('8 km from here', 'start again')).state).toMatchObject({
+      request: null,
+      options: [],
+    });
+  });
+});
+
+describe('a question', () => {
+  test.each([
+    ['how hilly is it?', /^A climbs \d+ m\. B climbs/],
+    ['is it steep', /^A climbs/],
+    ['how long will the walk take?', /^A is [\d.]+ km and takes \d h/],
+    ["where's the pub?", /^A passes (The Bull|Fox and Hounds)/],
+    ['is there a café?', /haven't planned these around a café/],
+    ['how much is on roads?', /^A is 100% paths and tracks/],
+    ['where can I park?', /Edale car park/],
+    ['are there any cows?', /can't check for cows/],
+    ['is it wheelchair accessible?', /can't check wheelchair access/],
+    ['help', /^Tell me how far and from where/],
+    ["thanks, that's great", /^You're welcome/],
+  ])('"%s" is answered without planning again', async (question, expectedReply) => {
+    const { reply, newOptions } = await runMessages('8 km from here with a pub', question);
+    expect(reply).toMatch(expectedReply);
+    expect(newOptions).toEqual([]);
+  });
+
+  test('is answered for the selected option alone', async () => {
+    expect((await runMessages('8 km from here', 'C', 'how hilly is it?')).reply).toMatch(
+      /^C climbs \d+ m\.$/,
+    );
+  });
+});
+
+describe('daylight', () => {
+  test('"back before dark" limits the time to what is left before sunset', async () => {
+    const { state } = await sendMessages(createWinterPlanner('14:22'), '12 km from here, back before dark');
+    expect(Math.abs(state.request.bounds.maxMinutes - 90)).toBeLessThan(3);
+  });
+
+  test('"back before dark" after sunset plans without a limit, and says so', async () => {
+    const { reply, state } = await sendMessages(createWinterPlanner('18:00'), '5 km from here before dark');
+    expect(reply).toContain("I haven't set a time limit");
+    expect(state.request.bounds).toEqual({});
+  });
+
+  test('a walk that would end after sunset gets the note once', async () => {
+    const planner = createWinterPlanner('15:00');
+    expect((await sendMessages(planner, '8 km from here')).reply).toContain('after sunset');
+    expect((await sendMessages(planner, 'longer')).reply).not.toContain('sunset');
+  });
+
+  test('a walk that ends in daylight gets no note', async () => {
+    expect((await sendMessages(createWinterPlanner('10:00'), '8 km from here')).reply).not.toMatch(/sunset/i);
+  });
+});
+
+describe('the stored state', () => {
+  test('continues the conversation after a round trip through JSON', async () => {
+    const { state } = await runMessages('8 km with a pub from Newton');
+    const turn = await sendMessages(
+      createTestPlanner({}, JSON.parse(JSON.stringify(state))),
+      'Newton, Suffolk',
+    );
+    expect(summariseRequest(turn)).toBe('From Newton, Suffolk, 8 km, Finishing at a pub');
+  });
+
+  test('keeps a short undo history, with options in the newest entry only', async () => {
+    const { state } = await runMessages('3 km from here', ...Array(6).fill(['add 1 km', 'cut 1 km']).flat());
+    expect(state.undoHistory.map((entry) => entry.options.length)).toEqual([0, 0, 0, 0, 0, 0, 0, 3]);
+  });
+});

@@ -1,0 +1,77 @@
+import { distance } from 'fastest-levenshtein';
+
+import { getDistanceM } from '@/engine/geo/measure';
+import { toNameKey } from '@/engine/places/nameKeys';
+import type { Geocoder, Place, PlaceKind, PlaceQuery, PlaceSearchResult } from '@/types/places';
+
+import { type Offset, toPosition } from '../testGraphs';
+
+const FOREIGN_NAME_KEYS = ['paris', 'newyork', 'nice'];
+const SOUTHERN_LIMIT_LAT = 50;
+
+/** Label, kind and offset from the origin of the test graphs. Many names contain vocabulary on purpose. */
+const PLACE_ROWS: [string, PlaceKind, Offset][] = [
+  ['Edale', 'village', [0, 0]],
+  ['Castleton', 'village', [2000, -1000]],
+  ['Hope', 'village', [3000, 0]],
+  ['Beer', 'village', [-1000, 1000]],
+  ['Ambleside', 'town', [-3000, 3000]],
+  ['Long Melford', 'village', [-2000, -2000]],
+  ['Six Mile Bottom', 'village', [-3000, 0]],
+  ['Great Ayton', 'village', [0, 3000]],
+  ['North Berwick', 'town', [2000, 3000]],
+  ['Ashford in the Water', 'village', [0, -3000]],
+  ['Bourton-on-the-Water', 'village', [3000, -3000]],
+  ["Robin Hood's Bay", 'village', [3000, 2000]],
+  ['Newton, Cheshire', 'village', [-2000, 2000]],
+  ['Newton, Suffolk', 'village', [1000, -2000]],
+  ['Newport, Gwent', 'city', [1000, 2000]],
+  ['Newport, Shropshire', 'town', [-1000, -3000]],
+  ['Lake', 'village', [-3000, -3000]],
+  ['Penzance', 'town', [-250_000, -300_000]],
+  ['Mam Tor', 'hill', [500, -1500]],
+  ['Box Hill', 'hill', [1500, 500]],
+  ['Fox and Hounds', 'pub', [500, 0]],
+  ['The Bull', 'pub', [0, 500]],
+  ['Penny Pot', 'cafe', [-500, 0]],
+  ['Edale car park', 'car_park', [250, -250]],
+  ['Edale station', 'station', [-250, -250]],
+];
+
+export const TEST_PLACES: (Place & { at: Offset })[] = PLACE_ROWS.map(([label, kind, at]) => {
+  const [name, county = null] = label.split(', ');
+  return { ...toPosition(at), at, name, county, label, kind, radiusM: 100 };
+});
+
+async function search(
+  text: string,
+  { near, maxDistanceKm = Infinity, kinds, exactOnly }: PlaceQuery,
+): Promise<PlaceSearchResult> {
+  const key = toNameKey(text);
+  if (FOREIGN_NAME_KEYS.includes(key)) return { status: 'outside_uk' };
+  const eligible = TEST_PLACES.filter(
+    (place) =>
+      (kinds?.includes(place.kind) ?? true) && (!near || getDistanceM(near, place) <= maxDistanceKm * 1000),
+  );
+  const exact = eligible.filter(({ name, label }) => [toNameKey(name), toNameKey(label)].includes(key));
+  const [place, ...alternatives] =
+    exact.length > 0 || exactOnly
+      ? exact
+      : eligible.filter(({ name }) => distance(toNameKey(name), key) === 1);
+  if (!place) return { status: 'not_found' };
+  if (alternatives[0]?.kind === place.kind)
+    return { status: 'ambiguous', candidates: [place, ...alternatives] };
+  return { status: 'found', place, alternatives, isSpellingCorrected: exact.length === 0 };
+}
+
+export function createTestGeocoder(): Geocoder {
+  return {
+    search,
+    find: async (text) => TEST_PLACES.find((place) => place.name === text) ?? null,
+    findNearest: async (position, kinds, maxDistanceKm) =>
+      TEST_PLACES.filter(
+        (place) => kinds.includes(place.kind) && getDistanceM(position, place) <= maxDistanceKm * 1000,
+      ).sort((first, second) => getDistanceM(position, first) - getDistanceM(position, second)),
+    isInUk: async ({ lat }) => lat > SOUTHERN_LIMIT_LAT,
+  };
+}
