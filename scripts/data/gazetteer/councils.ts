@@ -1,3 +1,5 @@
+import type { County } from '@/engine/places/gazetteerFormat';
+
 import { createSpatialIndex } from './createSpatialIndex';
 import type { GeoNamesRow } from './readGeoNames';
 import { COUNTY_COUNCILS } from './reference/counties';

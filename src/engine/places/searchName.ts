@@ -12,6 +12,7 @@ import {
   removeOutrankedVenues,
 } from './namesakeRules';
 import type { Gazetteer, PlaceRecord } from './openGazetteer';
+import { isVenue } from './placeKinds';
 import { type Candidate, rankCandidates } from './rankCandidates';
 import { NOT_FOUND, OUTSIDE_UK } from './searchResults';
 import { isOrdinaryEnglish } from './spelling';
