@@ -7,10 +7,10 @@ type CostProfile = Pick<RouteRequest, 'activity' | 'preferences'>;
 
 /** Cost per metre, indexed by EdgeAccess: right of way, open, unconfirmed. */
 const BASE_FACTORS: Record<number, [number, number, number]> = {
-  [EdgeKind.Footpath]: [1, 1.3, 1.5],
-  [EdgeKind.Bridleway]: [1, 1.2, 1.3],
-  [EdgeKind.Track]: [1, 1.45, 3.2],
-  [EdgeKind.Cycleway]: [1.1, 1.6, 1.7],
+  [EdgeKind.Footpath]: [1, 1.4, 1.6],
+  [EdgeKind.Bridleway]: [1, 1.3, 1.4],
+  [EdgeKind.Track]: [1, 1.55, 3.2],
+  [EdgeKind.Cycleway]: [1.1, 1.7, 1.8],
   [EdgeKind.Steps]: [1.2, 1.5, 1.7],
   [EdgeKind.Pavement]: [1.4, 2.5, 2.5],
   [EdgeKind.ServiceRoad]: [1.15, 2, 4.5],

@@ -5,7 +5,7 @@ import type { GoalContext } from '../searchContext';
 import { findPoiVisit, type PoiVisit } from '../stops/poiVisit';
 import { BEARING_WEIGHT, getBearingDeviation } from './bearing';
 import { createPathMeasurer, type PathMeasures } from './measurePath';
-import { getBasePenalty, getRoundness, getTurningPointReward } from './penalty';
+import { getBasePenalty, getPassCount, getRoundness, getTurningPointReward } from './penalty';
 import { getPreferenceFulfilment } from './preferences';
 
 /** No route follows an A or B road for longer than this at a stretch. */
@@ -17,6 +17,7 @@ const MAX_BEARING_DEVIATION = 0.5;
 const CENTROID_DISTANCE_SHARE = 0.12;
 
 const REPEATED_SHARE_WEIGHT = 3;
+const MAIN_ROAD_SHARE_WEIGHT = 3;
 const CROSSING_PENALTY = 0.04;
 const POI_TIMING_WEIGHT = 2.5;
 const UNMET_PREFERENCE_WEIGHT = 0.4;
@@ -29,6 +30,7 @@ export interface Candidate {
   /** An out-and-back route turns this far before the end of its last arc. */
   trimM: number;
   pathLengthM: number;
+  lengthErrorM: number;
   repeatedM: number;
   featureBits: number;
   poiVisit: PoiVisit | null;
@@ -91,23 +93,26 @@ export function createPathEvaluator(context: GoalContext): EvaluatePath {
     if (measures.longestMainRoadLinkM > MAX_MAIN_ROAD_LINK_M || bearingDeviation > MAX_BEARING_DEVIATION)
       return null;
 
+    const pathLengthM = lengthM - trimM;
     const completeArcs = trimM === 0 ? arcs : arcs.slice(0, -1);
     const { featureBits } = trimM === 0 ? measures : measurePath(completeArcs);
-    const poiVisit = findPoiVisit(context, completeArcs, lengthM - trimM);
+    const poiVisit = findPoiVisit(context, completeArcs, pathLengthM);
     const penalty =
       getShapePenalty(context, arcs, trimM, measures) +
       getPreferencePenalty(context, arcs, featureBits) +
-      (REPEATED_SHARE_WEIGHT * repeatedM) / lengthM +
+      (REPEATED_SHARE_WEIGHT * repeatedM + MAIN_ROAD_SHARE_WEIGHT * measures.mainRoadM) / lengthM +
       CROSSING_PENALTY * measures.crossingCount +
       BEARING_WEIGHT * bearingDeviation +
       POI_TIMING_WEIGHT * (poiVisit?.timingError ?? 0);
     if (penalty === Infinity) return null;
 
+    const lengthErrorM = Math.abs(pathLengthM * getPassCount(context) - context.goal.targetM);
     const orientedArcs = poiVisit?.needsReversal ? reverseArcs(arcs) : arcs;
     return {
       arcs: orientedArcs,
       trimM,
-      pathLengthM: lengthM - trimM,
+      pathLengthM,
+      lengthErrorM,
       repeatedM,
       featureBits,
       poiVisit,

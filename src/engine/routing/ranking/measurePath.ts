@@ -15,6 +15,7 @@ export interface PathMeasures {
   repeatedM: number;
   /** Times that the path meets itself again, other than by returning to its start. */
   crossingCount: number;
+  mainRoadM: number;
   longestMainRoadLinkM: number;
   /** Union of the NodeFeature bits of its nodes. */
   featureBits: number;
@@ -45,6 +46,7 @@ function measurePath(
   let shoelaceSum = 0;
   let repeatedM = 0;
   let crossingCount = 0;
+  let mainRoadM = 0;
   let mainRoadLinkM = 0;
   let longestMainRoadLinkM = 0;
   let featureBits = nodeFeatures[startNode];
@@ -76,6 +78,7 @@ function measurePath(
 
     const kind = edgeKind[edge];
     if (kind === ARoad || kind === BRoad) {
+      mainRoadM += arcLengthM;
       mainRoadLinkM += edgeFlags[edge] & EdgeFlag.BuiltUp ? arcLengthM * BUILT_UP_LINK_SHARE : arcLengthM;
       longestMainRoadLinkM = Math.max(longestMainRoadLinkM, mainRoadLinkM);
     } else {
@@ -91,6 +94,7 @@ function measurePath(
     shoelaceSum,
     repeatedM,
     crossingCount,
+    mainRoadM,
     longestMainRoadLinkM,
     featureBits,
     centroid,

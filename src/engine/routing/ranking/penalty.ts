@@ -3,7 +3,8 @@ import type { GoalContext } from '../searchContext';
 import { getGoalError } from './lengthGoal';
 
 // A penalty is on a logarithmic scale: 0.1 equals walking on ground that costs about 10% more.
-const TARGET_ERROR_WEIGHT = 2.5;
+const TARGET_ERROR_WEIGHT = 1;
+const SQUARED_TARGET_ERROR_WEIGHT = 6;
 const COMPACTNESS_WEIGHT = 1.6;
 /** A loop this round needs no further reward: a square is 0.79. */
 const IDEAL_COMPACTNESS = 0.75;
@@ -43,7 +44,7 @@ export function getBasePenalty(
   const compactnessShortfall = Math.max(0, IDEAL_COMPACTNESS - compactness);
   return (
     Math.log(cost / lengthM) +
-    TARGET_ERROR_WEIGHT * error +
+    (TARGET_ERROR_WEIGHT + SQUARED_TARGET_ERROR_WEIGHT * error) * error +
     COMPACTNESS_WEIGHT * compactnessShortfall * compactnessShortfall +
     CLIMB_WEIGHTS[context.request.climbPreference] * Math.log(verticalM / 2 / lengthM + LEVEL_GRADIENT)
   );

@@ -9,6 +9,8 @@ export const MAX_OPTION_COUNT = 3;
 const MAX_OVERLAP = 0.66;
 const UNPENALISED_OVERLAP = 0.35;
 const OVERLAP_WEIGHT = 0.5;
+/** Options are shown by closeness to the target, so a worse route that is closer would come first. */
+const DISPLACEMENT_PENALTY = 0.15;
 /** A candidate this much worse than the best is not worth offering. */
 const MAX_PENALTY_GAP = 1;
 
@@ -47,14 +49,22 @@ function findBestDistinct(
   graph: PathGraph,
   ranked: Candidate[],
   edgeSets: EdgeSet[],
-  maxPenalty: number,
+  leader?: Candidate,
 ): Candidate | null {
+  const maxPenalty = leader ? leader.penalty + MAX_PENALTY_GAP : Infinity;
   let best: Candidate | null = null;
-  let bestPenalty = maxPenalty;
+  let bestPenalty = Infinity;
   for (const candidate of ranked) {
-    if (candidate.penalty >= bestPenalty) break;
-    const overlap = Math.max(0, ...edgeSets.map((edgeSet) => getOverlap(graph, candidate, edgeSet)));
-    const penalty = candidate.penalty + OVERLAP_WEIGHT * Math.max(0, overlap - UNPENALISED_OVERLAP);
+    if (candidate.penalty >= Math.min(bestPenalty, maxPenalty)) break;
+    const overlap = edgeSets.reduce(
+      (max, edgeSet) => Math.max(max, getOverlap(graph, candidate, edgeSet)),
+      0,
+    );
+    const displacesLeader = leader !== undefined && candidate.lengthErrorM < leader.lengthErrorM;
+    const penalty =
+      candidate.penalty +
+      OVERLAP_WEIGHT * Math.max(0, overlap - UNPENALISED_OVERLAP) +
+      (displacesLeader ? DISPLACEMENT_PENALTY : 0);
     if (overlap <= MAX_OVERLAP && penalty < bestPenalty) {
       best = candidate;
       bestPenalty = penalty;
@@ -81,8 +91,7 @@ export function selectCandidates(
   const edgeSets = [...rules.excludedEdgeSets];
   const selected: Candidate[] = [];
   while (selected.length < rules.count) {
-    const maxPenalty = selected.length === 0 ? Infinity : selected[0].penalty + MAX_PENALTY_GAP;
-    const candidate = findBestDistinct(graph, ranked, edgeSets, maxPenalty);
+    const candidate = findBestDistinct(graph, ranked, edgeSets, selected[0]);
     if (!candidate) break;
     ranked.splice(ranked.indexOf(candidate), 1);
     if (!rules.isValid(candidate)) continue;

@@ -8,7 +8,7 @@ import type { RunRound, SearchState } from './searchState';
 import { buildStems } from './stems';
 
 /** The search stops after this many settled nodes, depending on what it has found. */
-const NODE_BUDGETS = { complete: 6_000, partial: 120_000, empty: 1_000_000 };
+const NODE_BUDGETS = { complete: 10_000, partial: 120_000, empty: 1_000_000 };
 
 async function createSearch(
   context: GoalContext,
