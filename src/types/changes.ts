@@ -110,6 +110,8 @@ export type CommandChange =
   | { type: 'reset' }
   | { type: 'reverse'; rotation?: 'clockwise' | 'anticlockwise' }
   | { type: 'different' }
+  /** "Again": the last relative step once more, or else different options. */
+  | { type: 'repeat' }
   | { type: 'select'; selector: OptionSelector }
   /** Asks for a walk without constraining it ("a walk, please"). */
   | { type: 'plan' }

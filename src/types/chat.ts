@@ -59,6 +59,8 @@ export interface ConversationState extends ConversationView {
   pending: PendingChanges | null;
   /** Oldest first. */
   undoHistory: UndoEntry[];
+  /** The relative changes of the latest plan, which "again" repeats. */
+  lastSteps: Change[];
   lastLengthUnit: LengthUnit | null;
 }
 

@@ -5,7 +5,7 @@ import type { OptionSelector } from '@/types/changes';
 import type { RouteOption } from '@/types/route';
 
 import { EMPTY_CONVERSATION, pushUndoEntry } from './conversationState';
-import { describeRequest } from './reply/describePlan';
+import { describeDifferences } from './reply/describePlan';
 import { joinList } from './reply/sentences';
 import { searchOptions } from './searchOptions';
 import { NEVER_CANCELLED, type TurnContext, TurnFailure } from './turn';
@@ -37,19 +37,22 @@ export async function undoLastPlan(context: TurnContext): Promise<void> {
     return;
   }
   const { request } = entry;
-  const result =
+  const { options } =
     entry.options.length > 0
       ? entry
       : await searchOptions(context, { request, acceptClosest: true }, NEVER_CANCELLED);
+  if (isOnlyChange)
+    context.notes.push(
+      'Back to how it was.',
+      ...describeDifferences(context.state.request, request, context.settings.units),
+    );
   context.state = {
     ...context.state,
     request,
-    options: result?.options ?? [],
+    options,
     selectedOptionId: null,
     undoHistory,
   };
-  if (isOnlyChange)
-    context.notes.push(`Back to how it was: ${describeRequest(request, context.settings.units)}.`);
 }
 
 function findOptionIndex(options: RouteOption[], selector: OptionSelector): number {

@@ -16,6 +16,7 @@ export const EMPTY_CONVERSATION: ConversationState = {
   chipActions: [],
   pending: null,
   undoHistory: [],
+  lastSteps: [],
   lastLengthUnit: null,
 };
 
@@ -23,16 +24,18 @@ export function getSelectedOption(state: ConversationState): RouteOption | undef
   return state.options.find((option) => option.id === state.selectedOptionId);
 }
 
+export function appendUndoEntry(undoHistory: UndoEntry[], entry: UndoEntry): UndoEntry[] {
+  return [...undoHistory.map(({ request }) => ({ request, options: [] })), entry].slice(-MAX_UNDO_COUNT);
+}
+
 /** Returns the undo history with the current request and options as its newest entry. */
 export function pushUndoEntry({ request, options, undoHistory }: ConversationState): UndoEntry[] {
-  if (!request) return undoHistory;
-  const olderEntries = undoHistory.map((entry) => ({ request: entry.request, options: [] }));
-  return [...olderEntries, { request, options }].slice(-MAX_UNDO_COUNT);
+  return request ? appendUndoEntry(undoHistory, { request, options }) : undoHistory;
 }
 
 /** A failure with enough offers of its own gets no general suggestions, and the offline reply has exactly one chip. */
-function needsSuggestions({ status, chips }: TurnOutcome): boolean {
-  if (status !== 'failed' || chips.length === 0) return true;
+function needsSuggestions({ isFailure, chips }: TurnOutcome): boolean {
+  if (!isFailure || chips.length === 0) return true;
   const [chip] = chips;
   const isOfflineOffer = typeof chip !== 'string' && chip.label === OFFLINE_CHIP_LABEL;
   return chips.length === 1 && !isOfflineOffer;

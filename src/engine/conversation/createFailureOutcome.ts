@@ -35,7 +35,7 @@ export function createFailureOutcome(
     .filter((change) => change.type !== 'unknown' && change.type !== 'question')
     .slice(-MAX_PENDING_CHANGE_COUNT);
   return {
-    status: 'failed',
+    isFailure: true,
     reply,
     chips,
     stateUpdate: { pending: { question: pending?.question ?? null, changes } },

@@ -22,7 +22,9 @@ describe('a first request', () => {
 
   test('says what was understood', async () => {
     const { reply } = await runMessages('8 km loop from Edale finishing at a pub');
-    expect(reply).toContain('Here are three circular walks from Edale: 8 km, finishing at a pub.');
+    expect(reply).toContain(
+      'Here are three circular walks from Edale. Each is about 8 km and finishes at a pub.',
+    );
   });
 
   test('says that it assumed 5 km when no length is given', async () => {
@@ -69,7 +71,7 @@ describe('a wish that is not met', () => {
       pathSource: createFixedPathSource({ ways: createGridWays(2000, 250) }),
     });
     const { reply } = await sendMessages(planner, '5 km from here with a pub');
-    expect(reply).toContain("from Edale: 5 km. I couldn't find one with a pub on the way.");
+    expect(reply).toContain("Each is about 5 km. I couldn't find one with a pub on the way.");
   });
 
   test('less climbing is not promised where there are no heights', async () => {
@@ -82,7 +84,7 @@ describe('a wish that is not met', () => {
 describe('a refinement', () => {
   test('says only what changed', async () => {
     const { reply } = await runMessages('8 km from here with a pub', 'shorter, no pub');
-    expect(reply).toBe("Now 5.6 km. I've dropped “Finishing at a pub”.");
+    expect(reply).toBe("Now it's about 5.6 km. I've dropped “Finishing at a pub”.");
   });
 
   test('to a run keeps a duration and changes its distance', async () => {
@@ -170,6 +172,10 @@ describe('a command', () => {
       expect([state.selectedOptionId, newOptions]).toEqual([state.options[1].id, []]);
     },
   );
+
+  test('"again" repeats the last step', async () => {
+    expect(summariseRequest(await runMessages('8 km from here', 'cut 1 km', 'and again'))).toBe('6 km');
+  });
 
   test('"start again" clears the request and the options', async () => {
     expect((await runMessages('8 km from here', 'start again')).state).toMatchObject({

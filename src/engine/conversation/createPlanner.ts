@@ -1,25 +1,28 @@
-import { combineChanges, hasChange, isPlanningChange } from '@/engine/language/changeKinds';
+import { combineChanges, hasChange, isPlanningChange, isStartChange } from '@/engine/language/changeKinds';
 import type { Change } from '@/types/changes';
 import type { ConversationState, Planner, PlannerInput, PlannerServices, PlannerTurn } from '@/types/chat';
+import type { RouteRequest } from '@/types/route';
 import type { CancellationSignal } from '@/types/routing';
 
 import { addGeocoderTimeout } from './addGeocoderTimeout';
-import { applyOutcome, EMPTY_CONVERSATION } from './conversationState';
+import { appendUndoEntry, applyOutcome, EMPTY_CONVERSATION } from './conversationState';
 import { createFailureOutcome } from './createFailureOutcome';
 import { isLikelyToReplan, readInput } from './readInput';
 import { runTurn } from './runTurn';
-import { NEVER_CANCELLED, type TurnOutcome } from './turn';
+import { NEVER_CANCELLED, TurnCancellation, type TurnOutcome } from './turn';
 
-interface SupersededTurns {
-  inputs: PlannerInput[];
+interface SupersededTurn {
+  input: PlannerInput;
+  /** Includes the changes of the turns that it superseded. */
   changes: Change[];
+  request: RouteRequest;
 }
 
 /** False for changes that refer to the options of the turn before them, which must then be found first. */
 function canSupersedeSearch(earlier: Change[], changes: Change[]): boolean {
-  // A waypoint can decide the length that "shorter" is relative to.
+  // A waypoint can decide the length that "shorter" is relative to, and a new start can drop it.
   const hasWaypoint = earlier.some((change) => change.type === 'place' && change.role !== 'start');
-  if (hasWaypoint && hasChange(changes, 'scale', 'adjust')) return false;
+  if (hasWaypoint && (hasChange(changes, 'scale', 'adjust') || changes.some(isStartChange))) return false;
   return changes.some(isPlanningChange) && !hasChange(changes, 'undo', 'reset', 'select', 'different');
 }
 
@@ -32,34 +35,39 @@ export function createPlanner(
   let queue: Promise<unknown> = Promise.resolve();
   /** The signal of the newest turn, until that turn ends. */
   let activeSignal: { aborted: boolean } | null = null;
-  /** The inputs whose search was cancelled, and their combined changes. The next turn includes them. */
-  let superseded: SupersededTurns | null = null;
+  /** The turns whose search was cancelled, oldest first. The next turn includes their changes. */
+  let supersededTurns: SupersededTurn[] = [];
 
-  /** Resolves to null, and records `inputs` as superseded, if the search was cancelled. */
-  async function runChanges(
-    inputs: PlannerInput[],
+  function commitOutcome(outcome: TurnOutcome): PlannerTurn {
+    state = applyOutcome(state, outcome);
+    // Each superseded message is still one step of undo.
+    const undoEntries = supersededTurns.map(({ request }) => ({ request, options: [] }));
+    state = { ...state, undoHistory: undoEntries.reduce(appendUndoEntry, state.undoHistory) };
+    supersededTurns = [];
+    return { reply: outcome.reply, state, newOptions: outcome.newOptions };
+  }
+
+  function finishTurn(
+    input: PlannerInput,
     changes: Change[],
-    signal: CancellationSignal,
-  ): Promise<TurnOutcome | null> {
-    const outcome = await runTurn(services, state, changes, signal);
-    if (!outcome) superseded = { inputs, changes };
-    return outcome;
+    result: TurnOutcome | TurnCancellation,
+  ): PlannerTurn {
+    if (!(result instanceof TurnCancellation)) return commitOutcome(result);
+    supersededTurns.push({ input, changes, request: result.request });
+    return { reply: null, state, newOptions: [] };
   }
 
-  function commitOutcome(outcome: TurnOutcome | null): PlannerTurn {
-    if (outcome) state = applyOutcome(state, outcome);
-    return { reply: outcome?.reply ?? null, state, newOptions: outcome?.newOptions ?? [] };
-  }
-
-  async function runSingleInput(input: PlannerInput, signal: CancellationSignal): Promise<PlannerTurn> {
-    const outcome = await readInput(services, state, input).then(
-      (changes) => runChanges([input], changes, signal),
-      (error) => createFailureOutcome(error, state, { text: input.type === 'text' ? input.text : '' }),
+  function runSingleInput(input: PlannerInput, signal: CancellationSignal): Promise<PlannerTurn> {
+    return readInput(services, state, input).then(
+      async (changes) => finishTurn(input, changes, await runTurn(services, state, changes, signal)),
+      (error) =>
+        commitOutcome(createFailureOutcome(error, state, { text: input.type === 'text' ? input.text : '' })),
     );
-    return commitOutcome(outcome);
   }
 
-  async function runInputsSeparately(inputs: PlannerInput[]): Promise<PlannerTurn> {
+  async function runSeparately(latestInput: PlannerInput): Promise<PlannerTurn> {
+    const inputs = [...supersededTurns.map(({ input }) => input), latestInput];
+    supersededTurns = [];
     const previousOptions = state.options;
     const replies: (string | null)[] = [];
     for (const input of inputs) replies.push((await runSingleInput(input, NEVER_CANCELLED)).reply);
@@ -72,15 +80,16 @@ export function createPlanner(
 
   /** One search serves the superseded inputs and this one. If it fails, each runs alone, so none spoils another. */
   async function runInput(input: PlannerInput, signal: CancellationSignal): Promise<PlannerTurn> {
-    if (!superseded) return runSingleInput(input, signal);
-    const earlier = superseded;
-    superseded = null;
-    const inputs = [...earlier.inputs, input];
+    if (supersededTurns.length === 0) return runSingleInput(input, signal);
+    const earlierChanges = supersededTurns[supersededTurns.length - 1].changes;
     // A rejection here recurs when the input runs alone, and is reported then.
-    const changes = await readInput(services, state, input).catch(() => []);
-    if (!canSupersedeSearch(earlier.changes, changes)) return runInputsSeparately(inputs);
-    const outcome = await runChanges(inputs, combineChanges(earlier.changes, changes), signal);
-    return outcome?.status === 'failed' ? runInputsSeparately(inputs) : commitOutcome(outcome);
+    const laterChanges = await readInput(services, state, input).catch(() => []);
+    if (!canSupersedeSearch(earlierChanges, laterChanges)) return runSeparately(input);
+
+    const changes = combineChanges(earlierChanges, laterChanges);
+    const result = await runTurn(services, state, changes, signal);
+    const hasFailed = !(result instanceof TurnCancellation) && result.isFailure;
+    return hasFailed ? runSeparately(input) : finishTurn(input, changes, result);
   }
 
   async function send(input: PlannerInput): Promise<PlannerTurn> {

@@ -2,13 +2,13 @@ import type { RequestChip } from '@/types/chat';
 import type { RouteRequest } from '@/types/route';
 import type { Units } from '@/types/settings';
 
-import { formatConstraintLabel, listConstraints } from './listConstraints';
+import { listConstraints } from './listConstraints';
 
 /** A removable chip's `key` is the key of a `remove_constraint` input. */
 export function listRequestChips(request: RouteRequest, units: Units): RequestChip[] {
   return listConstraints(request, units).map((constraint) => ({
     key: constraint.key,
-    label: formatConstraintLabel(constraint),
+    label: constraint.label,
     isRemovable: constraint.removal !== null,
   }));
 }

@@ -1,5 +1,5 @@
 import { getDistanceM } from '@/engine/geo/measure';
-import { hasChange } from '@/engine/language/changeKinds';
+import { filterChanges, hasChange } from '@/engine/language/changeKinds';
 import type { RouteRequest } from '@/types/route';
 import type { CancellationSignal } from '@/types/routing';
 
@@ -35,8 +35,8 @@ function createQuery({ state, changes }: TurnContext, request: RouteRequest): Se
   };
 }
 
-/** Applies the turn's changes to the request and finds its options. Resolves to false if `signal` cancelled it. */
-export async function planRequest(context: TurnContext, signal: CancellationSignal): Promise<boolean> {
+/** Applies the turn's changes to the request and finds its options. */
+export async function planRequest(context: TurnContext, signal: CancellationSignal): Promise<void> {
   const { state: previous, changes } = context;
   const request = await buildRequest(context);
 
@@ -47,23 +47,22 @@ export async function planRequest(context: TurnContext, signal: CancellationSign
   ) {
     context.state = { ...previous, options: [...previous.options] };
     context.notes.unshift(
-      'These walks are already planned that way.',
+      "I've kept these walks as they are.",
       ...listShortfalls(request, previous.options).map(({ sentence }) => sentence),
     );
-    return true;
+    return;
   }
 
   const query = createQuery(context, request);
   const result = await searchOptions(context, query, signal);
-  if (!result) return false;
-  context.notes = describePlan(context, query, result);
+  context.notes.unshift(...describePlan(context, query, result));
   context.state = {
     ...previous,
     request,
     options: result.options,
     selectedOptionId: result.anchoredOptionId,
     undoHistory: pushUndoEntry(previous),
+    lastSteps: previous.request ? filterChanges(changes, 'scale', 'adjust', 'climb') : [],
     lastLengthUnit: getLastLengthUnit(context),
   };
-  return true;
 }

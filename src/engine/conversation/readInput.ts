@@ -1,4 +1,4 @@
-import { findLastChange, isPlanningChange } from '@/engine/language/changeKinds';
+import { findLastChange, hasChange, isPlanningChange } from '@/engine/language/changeKinds';
 import { type ParseContext, parseMessage } from '@/engine/language/parseMessage';
 import { getContentWords, splitWords, toNameKey } from '@/engine/places/nameKeys';
 import { listResultPlaces } from '@/engine/places/searchResults';
@@ -64,6 +64,9 @@ async function readText(
     isStartExpected: state.request === null || state.pending?.question === 'start',
     hasOptions: state.options.length > 0,
   });
+  if (hasChange(changes, 'repeat'))
+    return state.lastSteps.length > 0 ? state.lastSteps : [{ type: 'different' }];
+
   // After "Which Newton?", "the second one" picks a namesake.
   const selector = findLastChange(changes, 'select')?.selector;
   const namesake =

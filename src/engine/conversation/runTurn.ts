@@ -13,10 +13,11 @@ import type { CancellationSignal } from '@/types/routing';
 
 import { applySelection, resetConversation, reverseOptions, undoLastPlan } from './commands';
 import { createFailureOutcome } from './createFailureOutcome';
+import { describeLateFinish } from './daylight';
 import { planRequest } from './planRequest';
 import { answerRemarks } from './reply/answerRemarks';
 import { joinSentences } from './reply/sentences';
-import type { TurnContext, TurnOutcome } from './turn';
+import { TurnCancellation, type TurnContext, type TurnOutcome } from './turn';
 
 /** With nothing planned yet, even a wish that cannot be checked ("no cows") asks for a walk. */
 function needsPlan(request: RouteRequest | null, changes: Change[]): boolean {
@@ -31,8 +32,8 @@ function addPendingChanges({ request, pending }: ConversationState, changes: Cha
   return isAnswer ? combineChanges(pending.changes, changes) : changes;
 }
 
-/** Each step updates `context.state` and appends to `context.notes`. Resolves to false if the search was cancelled. */
-async function runSteps(context: TurnContext, signal: CancellationSignal): Promise<boolean> {
+/** Each step updates `context.state` and appends to `context.notes`. */
+async function runSteps(context: TurnContext, signal: CancellationSignal): Promise<void> {
   const { changes } = context;
   const selection = findLastChange(changes, 'select');
   const reversal = findLastChange(changes, 'reverse');
@@ -41,19 +42,17 @@ async function runSteps(context: TurnContext, signal: CancellationSignal): Promi
   else if (hasChange(changes, 'undo')) await undoLastPlan(context);
   else if (selection) applySelection(context, selection.selector);
 
-  if (needsPlan(context.state.request, changes) && !(await planRequest(context, signal))) return false;
+  if (needsPlan(context.state.request, changes)) await planRequest(context, signal);
   if (reversal) reverseOptions(context, reversal.rotation);
   context.notes.push(...answerRemarks(context));
-  return true;
 }
 
-/** Resolves to null if `signal` cancelled the search. */
 export async function runTurn(
   services: PlannerServices,
   state: ConversationState,
   messageChanges: Change[],
   signal: CancellationSignal,
-): Promise<TurnOutcome | null> {
+): Promise<TurnOutcome | TurnCancellation> {
   const changes = addPendingChanges(state, messageChanges).filter((change) => change.type !== 'replay');
   const context: TurnContext = {
     services,
@@ -64,18 +63,21 @@ export async function runTurn(
     extraChips: [],
   };
   try {
-    if (!(await runSteps(context, signal))) return null;
+    await runSteps(context, signal);
   } catch (error) {
-    return createFailureOutcome(error, state, { changes });
+    return error instanceof TurnCancellation ? error : createFailureOutcome(error, state, { changes });
   }
 
-  const reply = joinSentences(context.notes);
+  const reply = joinSentences([
+    ...context.notes,
+    describeLateFinish(services.getCurrentTime(), state, context.state),
+  ]);
   // An answer changes nothing, so the offers of the previous reply still stand.
   if (context.state === state)
-    return { status: 'answered', reply, chips: state.chipActions, stateUpdate: {}, newOptions: [] };
+    return { isFailure: false, reply, chips: state.chipActions, stateUpdate: {}, newOptions: [] };
   const newOptions = context.state.options === state.options ? [] : context.state.options;
   return {
-    status: 'planned',
+    isFailure: false,
     reply,
     chips: context.extraChips,
     stateUpdate: { ...context.state, pending: null },

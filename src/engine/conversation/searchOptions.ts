@@ -5,7 +5,7 @@ import type { LatLon } from '@/types/geo';
 import type { CancellationSignal, RoutingQuery, RoutingResult } from '@/types/routing';
 
 import { createNoPathDataFailure, createOfflineFailure, createRoutingFailure } from './reply/searchFailures';
-import type { TurnContext } from './turn';
+import { TurnCancellation, type TurnContext } from './turn';
 
 export type SearchQuery = Omit<RoutingQuery, 'paceKmh'>;
 export type SearchResult = Extract<RoutingResult, { status: 'ok' }>;
@@ -23,17 +23,17 @@ async function isPlanningAllowed(
   );
 }
 
-/** Resolves to null if `signal` cancelled the search, and rejects with TurnFailure if there is no route. */
+/** Rejects with TurnCancellation if `signal` is aborted, and with TurnFailure if there is no route. */
 export async function searchOptions(
   context: TurnContext,
   query: SearchQuery,
   signal: CancellationSignal,
-): Promise<SearchResult | null> {
+): Promise<SearchResult> {
   const { services, settings } = context;
   const { request } = query;
   const radiusKm = getSearchRadiusKm(request);
   if (!(await isPlanningAllowed(context, request.start, radiusKm))) throw createOfflineFailure(context);
-  if (signal.aborted) return null;
+  if (signal.aborted) throw new TurnCancellation(request);
 
   const graph = await services.pathSource.fetchWays(request.start, radiusKm);
   if (graph.edgeCount === 0) throw createNoPathDataFailure(context, request);
@@ -46,5 +46,6 @@ export async function searchOptions(
     signal,
   );
   if (result.status === 'failed') throw createRoutingFailure(context, query, result);
-  return result.status === 'ok' ? result : null;
+  if (result.status === 'cancelled') throw new TurnCancellation(request);
+  return result;
 }

@@ -1,6 +1,6 @@
 import type { Change } from '@/types/changes';
 import type { ChipAction, ConversationState, PendingChanges, PlannerServices } from '@/types/chat';
-import type { RouteOption } from '@/types/route';
+import type { RouteOption, RouteRequest } from '@/types/route';
 import type { CancellationSignal } from '@/types/routing';
 import type { Settings } from '@/types/settings';
 
@@ -20,7 +20,7 @@ export interface TurnContext {
 }
 
 export interface TurnOutcome {
-  status: 'planned' | 'answered' | 'failed';
+  isFailure: boolean;
   reply: string;
   chips: Chip[];
   stateUpdate: Partial<ConversationState>;
@@ -37,5 +37,14 @@ export class TurnFailure extends Error {
     readonly pending: PendingChanges | null = null,
   ) {
     super(reply);
+  }
+}
+
+/** A newer message cancelled the search for `request`. */
+export class TurnCancellation extends Error {
+  override name = 'TurnCancellation';
+
+  constructor(readonly request: RouteRequest) {
+    super(`The search for request ${request.id} was cancelled`);
   }
 }

@@ -106,15 +106,7 @@ async function findUncuedSpan(message: Message, terms: Term[], word: Term): Prom
       message.tokens[startIndex].type === 'symbol'
         ? null
         : await findLongestName(message, candidates, NO_CUE, allowsTypos);
-    if (!name) continue;
-    // In "via X and Y", Y has the role of X.
-    const listHead = terms.find((term) => term.isPlace && term.endIndex === startIndex - 1)?.topic
-      ?.requested[0];
-    return {
-      ...name,
-      role: listHead?.type === 'place' && listHead.role === 'via' ? 'via' : 'area',
-      isRequired: false,
-    };
+    if (name) return { ...name, role: 'area', isRequired: false };
   }
   return null;
 }
@@ -129,7 +121,12 @@ function insertPlace(message: Message, terms: Term[], span: PlaceSpan | null): T
     rejected: [{ type: 'place', role: 'avoid', text, isRequired: false }],
     withdrawn: [{ type: 'remove_place', text }],
   });
-  const before = terms.filter((term) => term.endIndex <= startIndex);
+  // In "climb Win Hill", the cue does not also ask for more climbing.
+  const before = terms
+    .filter((term) => term.endIndex <= startIndex)
+    .map((term) =>
+      role === 'summit' && term.endIndex === startIndex ? { ...term, topic: undefined } : term,
+    );
   const after = terms.filter((term) => term.startIndex >= endIndex);
   return [
     ...before,
@@ -151,15 +148,24 @@ function insertPlace(message: Message, terms: Term[], span: PlaceSpan | null): T
 
 /** A whole message that answers "Where would you like to start?" may be any name, even "Beer". */
 async function findAnswerSpan(message: Message, terms: Term[]): Promise<PlaceSpan | null> {
-  if (!message.isStartExpected || terms.length > 1 || terms[0].isFeature) return null;
-  const cue: PlaceCue = { role: 'start', strength: terms[0].match === 'unknown' ? 'likely' : 'possible' };
-  const name = await findLongestName(
-    message,
-    listCandidates(message.tokens, terms, 0).slice(0, 1),
-    cue,
-    true,
+  const [candidate] = listCandidates(message.tokens, terms, 0);
+  if (!message.isStartExpected || !candidate || candidate.terms.length > MAX_LEADING_WORD_COUNT + 1)
+    return null;
+  const isWholeMessage = terms.every((term) =>
+    candidate.terms.includes(term) ? !term.cue : term.grammar || term.isHedge,
   );
+  const cue: PlaceCue = { role: 'start', strength: terms[0].match === 'unknown' ? 'likely' : 'possible' };
+  const name = isWholeMessage ? await findLongestName(message, [candidate], cue, true) : null;
   return name && { ...name, role: 'start', isRequired: true };
+}
+
+/** In "via X and Y", the conjunction introduces another via. */
+function getListCue(term: Term, previous: Term | undefined): PlaceCue | null {
+  const previousChange = previous?.topic?.requested[0];
+  const followsVia = previousChange?.type === 'place' && previousChange.role === 'via';
+  return followsVia && ['and', ',', 'then'].includes(term.text)
+    ? { role: 'via', strength: 'possible' }
+    : null;
 }
 
 /**
@@ -173,13 +179,15 @@ export async function markPlaces(text: string, tokens: Token[], context: PlaceCo
 
   let uncuedWordCount = 0;
   for (let tokenIndex = 0; tokenIndex < tokens.length; tokenIndex += 1) {
-    const term = terms.find((other) => other.startIndex === tokenIndex);
-    if (term && isUnfamiliar(term) && uncuedWordCount++ < MAX_UNCUED_WORD_COUNT) {
+    const termIndex = terms.findIndex((other) => other.startIndex === tokenIndex);
+    if (termIndex < 0) continue;
+    const [term, previous] = [terms[termIndex], terms[termIndex - 1]];
+    // An unknown word straight after a place is the rest of a name that the gazetteer lacks: "Rydal Hall".
+    if (isUnfamiliar(term) && !previous?.isPlace && uncuedWordCount++ < MAX_UNCUED_WORD_COUNT) {
       terms = insertPlace(message, terms, await findUncuedSpan(message, terms, term));
     }
-    if (term?.cue && terms.includes(term)) {
-      terms = insertPlace(message, terms, await findCuedSpan(message, terms, term.endIndex, term.cue));
-    }
+    const cue = terms.includes(term) && (term.cue ?? getListCue(term, previous));
+    if (cue) terms = insertPlace(message, terms, await findCuedSpan(message, terms, term.endIndex, cue));
   }
   return terms;
 }

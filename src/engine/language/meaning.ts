@@ -28,6 +28,10 @@ export interface Meaning {
   /** Completes the topic before it: "bits" in "steep bits are fine". */
   isPartNoun?: boolean;
   stance?: Stance;
+  /** Turns a question into a request: "is there one with a pub?". */
+  introducesWish?: boolean;
+  /** Gives way to another topic of its type: "and back" in "a loop to Hope and back". */
+  isFallback?: boolean;
   /** Applies to the preceding topics: "stiles are fine". */
   trailingStance?: Stance;
   cue?: PlaceCue;
@@ -53,7 +57,7 @@ export interface Meaning {
   /** Makes the preceding amount relative: "2 km longer". */
   trailingSign?: 1 | -1;
   /** The adjacent amount measures this, and not the walk's length: "300 m of ascent", "10 miles away". */
-  measure?: 'climb' | 'travel';
+  measure?: 'climb' | 'travel' | 'leg';
   degree?: 'small' | 'large';
   /** `deadline` introduces a clock time to be back by; `am` and `pm` follow any clock time. */
   clock?: 'deadline' | 'am' | 'pm' | 'oclock';

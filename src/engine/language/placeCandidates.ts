@@ -1,6 +1,6 @@
 import type { PlaceKind } from '@/types/places';
 
-import type { PlaceCue, Term } from './meaning';
+import { getTopicType, type PlaceCue, type Term } from './meaning';
 import type { Token } from './tokenise';
 
 /** A run of tokens that may be a place name. */
@@ -57,8 +57,9 @@ export function listCandidates(tokens: Token[], terms: Term[], startIndex: numbe
   return candidates;
 }
 
-/** False for runs that are not worth a geocoder call, such as "a pub" or "the lake". */
+/** False for runs that are not worth a geocoder call, such as "a pub", "the lake" or "north of Hope". */
 export function isPossibleName({ terms, article }: Candidate, cue: PlaceCue): boolean {
+  if (getTopicType(terms[0]) === 'bearing' && terms[1]?.text === 'of') return false;
   if (terms.some(isUnfamiliar)) return true;
   if (article === 'indefinite') return false;
   if (terms.length > 1) return cue.strength !== 'possible' || terms.some((term) => term.isFeature);

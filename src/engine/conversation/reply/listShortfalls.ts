@@ -7,9 +7,11 @@ import { joinList } from './sentences';
 export interface Shortfall {
   /** The key of its Constraint. */
   key: string;
-  isUnmetByAll: boolean;
   sentence: string;
 }
+
+/** A stop before this share of the route is not at its finish. */
+const MIN_FINISH_SHARE = 0.75;
 
 export const PREFERENCE_NOUNS: Record<RoutePreference, string> = {
   water: 'a good stretch by water',
@@ -32,11 +34,15 @@ export function describeCoverage(noun: string, isMetByOption: boolean[]): string
   return `Only ${joinList(letters, 'and')} ${letters.length === 1 ? 'has' : 'have'} ${noun}.`;
 }
 
+function hasEarlyStop({ pois, distanceKm }: RouteOption): boolean {
+  return pois.some((poi) => poi.atKm < distanceKm * MIN_FINISH_SHARE);
+}
+
 export function listShortfalls(request: RouteRequest, options: RouteOption[]): Shortfall[] {
   const shortfalls: Shortfall[] = [];
   const checkWish = (key: string, noun: string, isMet: (option: RouteOption) => boolean): void => {
     const sentence = describeCoverage(noun, options.map(isMet));
-    if (sentence) shortfalls.push({ key, isUnmetByAll: !options.some(isMet), sentence });
+    if (sentence) shortfalls.push({ key, sentence });
   };
 
   const { finishPoi } = request;
@@ -46,6 +52,12 @@ export function listShortfalls(request: RouteRequest, options: RouteOption[]): S
       `${finishPoi.name ?? `a ${POI_LABELS[finishPoi.kind]}`} on the way`,
       (option) => option.pois.length > 0,
     );
+  if (finishPoi?.timing === 'end' && options.some(hasEarlyStop)) {
+    shortfalls.push({
+      key: 'poi',
+      sentence: `${finishPoi.name ?? `The ${POI_LABELS[finishPoi.kind]}`} comes as late as the paths allow.`,
+    });
+  }
   for (const preference of request.preferences) {
     checkWish(`preference:${preference}`, PREFERENCE_NOUNS[preference], (option) =>
       option.satisfiedPreferences.includes(preference),
@@ -54,7 +66,6 @@ export function listShortfalls(request: RouteRequest, options: RouteOption[]): S
   if (request.climbPreference !== 'any' && options.every((option) => option.climbM === null)) {
     shortfalls.push({
       key: 'climb',
-      isUnmetByAll: true,
       sentence: "I have no heights for this area, so I couldn't check the climbing.",
     });
   }

@@ -101,7 +101,7 @@ export function createDistantPlaceFailure(
   request: RouteRequest,
 ): TurnFailure {
   return new TurnFailure(
-    `I couldn't find that place (“${change.text}”) within walking reach of ${request.startLabel}.`,
+    `I don't know of “${change.text}” within walking reach of ${request.startLabel}. The one I know is too far to get there and back.`,
     [`Start from ${change.text}`],
     createPendingCorrection(context, change),
   );

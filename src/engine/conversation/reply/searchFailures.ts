@@ -26,7 +26,7 @@ export function createNoPathDataFailure(context: TurnContext, request: RouteRequ
 
 function createRemovalChips({ changes, settings }: TurnContext, request: RouteRequest, name: string): Chip[] {
   return listConstraints(request, settings.units)
-    .filter(({ phrase, removal }) => removal && phrase.endsWith(name))
+    .filter(({ label, removal }) => removal && label.endsWith(name))
     .map(({ key }) =>
       createReplayChip(`Leave out ${name}`, [...changes, { type: 'remove_constraint', key }]),
     );

@@ -1,64 +1,24 @@
-import { getBaseValue, isDuration, MINUTES_PER_HOUR } from '@/engine/language/amounts';
+import { getBaseValue, isDuration } from '@/engine/language/amounts';
 import { type ChangeOf, findLastChange } from '@/engine/language/changeKinds';
 import { getPaceKmh } from '@/engine/routing/estimateMinutes';
-import { MAX_TARGET_KM, MIN_TARGET_KM } from '@/engine/routing/ranking/lengthGoal';
 import type { Amount, LengthChange, LengthUnit } from '@/types/changes';
 import type { LengthBounds, RouteRequest } from '@/types/route';
 
 import { getSelectedOption } from '../conversationState';
 import type { TurnContext } from '../turn';
-
-interface Target {
-  targetDistanceKm: number;
-  targetMinutes: number | null;
-}
+import {
+  createDistanceTarget,
+  createDurationTarget,
+  deriveTarget,
+  filterBounds,
+  type Target,
+} from './lengthTargets';
 
 export const DEFAULT_DISTANCE_KM = 5;
-/** A target taken from a bound lies this far inside it, so that routes on either side of the target qualify. */
-const BOUND_MARGIN = 0.07;
-
-function createDistanceTarget(distanceKm: number): Target {
-  return { targetDistanceKm: Number(distanceKm.toFixed(3)), targetMinutes: null };
-}
-
-export function createDurationTarget(minutes: number, paceKmh: number): Target {
-  return { ...createDistanceTarget((minutes / MINUTES_PER_HOUR) * paceKmh), targetMinutes: minutes };
-}
-
 /** The unit of the most recently stated length, which a bare number takes. */
 export function getLastLengthUnit({ changes, state }: TurnContext): LengthUnit | null {
   const length = findLastChange(changes, 'length');
   return (length?.target ?? length?.maximums[0] ?? length?.minimums[0])?.unit ?? state.lastLengthUnit;
-}
-
-/** Returns `bounds` without those that `target` breaks. */
-function filterBounds(bounds: LengthBounds, target: Target, paceKmh: number): LengthBounds {
-  const km = target.targetDistanceKm;
-  const minutes = target.targetMinutes ?? (km / paceKmh) * MINUTES_PER_HOUR;
-  const isSatisfied = (name: string, bound: number): boolean => {
-    const value = name.endsWith('Km') ? km : minutes;
-    return name.startsWith('min') ? value > bound : value < bound;
-  };
-  return Object.fromEntries(Object.entries(bounds).filter(([name, bound]) => isSatisfied(name, bound)));
-}
-
-/** The middle of a range, or else just inside the bound that binds. */
-function deriveTarget({ minKm, maxKm, minMinutes, maxMinutes }: LengthBounds, paceKmh: number): Target {
-  if (minKm !== undefined && maxKm !== undefined)
-    return createDistanceTarget((minKm + Math.max(minKm, Math.min(maxKm, MAX_TARGET_KM))) / 2);
-  if (minKm !== undefined)
-    return createDistanceTarget(Math.min(minKm * (1 + BOUND_MARGIN), Math.max(minKm, MAX_TARGET_KM)));
-
-  const limitKm = Math.min(maxKm ?? MAX_TARGET_KM, MAX_TARGET_KM);
-  const byDistance = createDistanceTarget(
-    Math.max(limitKm * (1 - BOUND_MARGIN), Math.min(limitKm, MIN_TARGET_KM)),
-  );
-  const minutes =
-    minMinutes === undefined
-      ? maxMinutes
-      : (minMinutes + (maxMinutes ?? minMinutes * (1 + 2 * BOUND_MARGIN))) / 2;
-  const byDuration = createDurationTarget(minutes ?? Infinity, paceKmh);
-  return byDuration.targetDistanceKm < byDistance.targetDistanceKm ? byDuration : byDistance;
 }
 
 function convertToBounds(minimums: Amount[], maximums: Amount[]): LengthBounds {

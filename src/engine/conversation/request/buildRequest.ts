@@ -14,10 +14,11 @@ import type { RouteRequest } from '@/types/route';
 
 import type { TurnContext } from '../turn';
 import { applyDeadline } from './applyDeadline';
-import { applyLength, createDurationTarget, DEFAULT_DISTANCE_KM } from './applyLength';
+import { applyLength, DEFAULT_DISTANCE_KM } from './applyLength';
 import { applyWaypoint, removeWaypoint } from './applyWaypoint';
 import { applyWish } from './applyWish';
 import { assertValidLength } from './lengthLimits';
+import { createDurationTarget } from './lengthTargets';
 import { findStartChange, resolveStart, type Start } from './resolveStart';
 
 /** A start that moves less than this is the same place. */

@@ -1,7 +1,7 @@
 import type { Amount } from '@/types/changes';
 
 import { isDuration, MINUTES_PER_HOUR } from '../amounts';
-import { createFixedTopic, type Meaning, type Term } from '../meaning';
+import { createFixedTopic, getTopicType, type Meaning, type Term } from '../meaning';
 
 interface Parsed<Value> {
   value: Value;
@@ -54,11 +54,16 @@ function readTrailingMinutes(terms: Term[], index: number): Parsed<number> | nul
   return { value: minutes.value / MINUTES_PER_HOUR, nextIndex: minutes.nextIndex + (unitName ? 1 : 0) };
 }
 
+/** An infix with a meaning of its own: "2 more miles", "3 flat miles". */
+function isMeaningfulInfix(term: Term): boolean {
+  return !term.unit && Boolean(term.trailingSign || term.trailingBound || getTopicType(term) === 'climb');
+}
+
 /** Words between a number and its unit: "5 or so miles", "2 more miles", "10+ km", "3/4 of an hour". */
 function isInfix(term: Term | undefined, number: number): boolean {
   if (!term || term.unit) return false;
   const followsFraction = number < 1 && (term.text === 'of' || term.grammar === 'indefinite');
-  return Boolean(term.isHedge || term.trailingSign || term.trailingBound || followsFraction);
+  return term.isHedge || isMeaningfulInfix(term) || followsFraction;
 }
 
 function readAmount(terms: Term[], index: number): Parsed<Amount> | null {
@@ -149,7 +154,7 @@ export function mergeQuantities(terms: Term[]): Term[] {
       match: 'exact',
     });
     // An infix moves behind the amount, so that "2 more miles" reads as "2 miles more".
-    merged.push(...parts.filter((part) => !part.unit && (part.trailingSign || part.trailingBound)));
+    merged.push(...parts.filter(isMeaningfulInfix));
     index = amounts.nextIndex;
   }
   return merged;

@@ -70,6 +70,14 @@ function removeUnrelatedTimings(terms: Term[]): Term[] {
   return terms.filter((term) => term === nearest || !timings.includes(term));
 }
 
+function removeOverriddenFallbacks(terms: Term[]): Term[] {
+  return terms.filter(
+    (term) =>
+      !term.isFallback ||
+      !terms.some((other) => !other.isFallback && getTopicType(other) === getTopicType(term)),
+  );
+}
+
 export function readChanges(terms: Term[], hasOptions: boolean): Change[] {
   const quantityChanges = readQuantities(terms);
   const isNewSearch = terms.some((term) =>
@@ -78,9 +86,10 @@ export function readChanges(terms: Term[], hasOptions: boolean): Change[] {
     ),
   );
   const allowsQuestions = hasOptions && !isNewSearch && quantityChanges.length === 0;
-  const topicChanges = readTopics(removeUnrelatedTimings(terms), allowsQuestions).flatMap((change) =>
-    isNewSearch ? convertSelection(change) : [change],
-  );
+  const topicChanges = readTopics(
+    removeUnrelatedTimings(removeOverriddenFallbacks(terms)),
+    allowsQuestions,
+  ).flatMap((change) => (isNewSearch ? convertSelection(change) : [change]));
   // Length comes last, because a duration converts at the pace of the message's activity.
   const changes = [
     ...topicChanges.filter((change) => change.type !== 'size' && change.type !== 'scale'),

@@ -101,40 +101,50 @@ function addAmount(length: StatedLength, amount: Amount, bound: Meaning['bound']
   }
 }
 
+/** Adds a target, bound or range to `length`, and returns any other change that the amount makes. */
+function readQuantity(terms: Term[], index: number, amounts: Amount[], length: StatedLength): Change[] {
+  const [amount] = amounts;
+  const [next, afterNext, thirdNext] = terms.slice(index + 1);
+  const preceding = listPrecedingTerms(terms, index);
+  const bound = readBound(preceding, next, afterNext);
+  const sign = next?.isPercent
+    ? readSign(preceding, afterNext, thirdNext)
+    : readSign(preceding, next, afterNext);
+
+  if (next?.isPercent) return sign ? [{ type: 'scale', factor: 1 + (sign * amount.value) / 100 }] : [];
+  if (isClimbAmount(amount, [next, afterNext, ...preceding.slice(0, 3)])) {
+    const preference = bound === 'max' || sign === -1 ? 'less' : 'more';
+    return [
+      { type: 'caveat', caveat: 'climb_amount' },
+      { type: 'climb', preference },
+    ];
+  }
+  const isTravel =
+    (next?.measure === 'travel' && afterNext?.text !== 'from') ||
+    (preceding[0]?.text === 'within' && next?.text === 'of');
+  const isRejected = !bound && !sign && findModifier(preceding)?.stance === 'rejected';
+  const isOtherNumber =
+    amount.unit === null && (terms.some((term) => term.amounts?.[0].unit) || isCount(preceding[0], next));
+  if (isTravel || isRejected || isOtherNumber) return [];
+
+  // "Change it from 8 km to 10 km" is a new target, not a range.
+  const isReplacement =
+    preceding[0]?.text === 'from' && preceding.some((term) => term.sign || term.text === 'change');
+  if (isReplacement) addAmount(length, amounts[amounts.length - 1], undefined);
+  else if (sign && !bound) return [{ type: 'adjust', amount: { ...amount, value: sign * amount.value } }];
+  else if (amounts.length > 1) addRange(length, amounts, bound);
+  else addAmount(length, amount, bound);
+  return [];
+}
+
 /** Reads each amount as a target, a bound, a range or a relative change, from the words around it. */
 export function readQuantities(terms: Term[]): Change[] {
   const length: StatedLength = { type: 'length', target: null, minimums: [], maximums: [] };
-  const changes: Change[] = [];
-  const hasUnit = terms.some((term) => term.amounts?.[0].unit);
-
-  terms.forEach(({ amounts }, index) => {
-    if (!amounts) return;
-    const [amount] = amounts;
-    const [next, afterNext] = terms.slice(index + 1);
-    const preceding = listPrecedingTerms(terms, index);
-    const bound = readBound(preceding, next, afterNext);
-    const sign = readSign(preceding, next, afterNext);
-    const isTravel =
-      (next?.measure === 'travel' && afterNext?.text !== 'from') ||
-      (preceding[0]?.text === 'within' && next?.text === 'of');
-    const isRejected = !bound && !sign && findModifier(preceding)?.stance === 'rejected';
-
-    if (next?.isPercent) {
-      const percentSign = readSign(preceding, afterNext, terms[index + 3]);
-      if (percentSign) changes.push({ type: 'scale', factor: 1 + (percentSign * amount.value) / 100 });
-    } else if (isClimbAmount(amount, [next, afterNext, ...preceding.slice(0, 3)])) {
-      changes.push(
-        { type: 'caveat', caveat: 'climb_amount' },
-        { type: 'climb', preference: bound === 'max' || sign === -1 ? 'less' : 'more' },
-      );
-    } else if (isTravel || isRejected || (amount.unit === null && (hasUnit || isCount(preceding[0], next))))
-      return;
-    else if (sign && !bound)
-      changes.push({ type: 'adjust', amount: { ...amount, value: sign * amount.value } });
-    else if (amounts.length > 1) addRange(length, amounts, bound);
-    else addAmount(length, amount, bound);
+  const changes = terms.flatMap((term, index) => {
+    const legCount = terms[index + 1]?.measure === 'leg' ? 2 : 1;
+    const amounts = term.amounts?.map((amount) => ({ ...amount, value: amount.value * legCount }));
+    return amounts ? readQuantity(terms, index, amounts, length) : [];
   });
-
   const isLengthStated = length.target || length.minimums.length > 0 || length.maximums.length > 0;
   return isLengthStated ? [length, ...changes] : changes;
 }

@@ -59,6 +59,26 @@ function applyDegree(change: Change, terms: Term[], index: number): Change {
     : change;
 }
 
+/** True where a stance that has found no topic yet lapses: "we don't drive so a pub is fine". */
+function endsStance(term: Term, previous: Term | undefined): boolean {
+  if (term.text === 'so') return previous?.stance === undefined && previous?.text !== 'quite';
+  if (term.text === 'and' || term.text === ',') return !isSubject(previous);
+  return isClauseEnd(term) || term.amounts !== undefined || term.cue?.role === 'start';
+}
+
+function getNextStance(stance: Stance, term: Term, previous: Term | undefined): Stance {
+  if (endsStance(term, previous)) return 'requested';
+  if (stance === 'asked') {
+    if (term.introducesWish || isClauseEnd(term)) return 'requested';
+    // "Is it too steep?" is still a question.
+    if (term.text === 'too') return stance;
+  }
+  // "No nettles with a pub": the negation belonged to the unknown word.
+  if (term.introducesWish && previous?.match === 'unknown') return 'requested';
+  // "I don't care how hilly" is not a question.
+  return term.stance === 'asked' && stance !== 'requested' ? stance : (term.stance ?? stance);
+}
+
 /**
  * Yields each topic's changes under the stance that governs it. Requests come after rejections, so that they win:
  * "a hike, not a run". Unless `allowsQuestions`, a question is read as a request: "is there a flat walk?".
@@ -69,13 +89,14 @@ export function readTopics(terms: Term[], allowsQuestions: boolean): Change[] {
   let stance: Stance = 'requested';
 
   terms.forEach((term, index) => {
-    if (isClauseEnd(term) || term.amounts || term.cue?.role === 'start') stance = 'requested';
-    // "Too" does not end a question: "is it too steep?".
-    if (term.stance && !(stance === 'asked' && term.text === 'too')) stance = term.stance;
+    stance = getNextStance(stance, term, terms[index - 1]);
     if (stance === 'asked' && !allowsQuestions) stance = 'requested';
     if (!term.topic || term.isGenericNoun) return;
 
-    const topicStance = findTrailingStance(terms, index) ?? stance;
+    const trailingStance = findTrailingStance(terms, index);
+    // "No hills, OK" is not an acceptance of hills.
+    const topicStance =
+      trailingStance === 'accepted' && stance !== 'requested' ? stance : (trailingStance ?? stance);
     const changes = term.topic[topicStance].map((change) => applyDegree(change, terms, index));
     (topicStance === 'requested' ? requests : rejections).push(...changes);
     if (stance !== 'asked' && isSubject(term) && !isStanceContinued(terms, index)) stance = 'requested';

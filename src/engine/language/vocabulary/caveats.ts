@@ -1,10 +1,14 @@
 import type { Caveat, Change } from '@/types/changes';
 
-import { createTopic, definePhrases, type VocabularyEntry } from '../meaning';
+import { createFixedTopic, createTopic, definePhrases, type VocabularyEntry } from '../meaning';
 import { createPreferenceChange } from './preferences';
 
-/** The reply names the caveat whether the user seeks or rejects the topic, but not if they tolerate it. */
 function defineCaveat(caveat: Caveat, ...patterns: string[]): VocabularyEntry {
+  return definePhrases({ topic: createFixedTopic({ type: 'caveat', caveat }) }, ...patterns);
+}
+
+/** The reply names the caveat whether the user seeks or rejects the topic, but not if they tolerate it. */
+function defineHazardCaveat(caveat: Caveat, ...patterns: string[]): VocabularyEntry {
   const changes: Change[] = [{ type: 'caveat', caveat }];
   const tolerated: Change[] = [{ type: 'small_talk', kind: 'acknowledgement' }];
   const topic = createTopic(changes, { rejected: changes, accepted: tolerated, withdrawn: tolerated });
@@ -26,18 +30,18 @@ export const CAVEAT_VOCABULARY: VocabularyEntry[] = [
     'dog|dogs|doggy|doggo|puppy|puppies|pup|pups|pooch|hound|mutt|spaniel|labrador|lab|collie|terrier|whippet|greyhound|cockapoo|retriever',
     'off|on the|a? lead|leash|leads',
   ),
-  defineCaveat(
+  defineHazardCaveat(
     'livestock',
     'cow|cows|cattle|livestock|bull|bulls|bullocks|heifers|calves|sheep|lambs|horses|animals|farmyards|farms',
     'field|fields full? of|with cows|cattle|sheep|livestock|bulls|horses',
     'cow|cattle|sheep field|fields',
   ),
-  defineCaveat(
+  defineHazardCaveat(
     'mud',
     'mud|muddy|muddier|bog|bogs|boggy|marshy|puddles|waterlogged|flooded|flooding|floods|slippery|slippy|soggy|squelchy|claggy|dry|drier|wet|wellies|trainers',
     'muddy|wet|boggy fields',
   ),
-  defineCaveat('stiles', 'stile|stiles|styles|gates', 'kissing gate|gates'),
+  defineHazardCaveat('stiles', 'stile|stiles|styles|gates', 'kissing gate|gates'),
   defineWheeledCaveat('pushchairs', 'pushchair|pushchairs|buggy|buggies|pram|prams|stroller', 'push chair'),
   defineWheeledCaveat(
     'wheelchairs',
@@ -54,14 +58,14 @@ export const CAVEAT_VOCABULARY: VocabularyEntry[] = [
   ),
   defineCaveat('playgrounds', 'playground|playgrounds|playpark|swings', 'play area|park|ground'),
   defineCaveat('swimming', 'swim|swims|swimming|paddle|paddling|dip|bathe|splash'),
-  defineCaveat(
+  defineHazardCaveat(
     'crowds',
     'quiet|quieter|peaceful|tranquil|secluded|remote|busy|crowd|crowds|crowded|touristy|tourists|solitude',
     'off the beaten track|path',
   ),
   defineCaveat('transport', 'bus|buses|train|trains|tram|tube', 'public transport', 'bus stop|route'),
   defineCaveat('parking', 'free|cheap parking', 'parking charges|fees|fee', 'pay and display'),
-  defineCaveat(
+  defineHazardCaveat(
     'weather',
     'weather|forecast|rain|raining|rainy|wind|windy|sheltered|shelter|snow|snowy|icy|fog|foggy|tide|tides',
   ),
@@ -91,14 +95,14 @@ export const CAVEAT_VOCABULARY: VocabularyEntry[] = [
     'railway|rail line|path|trail?',
     'old|disused|former railway|rail|train line|lines|path|track?',
   ),
-  defineCaveat(
+  defineHazardCaveat(
     'scrambles',
     'scramble|scrambles|scrambling|scrambly|exposed|exposure|vertigo|heights|scree|rocky|technical|scary',
     'sheer|steep|big drops|drop',
     'cliff edges|edge',
     'rock climbing',
   ),
-  defineCaveat('ferries', 'ferry|ferries|boat|boats'),
+  defineHazardCaveat('ferries', 'ferry|ferries|boat|boats'),
   defineCaveat(
     'riding',
     'bike|bikes|biking|bicycle|cycle|cycling|cyclists|mtb|ride|riding|horseback',

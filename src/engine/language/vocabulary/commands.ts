@@ -1,6 +1,7 @@
 import type { Change, OptionSelector, QuestionSubject } from '@/types/changes';
 
 import { createFixedTopic, createTopic, definePhrases, type VocabularyEntry } from '../meaning';
+import { LONGER, SHORTER } from './length';
 
 const OPTION = 'one|option|route|walk|loop|choice|card|line';
 const OPTIONS = 'one|ones|option|options|route|routes|walk|walks|ideas|suggestions|choices';
@@ -84,6 +85,8 @@ export const COMMAND_VOCABULARY: VocabularyEntry[] = [
     'something|anything|somewhere|what|owt|summat else|new',
     `another|other|more|new|fresh ${OPTIONS}`,
     'another go|try',
+    'try again',
+    'rubbish|naff|dull|awful|terrible',
     'none|neither of these|those|them',
     'dont|not like|fancy|keen on? any? of? these|those|them',
     'done|walked|did these|those|them|that|this one|ones? all? before|already',
@@ -199,7 +202,7 @@ export const STANDALONE_VOCABULARY: VocabularyEntry[] = [
   defineCommand({ type: 'reset' }, 'clear', 'new walk|route', 'forget it', 'plan a? new|another walk'),
   defineCommand(
     { type: 'different' },
-    'another|more|next|again|no|nope|nah|meh|boring|retry|refresh',
+    'another|next|no|nope|nah|meh|boring|retry|refresh',
     'try|show|give|find|got me|us? some|any? another|more|again',
     'any|one more',
     'anymore',
@@ -209,7 +212,9 @@ export const STANDALONE_VOCABULARY: VocabularyEntry[] = [
     'dont like it|that|this one?',
     'surprise me',
   ),
-  defineCommand({ type: 'scale', factor: 0.7 }, 'less', 'too much', 'thats too much'),
+  defineCommand(SHORTER, 'less', 'too much', 'thats too much'),
+  defineCommand(LONGER, 'more miles|km|kilometres', 'a bit|little more'),
+  defineCommand({ type: 'repeat' }, 'again|more', 'and|same again', 'even|once more'),
   defineSelection(
     0,
     'a|1|first',

@@ -35,6 +35,23 @@ const FILLER_WORDS = `
   landscape field valley option options version idea suggestion choice app phone photos air legs boots sun
   people person friend friends mates group party club wife husband partner girlfriend boyfriend mum dad mother father
   parents son daughter sister brother gran granny grandma grandad nan adults walker walkers hikers guests visitors
+  postcode grid ref reference os coordinates coords lat lon address called named nah nope btw tbh asap pref fav ta
+  fan fans chance chances reason matter problem worry worries bother bothered care case fact course side sides line
+  starter few couple half lots less enough ago until till unless per within around against apart aside except
+  seen saw heard told says saying read book booked booking buy pay wake woke sleep sit stand rest resting relax
+  drive driven drove driving arrived left moved moving travelling visiting living working waiting watching playing
+  play talk chat catch hit pop nip drag dragging treat tackle attempt complete achieve offer provide arrange
+  organise prepare produce plot calculate check update adjust tweak edit alter modify amend redo replan refine
+  keeps gives shows finds leads feeling felt found given gave got gotten taken brought kept lets wed youd youll
+  itd itll thered theyll whatre wasnt werent hasnt havent hadnt didnt couldnt aint innit dunno gotta lemme summat
+  owt aye wee canny dead bloody blooming jolly awfully fairly truly hardly barely slowly quickly easily gently
+  straight direct directly currently recently lately finally eventually first last final further forward onwards
+  important necessary essential required preferable welcome bonus appreciated available free sure certain
+  lovely enjoyable exciting varied variety mix mixture mixed rough basic plain ordinary typical general main
+  beat tiny modest fair solid strong weak heavy active healthy injured pregnant retired aged
+  bank january february april june july august september october november december noon midday
+  coat bag rucksack pack packed sandwiches flask camera shoes poles kit gear lad lads girls boys guys folks
+  ourselves yourself colleagues neighbour neighbours uncle aunt grandparents laws missus hubby somebody nobody
 `;
 
 export const FILLER_VOCABULARY: VocabularyEntry[] = [
@@ -53,6 +70,18 @@ export const FILLER_VOCABULARY: VocabularyEntry[] = [
     'in time for lunch|dinner|tea',
     'back|home for lunch|dinner|tea',
     'other half',
+    'dont|doesnt really? know|drive',
+    'not too|really? sure',
+    'cant wait',
+    'never been',
+    'no idea|car|worries',
+    'long|short|quick drive|journey|weekend|week|grass|legs|notice|question',
+    'as|so long as',
+    'so far so good',
+    'ok|okay|fine|great|perfect|ideal for',
+    'second thoughts|thought',
+    'first thing|time',
+    'to be honest',
     'on foot',
     'as well',
     'b and b',

@@ -12,12 +12,16 @@ export const GRAMMAR_VOCABULARY: VocabularyEntry[] = [
     { grammar: 'boundary', endsName: true },
     '?|;|:|!|but|though|although|however|because|cos|since|then|plus',
   ),
+  definePhrases(
+    { introducesWish: true },
+    'with|including|add|make|want|possible|chance|anything|something|version',
+  ),
   definePhrases({ isPartNoun: true }, 'bits|parts|sections|stretches|stuff|ground|paths|walking'),
   definePhrases({ endsName: true }, 'with|for|to|please|instead|i|im|id|we|it|is|or|not|no|that|about'),
 
   definePhrases(
     { stance: 'rejected' },
-    'no|not|non|nothing|none|never|without|sans|less|fewer|too|least|fewest|minimal|minimum|minimise|minimize|zero|nowhere|nowt|neither',
+    'no|not|non|few|nothing|none|never|without|sans|less|fewer|too|least|fewest|minimal|minimum|minimise|minimize|zero|nowhere|nowt|neither',
     'dont|doesnt|cant|cannot|wont|isnt|arent|shouldnt|mustnt|wouldnt',
     'avoid|avoids|avoiding|dodge|bypass|bypassing|exclude|excluding|except|omit|skip|skipping|ditch|drop|lose|remove|scrap|cancel|delete|bin|axe',
     'hate|hates|dislike|dislikes|reduce|decrease|cut|limit|limited|low|lower',
@@ -46,12 +50,14 @@ export const GRAMMAR_VOCABULARY: VocabularyEntry[] = [
     'no problem|problems with',
     'can cope with',
     'can handle',
+    'happy to',
     'not afraid|scared of',
   ),
   definePhrases(
     { stance: 'withdrawn' },
     'forget|ignore|nevermind|regardless',
     'never mind',
+    'changed my|our mind|minds about|on',
     'dont|doesnt care|need|worry|bother|matter about|with|if?',
     'do|does not care|need|worry|bother|matter about|with|if?',
     'doesnt|dont have to',
@@ -61,7 +67,8 @@ export const GRAMMAR_VOCABULARY: VocabularyEntry[] = [
   ),
   definePhrases(
     { stance: 'requested' },
-    'with|including|just|prefer|preferably|ideally',
+    'just|prefer|preferably|ideally',
+    'how|what about',
     'not|isnt|arent enough',
     'wouldnt mind',
     'wouldnt say no to',
@@ -85,6 +92,7 @@ export const GRAMMAR_VOCABULARY: VocabularyEntry[] = [
     'is|are no|not a|an? problem|issue|bother',
     'isnt|arent a|an problem|issue',
     'no problem',
+    FINE,
     'dont|doesnt|wont bother|worry|faze|scare me|us',
   ),
   definePhrases(

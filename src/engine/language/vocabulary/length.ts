@@ -2,8 +2,8 @@ import type { Change } from '@/types/changes';
 
 import { createFixedTopic, createTopic, definePhrases, type Topic, type VocabularyEntry } from '../meaning';
 
-const SHORTER: Change = { type: 'scale', factor: 0.7 };
-const LONGER: Change = { type: 'scale', factor: 1.3 };
+export const SHORTER: Change = { type: 'scale', factor: 0.7 };
+export const LONGER: Change = { type: 'scale', factor: 1.3 };
 const LENGTH_QUESTION: Change = { type: 'question', subject: 'length' };
 
 function createSizeTopic(distanceKm: number, ...rejected: Change[]): Topic {
@@ -47,7 +47,7 @@ export const LENGTH_VOCABULARY: VocabularyEntry[] = [
   definePhrases({ topic: createSizeTopic(42.195) }, 'marathon'),
   definePhrases(
     { topic: createTopic([], { rejected: [SHORTER], withdrawn: [], asked: [LENGTH_QUESTION] }) },
-    'far|distance|mileage|big',
+    'far|distance|mileage|miles|kilometres|big',
   ),
 
   definePhrases({ topic: createTopic([SHORTER]), sign: -1, trailingSign: -1 }, 'shorter|quicker|smaller'),
@@ -60,8 +60,9 @@ export const LENGTH_VOCABULARY: VocabularyEntry[] = [
   ),
   definePhrases(
     { topic: createFixedTopic(SHORTER) },
-    'less|fewer time|walking|miles|km|kilometres',
+    'less time|walking',
     'short on|of time',
+    'bit|little short on|of time',
     'pushed|pressed for time',
     'running out of time',
     'running late',
@@ -82,17 +83,21 @@ export const LENGTH_VOCABULARY: VocabularyEntry[] = [
   ),
   definePhrases(
     { topic: createFixedTopic(LONGER) },
-    'more distance|miles|mileage|km|kilometres|time|walking',
+    'more distance|mileage|time|walking',
+    'want|need|add|with|bit more miles|km|kilometres',
     'not|isnt|arent quite|nearly? long|far enough',
   ),
   definePhrases(
     { topic: createTopic([SHORTER]), degree: 'small' },
     'knock|take|cut|shave|lop|chop a bit|little off',
+    'bit|tad|touch|little|rather long|far|lengthy|much',
+    'on the long side',
   ),
   definePhrases(
     { topic: createFixedTopic(LONGER), degree: 'small' },
     'not too? much longer|further',
     'add a bit|little on',
+    'bit|tad|touch|little|rather short',
   ),
   definePhrases({ topic: createScaleTopic(2) }, 'double|twice', 'twice as long|far'),
   definePhrases({ topic: createScaleTopic(3) }, 'triple|treble', 'three|3 times as? long|far|longer'),
@@ -165,6 +170,11 @@ export const LENGTH_VOCABULARY: VocabularyEntry[] = [
   ),
   definePhrases({ trailingSign: 1 }, 'more|extra|additional'),
   definePhrases({ trailingSign: -1 }, 'less|fewer|off'),
+  definePhrases(
+    { measure: 'leg', topic: createTopic([{ type: 'shape', shape: 'out_and_back' }]) },
+    'each way',
+    'in each direction',
+  ),
   definePhrases({ measure: 'travel' }, 'away|drive|driving|radius', 'by car'),
   definePhrases(
     { degree: 'small' },

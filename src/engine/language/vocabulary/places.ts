@@ -61,6 +61,7 @@ export const PLACE_VOCABULARY: VocabularyEntry[] = [
     'possible',
     'in|at|on|by|of|try|about|explore|exploring|meant|mean',
     'switch|change it? to',
+    'how|what about',
     'make it|that',
   ),
   defineCue(

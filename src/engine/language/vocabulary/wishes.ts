@@ -56,9 +56,12 @@ export const WISH_VOCABULARY: VocabularyEntry[] = [
     'ends|end|ending|finishes|finish|finishing|back up|to? where it|i|we starts|start|started|began',
   ),
   definePhrases(
+    { topic: createShapeTopic('out_and_back', 'circular'), isFallback: true },
+    'and|then then? straight|come|walk|head? back again?',
+  ),
+  definePhrases(
     { topic: createShapeTopic('out_and_back', 'circular') },
     'there|out|their and|n|+|/? back again?',
-    'and then? straight|come? back again?',
     'and return',
     'up and back down?',
     `${RETURN} by|on? the? same way|route|path`,
@@ -132,6 +135,9 @@ export const WISH_VOCABULARY: VocabularyEntry[] = [
     'out of shape|breath|condition',
     'without|not|dont overdoing|overdo it',
     'older walkers|people|legs',
+    'thats|its|theyre|is|are|look|looks|seem|seems|sounds|still a? bit|tad|little|rather hilly|steep|hard|tough|strenuous',
+    'look|looks|seem|seems|sounds very|really|quite|pretty? hilly|steep|hard|tough|strenuous',
+    'bit|tad steep',
   ),
   definePhrases(
     { topic: createClimbTopic('more', 'less', 'any'), isFeature: true, isDrawback: true },
@@ -140,6 +146,7 @@ export const WISH_VOCABULARY: VocabularyEntry[] = [
     'up|ups and down|downs',
     'elevation|height gain',
     'high ground',
+    'long|short|big climb|climbs|ascent|ascents|descent|descents|hill|hills|drag|drags',
   ),
   definePhrases(
     { measure: 'climb' },
@@ -172,6 +179,7 @@ export const WISH_VOCABULARY: VocabularyEntry[] = [
     { topic: createPoiTopic('pub') },
     'pint|pints|beer|beers|ale|ales|cider|lager|shandy|wine|bevvy',
     'swift half',
+    'quick pint|beer|half|drink',
     'cold one',
     'sunday roast',
   ),
@@ -186,6 +194,7 @@ export const WISH_VOCABULARY: VocabularyEntry[] = [
     'coffee|coffees|tea|cuppa|brew|cake|cakes|scone|scones|latte|cappuccino|brunch|icecream',
     'ice cream|creams',
     'cream tea',
+    'quick coffee|brew|cuppa',
     'flat white',
     'hot chocolate|drink',
     'bacon butty|sarnie|roll|sandwich',
@@ -231,5 +240,6 @@ export const WISH_VOCABULARY: VocabularyEntry[] = [
     'en|on route',
     'in the middle',
     'mid walk',
+    'quick|short|long stop|break',
   ),
 ];
