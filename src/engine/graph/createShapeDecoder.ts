@@ -1,5 +1,3 @@
-import { PbfReader } from 'pbf';
-
 import type { LatLonTuple } from '@/types/geo';
 import type { GraphEdges, GraphNodes, PathGraph } from '@/types/graph';
 
@@ -7,6 +5,7 @@ import type { Projection } from '../geo/projection';
 import type { Cell } from './cellFormat';
 import { UNITS_PER_DEGREE } from './cellGrid';
 import type { CellMapping } from './GraphAssembler';
+import { VarintReader } from './VarintReader';
 
 interface ShapeSource {
   columns: GraphNodes & GraphEdges;
@@ -23,11 +22,11 @@ function getShapeOffsets(cell: Cell): Int32Array {
   const cachedOffsets = shapeOffsetsByCell.get(cell);
   if (cachedOffsets) return cachedOffsets;
   const offsets = new Int32Array(cell.edgeTo.length);
-  const reader = new PbfReader(cell.shapes);
+  const reader = new VarintReader(cell.shapes, 0);
   for (let index = 0; index < offsets.length; index++) {
-    offsets[index] = reader.pos;
-    const byteCount = reader.readVarint();
-    reader.pos += byteCount;
+    offsets[index] = reader.offset;
+    const byteCount = reader.readUnsigned();
+    reader.offset += byteCount;
   }
   shapeOffsetsByCell.set(cell, offsets);
   return offsets;
@@ -45,13 +44,11 @@ export function createShapeDecoder(source: ShapeSource): PathGraph['getEdgeShape
     };
   }
 
-  function createShapeReader(edgeIndex: number): PbfReader {
+  function createShapeReader(edgeIndex: number): VarintReader {
     let mappingIndex = 0;
     while (mappings[mappingIndex].edgeEnd <= edgeIndex) mappingIndex++;
     const { cell } = mappings[mappingIndex];
-    const reader = new PbfReader(cell.shapes);
-    reader.pos = getShapeOffsets(cell)[cellEdgeIndexes[edgeIndex]];
-    return reader;
+    return new VarintReader(cell.shapes, getShapeOffsets(cell)[cellEdgeIndexes[edgeIndex]]);
   }
 
   return (edgeIndex) => {
@@ -62,11 +59,11 @@ export function createShapeDecoder(source: ShapeSource): PathGraph['getEdgeShape
     const elevation = [columns.nodeElevationM[from]];
 
     const reader = createShapeReader(edgeIndex);
-    for (const end = reader.readVarint() + reader.pos; reader.pos < end;) {
-      latUnits += reader.readSVarint();
-      lonUnits += reader.readSVarint();
+    for (const end = reader.readUnsigned() + reader.offset; reader.offset < end;) {
+      latUnits += reader.readSigned();
+      lonUnits += reader.readSigned();
       points.push([latUnits / UNITS_PER_DEGREE, lonUnits / UNITS_PER_DEGREE]);
-      elevation.push(elevation[elevation.length - 1] + reader.readSVarint());
+      elevation.push(elevation[elevation.length - 1] + reader.readSigned());
     }
 
     const endNode = getNodeUnits(to);
