@@ -1,7 +1,8 @@
 import type { Change } from '@/types/changes';
 
-import { markPlaces, type PlaceContext } from './markPlaces';
+import { markPlaces } from './markPlaces';
 import { matchStandalonePhrase } from './matchTerms';
+import type { PlaceContext } from './placeSpans';
 import { mergeQuantities } from './rules/mergeQuantities';
 import { readChanges } from './rules/readChanges';
 import { tokenise } from './tokenise';

@@ -1,3 +1,4 @@
+import { isSettlement } from '@/engine/places/placeKinds';
 import type { PlaceKind } from '@/types/places';
 
 import { getTopicType, type PlaceCue, type Term } from './meaning';
@@ -20,7 +21,7 @@ export interface PlaceMatch {
 
 const MAX_NAME_TOKEN_COUNT = 9;
 const LINKING_WORDS = ['the', 'a', 'an', 'and', 'of', 'in', 'on', 'at', 'by', 'near'];
-const SETTLEMENT_KINDS: PlaceMatch['kind'][] = ['city', 'town', 'village'];
+const MAJOR_SETTLEMENT_KINDS: PlaceMatch['kind'][] = ['city', 'town', 'village'];
 /** Kinds that are so often named with everyday words that one word is no evidence of them. */
 const MINOR_KINDS: PlaceMatch['kind'][] = ['pub', 'cafe', 'car_park', 'wood'];
 
@@ -38,8 +39,11 @@ function isNameTerminator(term: Term, next: Term | undefined): boolean {
 /** Lists the runs that begin at `startIndex`, longest first. */
 export function listCandidates(tokens: Token[], terms: Term[], startIndex: number): Candidate[] {
   const following = terms.filter((term) => term.endIndex > startIndex);
+  // A name can begin with a negation: "No Man's Heath".
   const terminator = following.find(
-    (term, index) => term.isPlace || isNameTerminator(term, following[index + 1]),
+    (term, index) =>
+      term.isPlace ||
+      (isNameTerminator(term, following[index + 1]) && (index > 0 || term.stance !== 'rejected')),
   );
   const maxEndIndex = Math.min(terminator?.startIndex ?? tokens.length, startIndex + MAX_NAME_TOKEN_COUNT);
   const grammar = following[0]?.match === 'exact' ? following[0].grammar : undefined;
@@ -81,12 +85,12 @@ function endsInWish(terms: Term[], label: string): boolean {
 /** The weaker the cue and the more ordinary the words, the more notable the matched place must be. */
 export function isConvincingMatch({ terms, article }: Candidate, cue: PlaceCue, match: PlaceMatch): boolean {
   if (endsInWish(terms, match.label)) return false;
-  const isSettlement = SETTLEMENT_KINDS.includes(match.kind);
+  const isMajorSettlement = MAJOR_SETTLEMENT_KINDS.includes(match.kind);
   const isCertain = cue.strength === 'certain';
   if (terms.some(isUnfamiliar)) {
     if (isCertain) return true;
     if (match.isSpellingCorrected)
-      return isSettlement || match.kind === 'hill' || (terms.length > 1 && cue.strength === 'likely');
+      return isMajorSettlement || match.kind === 'hill' || (terms.length > 1 && cue.strength === 'likely');
     return (
       cue.strength === 'likely' ||
       terms.length > 1 ||
@@ -96,5 +100,9 @@ export function isConvincingMatch({ terms, article }: Candidate, cue: PlaceCue, 
   }
   if (terms.length > 1) return isCertain || !MINOR_KINDS.includes(match.kind);
   if (article === 'definite') return match.kind === 'pub';
-  return isSettlement || (isCertain && match.kind === 'foreign');
+  if (!isCertain || terms[0].isFeature) return isMajorSettlement;
+  return (
+    match.kind === 'foreign' ||
+    (terms[0].topic || terms[0].cue ? isSettlement(match.kind) : isMajorSettlement)
+  );
 }

@@ -14,7 +14,8 @@ const LOCATION_PATTERNS = [
   /\b(?:[ns][a-z]|h[l-z]|t[abfglmqrvw]) ?(?:\d{5},? \d{5}|\d{4},? \d{4}|\d{3},? \d{3}|\d\d \d\d|(?:\d\d){2,5})\b/,
   /\b[a-z]{1,2}\d[a-z\d]? ?\d[abd-hjlnp-uw-z]{2}\b/,
 ];
-const NUMBER_PATTERN = /\d{1,3}(?:,\d{3})+(?!\d)|1\/[24](?!\d)|3\/4(?= (?:of|h))|\d+(?:[.,]\d+)?|[½¼¾]/;
+const NUMBER_PATTERN =
+  /\d{1,3}(?:,\d{3})+(?!\d)|1\/[24](?!\d)|3\/4(?= (?:of|h))|\d+(?:[.,]\d+)?|\B\.\d+|[½¼¾]/;
 /** Ordinals, postcode districts and road numbers count as words. */
 const WORD_PATTERN = /\b(?:1st|2nd|3rd)\b|\b[a-z]{1,2}\d{1,4}[a-j]?\b|[a-zÀ-ÖØ-öø-ɏḀ-ỿ]+(?:['’‘`´ʼ][a-z]+)*/;
 const SYMBOL_PATTERN = /[,.;:!?()&+%/<>–—-]/;

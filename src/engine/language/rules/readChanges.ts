@@ -85,7 +85,8 @@ export function readChanges(terms: Term[], hasOptions: boolean): Change[] {
       (change) => change.type === 'start_here' || (change.type === 'place' && isStartChange(change)),
     ),
   );
-  const allowsQuestions = hasOptions && !isNewSearch && quantityChanges.length === 0;
+  const asksForWalk = !hasOptions && terms.some((term) => term.isGenericNoun);
+  const allowsQuestions = !asksForWalk && !isNewSearch && quantityChanges.length === 0;
   const topicChanges = readTopics(
     removeUnrelatedTimings(removeOverriddenFallbacks(terms)),
     allowsQuestions,

@@ -7,6 +7,9 @@ type StatedLength = Extract<LengthChange, { type: 'length' }>;
 
 /** How many terms before an amount can modify it: "cut it down by about 2 km". */
 const MAX_LOOKBEHIND_TERM_COUNT = 6;
+/** How many terms after "8 km is" can make it a complaint: "a bit too far". */
+const MAX_COMPLAINT_TERM_COUNT = 3;
+const COUNT_INTRODUCERS = ['of', 'for', 'im', 'am', 'aged', 'shes', 'hes'];
 /** A shorter distance beside a word for climbing is a height. */
 const MAX_CLIMB_KM = 1.5;
 
@@ -73,7 +76,7 @@ function isClimbAmount(amount: Amount, neighbours: (Term | undefined)[]): boolea
 
 /** A number with no unit counts other things as often as length: "2 dogs", "a group of 6". */
 function isCount(previous: Term | undefined, next: Term | undefined): boolean {
-  if (previous?.text === 'of' || previous?.text === 'for') return true;
+  if (previous && COUNT_INTRODUCERS.includes(previous.text)) return true;
   if (!next || next.isHedge || next.trailingBound || next.trailingSign || next.cue?.role === 'start')
     return false;
   const nextType = getTopicType(next);
@@ -122,9 +125,13 @@ function readQuantity(terms: Term[], index: number, amounts: Amount[], length: S
   const isTravel =
     (next?.measure === 'travel' && afterNext?.text !== 'from') ||
     (preceding[0]?.text === 'within' && next?.text === 'of');
-  const isRejected = !bound && !sign && findModifier(preceding)?.stance === 'rejected';
-  const isOtherNumber =
-    amount.unit === null && (terms.some((term) => term.amounts?.[0].unit) || isCount(preceding[0], next));
+  const isComplaint =
+    next?.text === 'is' &&
+    terms
+      .slice(index + 2, index + 2 + MAX_COMPLAINT_TERM_COUNT)
+      .some((term) => term.stance === 'rejected' || term.degree);
+  const isRejected = !bound && !sign && (findModifier(preceding)?.stance === 'rejected' || isComplaint);
+  const isOtherNumber = amount.unit === null && isCount(preceding[0], next);
   if (isTravel || isRejected || isOtherNumber) return [];
 
   // "Change it from 8 km to 10 km" is a new target, not a range.
@@ -137,14 +144,22 @@ function readQuantity(terms: Term[], index: number, amounts: Amount[], length: S
   return [];
 }
 
-/** Reads each amount as a target, a bound, a range or a relative change, from the words around it. */
-export function readQuantities(terms: Term[]): Change[] {
+function readMatchingQuantities(terms: Term[], isIncluded: (amount: Amount) => boolean): Change[] {
   const length: StatedLength = { type: 'length', target: null, minimums: [], maximums: [] };
   const changes = terms.flatMap((term, index) => {
     const legCount = terms[index + 1]?.measure === 'leg' ? 2 : 1;
     const amounts = term.amounts?.map((amount) => ({ ...amount, value: amount.value * legCount }));
-    return amounts ? readQuantity(terms, index, amounts, length) : [];
+    return amounts && isIncluded(amounts[0]) ? readQuantity(terms, index, amounts, length) : [];
   });
   const isLengthStated = length.target || length.minimums.length > 0 || length.maximums.length > 0;
   return isLengthStated ? [length, ...changes] : changes;
+}
+
+/**
+ * Reads each amount as a target, a bound, a range or a relative change, from the words around it. Bare numbers count
+ * only when no amount with a unit does.
+ */
+export function readQuantities(terms: Term[]): Change[] {
+  const changes = readMatchingQuantities(terms, (amount) => amount.unit !== null);
+  return changes.length > 0 ? changes : readMatchingQuantities(terms, (amount) => amount.unit === null);
 }

@@ -51,7 +51,8 @@ export const COMMAND_VOCABULARY: VocabularyEntry[] = [
     'back to how|what it|we|i was|had',
     'as|how it was before?',
     'one|ones before',
-    'preferred the last',
+    'preferred|liked it|them|the last|before one|ones?',
+    'was|were better before',
   ),
   defineCommand(
     { type: 'reset' },

@@ -17,7 +17,7 @@ export const GRAMMAR_VOCABULARY: VocabularyEntry[] = [
     'with|including|add|make|want|possible|chance|anything|something|version',
   ),
   definePhrases({ isPartNoun: true }, 'bits|parts|sections|stretches|stuff|ground|paths|walking'),
-  definePhrases({ endsName: true }, 'with|for|to|please|instead|i|im|id|we|it|is|or|not|no|that|about'),
+  definePhrases({ endsName: true }, '-|with|for|to|please|instead|i|im|id|we|it|is|or|not|no|that|about'),
 
   definePhrases(
     { stance: 'rejected' },
@@ -75,7 +75,6 @@ export const GRAMMAR_VOCABULARY: VocabularyEntry[] = [
     'too few|little',
     'why not',
     'dont forget',
-    'for|to|into a|an',
   ),
   definePhrases(
     { stance: 'asked' },
@@ -104,7 +103,11 @@ export const GRAMMAR_VOCABULARY: VocabularyEntry[] = [
   definePhrases(
     { trailingStance: 'rejected' },
     'free',
-    'is|are out|banned',
+    'is|are out|banned|closed|shut',
+    'closed|shut',
+    'isnt|arent|not really? my|our thing|scene',
+    'is|are not really? my|our thing|scene',
+    'isnt|arent for me|us',
     'is|are a no',
     'is|are too much',
     'to a minimum',

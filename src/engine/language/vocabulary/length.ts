@@ -64,7 +64,7 @@ export const LENGTH_VOCABULARY: VocabularyEntry[] = [
     'short on|of time',
     'bit|little short on|of time',
     'pushed|pressed for time',
-    'running out of time',
+    'running out|short|low of|on time',
     'running late',
     'in a hurry|rush',
     'not|havent got? enough|much time',
@@ -146,7 +146,7 @@ export const LENGTH_VOCABULARY: VocabularyEntry[] = [
     'over|above|beyond|min|minimum|atleast|exceed|exceeding|>',
     'more|longer|further|farther|greater than|then',
     'at the? least',
-    'upwards|north of',
+    'upwards of',
   ),
   definePhrases({ bound: 'available' }, 'got|have|ive|weve|spare', 'back|home|done|finished in'),
   definePhrases(

@@ -12,7 +12,7 @@ import {
 
 const START = 'start|starts|starting|begin|begins|beginning';
 const FINISH = 'finish|finishes|finishing|end|ends|ending';
-const GO = 'go|goes|going|head|heads|heading|walk|walking|run|out';
+const GO = 'go|goes|head|heads|walk|walking|run|out';
 const NEAREST = 'nearest|closest|local|nearby';
 
 function defineCue(role: PlaceRole, strength: PlaceCue['strength'], ...patterns: string[]): VocabularyEntry {
@@ -61,6 +61,8 @@ export const PLACE_VOCABULARY: VocabularyEntry[] = [
     'possible',
     'in|at|on|by|of|try|about|explore|exploring|meant|mean',
     'switch|change it? to',
+    'visiting',
+    'off|going|heading|coming|driving|trip|moved up|down|over? to',
     'how|what about',
     'make it|that',
   ),
@@ -79,7 +81,7 @@ export const PLACE_VOCABULARY: VocabularyEntry[] = [
   defineCue(
     'via',
     'likely',
-    'past|through|thru|towards|toward|visit|visits|visiting',
+    'past|through|thru|towards|toward|visit|visits',
     'pass|passes|passing by|through?',
     'take|takes|taking in',
   ),

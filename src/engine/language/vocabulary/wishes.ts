@@ -58,11 +58,11 @@ export const WISH_VOCABULARY: VocabularyEntry[] = [
   definePhrases(
     { topic: createShapeTopic('out_and_back', 'circular'), isFallback: true },
     'and|then then? straight|come|walk|head? back again?',
+    'return',
   ),
   definePhrases(
     { topic: createShapeTopic('out_and_back', 'circular') },
     'there|out|their and|n|+|/? back again?',
-    'and return',
     'up and back down?',
     `${RETURN} by|on? the? same way|route|path`,
     `${RETURN} the way i|we came`,
@@ -223,6 +223,7 @@ export const WISH_VOCABULARY: VocabularyEntry[] = [
   definePhrases(
     { topic: createFixedTopic({ type: 'remove_poi', kind: null }) },
     'no|without stops|stop|stopping',
+    `take|leave|cut|miss the ${PUB}|${CAFE} out|off`,
   ),
   definePhrases(
     { topic: createTopic([{ type: 'poi_timing', timing: 'end' }]), isModifier: true },
