@@ -51,9 +51,16 @@ export function createPackCatalog(
   return {
     updatePack,
     listPacks: () => packs,
-    loadPacks: async () => setPacks(await repository.listPacks()),
     markExpiredPacksStale: () => setPacks(packs),
     setProgress: (packId, { bytes, progress }) => applyChanges(packId, { bytes, progress }),
+
+    async loadPacks() {
+      // A row that is still `downloading` was interrupted by a kill.
+      const savedPacks = await repository.listPacks();
+      setPacks(
+        savedPacks.map((pack) => (pack.state === 'downloading' ? { ...pack, state: 'queued' } : pack)),
+      );
+    },
 
     async insertPack(pack) {
       await repository.insertPack(pack);
