@@ -1,0 +1,20 @@
+import { registerRootComponent } from 'expo';
+import type { ReactElement } from 'react';
+
+import { App } from '../app/App';
+import { browserServices } from './fakes/browserServices';
+import { PhoneFrame } from './frame/PhoneFrame';
+import { startGpsSimulation } from './simulator/gpsSimulation';
+import { simulatorStore } from './simulator/simulator.store';
+
+function DevApp(): ReactElement {
+  return (
+    <PhoneFrame>
+      <App services={browserServices} />
+    </PhoneFrame>
+  );
+}
+
+window.simulatorStore = simulatorStore;
+startGpsSimulation();
+registerRootComponent(DevApp);
