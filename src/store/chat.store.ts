@@ -90,7 +90,10 @@ export async function createChatStore({
       pendingTurnCount: 0,
 
       async sendInput(input, displayText) {
-        await Promise.all([repository.appendMessage(addMessage('user', displayText)), runTurn(input)]);
+        const messageWrite = repository.appendMessage(addMessage('user', displayText));
+        const turn = runTurn(input);
+        // A failed write must not stop the turn, so its error is reported afterwards.
+        await messageWrite.finally(() => turn);
       },
 
       async selectOption(optionId) {

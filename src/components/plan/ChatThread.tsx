@@ -1,7 +1,6 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo, FlatList, StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/constants/theme';
 import { useStoreState } from '@/hooks/useAppContext';
 import type { ChatMessage } from '@/types/chat';
 
@@ -16,24 +15,38 @@ export function ChatThread(): ReactElement {
     (state) => state,
   );
   const listRef = useRef<FlatList<ChatMessage>>(null);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [latestRowHeight, setLatestRowHeight] = useState(0);
   const [latestMessage] = messages;
-  const optionsMessage =
-    conversation.options.length > 0 && messages.find((message) => message.requestSnapshotId !== null);
+  const optionsMessage = messages.find((message) => message.requestSnapshotId !== null);
+  const isPending = pendingTurnCount > 0;
+
+  // When the latest row is taller than the viewport, its text takes priority over its cards and chips.
+  useEffect(() => {
+    listRef.current?.scrollToOffset({
+      offset: Math.max(0, latestRowHeight - viewportHeight),
+      animated: false,
+    });
+  }, [latestMessage, latestRowHeight, viewportHeight]);
 
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
     if (latestMessage.author === 'app') AccessibilityInfo.announceForAccessibility(latestMessage.text);
   }, [latestMessage]);
 
-  const threadEnd =
-    pendingTurnCount > 0 ? (
-      <MessageBubble author="app" text="Looking at the map…" isPending />
-    ) : (
-      <SuggestionChips
-        labels={conversation.chips}
-        overflow={optionsMessage === latestMessage ? 'scroll' : 'wrap'}
-      />
+  function renderRow(message: ChatMessage): ReactElement {
+    const isLatest = message === latestMessage;
+    const hasOptions = message === optionsMessage && conversation.options.length > 0;
+    return (
+      <View onLayout={isLatest ? (event) => setLatestRowHeight(event.nativeEvent.layout.height) : undefined}>
+        <MessageBubble author={message.author} text={message.text} />
+        {hasOptions && <OptionCarousel />}
+        {isLatest && isPending && <MessageBubble author="app" text="Looking at the map…" isPending />}
+        {isLatest && !isPending && (
+          <SuggestionChips labels={conversation.chips} overflow={hasOptions ? 'scroll' : 'wrap'} />
+        )}
+      </View>
     );
+  }
 
   return (
     <FlatList
@@ -42,13 +55,8 @@ export function ChatThread(): ReactElement {
       aria-label="Chat"
       inverted
       data={messages}
-      renderItem={({ item }) => (
-        <View>
-          <MessageBubble author={item.author} text={item.text} />
-          {item === optionsMessage && <OptionCarousel />}
-        </View>
-      )}
-      ListHeaderComponent={threadEnd}
+      renderItem={({ item }) => renderRow(item)}
+      onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
       onEndReached={() =>
         loadOlderMessages().catch(() => showToast('error', 'Earlier messages couldn’t be read.'))
       }
@@ -60,5 +68,5 @@ export function ChatThread(): ReactElement {
 
 const styles = StyleSheet.create({
   // The list is inverted, so `flex-end` keeps a short thread at the top.
-  content: { flexGrow: 1, justifyContent: 'flex-end', paddingVertical: SPACING.xs },
+  content: { flexGrow: 1, justifyContent: 'flex-end' },
 });

@@ -2,31 +2,15 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { SAFETY_NOTICE } from '@/constants/text';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { SAMPLE_PROMPTS } from '@/engine/conversation/samplePrompts';
-import { useSettings, useStoreState } from '@/hooks/useAppContext';
+import { useSettings } from '@/hooks/useAppContext';
 import { useColors } from '@/hooks/useTheme';
 
 import { AppText } from '../layout/AppText';
-import { Chip } from '../layout/Chip';
 import { Icon } from '../layout/Icon';
-import { Notice } from '../layout/Notice';
-import { showToast } from '../layout/toast';
+import { SafetyNotice } from './SafetyNotice';
 import { SuggestionChips } from './SuggestionChips';
-
-function SafetyNotice(): ReactElement {
-  const updateSettings = useStoreState('settings', (state) => state.updateSettings);
-  const acknowledgeNotice = (): Promise<void> =>
-    updateSettings({ safetyAcknowledged: true }).catch(() =>
-      showToast('error', 'That couldn’t be saved. Try again.'),
-    );
-  return (
-    <Notice tone="warning" icon="compass-outline" message={SAFETY_NOTICE} style={styles.notice}>
-      <Chip label="Got it" icon="checkmark" onPress={acknowledgeNotice} />
-    </Notice>
-  );
-}
 
 export function EmptyChat(): ReactElement {
   const colors = useColors();
@@ -66,5 +50,4 @@ const styles = StyleSheet.create({
     borderRadius: RADII.control,
   },
   headerText: { flex: 1 },
-  notice: { marginHorizontal: SPACING.lg, marginTop: SPACING.xs },
 });
