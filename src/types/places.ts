@@ -53,6 +53,7 @@ export interface Geocoder {
    * Castleton", "the nearest car park", "the Red Lion in Litton", a postcode, a grid reference or coordinates.
    */
   search(text: string, query: PlaceQuery): Promise<PlaceSearchResult>;
+  /** Returns up to ten places, nearest first. It searches no further than 50 km. */
   findNearest(position: LatLon, kinds: PlaceKind[], maxDistanceKm: number): Promise<Place[]>;
   isInUk(position: LatLon): Promise<boolean>;
 }

@@ -24,6 +24,9 @@ import { encodeHashTable } from './tables/encodeHashTable';
 import { buildOutlineTable, type Ring } from './tables/outlineTable';
 import { buildCellTable, buildNameTable, buildSpellingTable } from './tables/placeTables';
 
+/** Larger buckets compress better but take longer to decode, which suits a table read once a search. */
+const BUCKET_BYTES = { small: 4096, large: 16_384 };
+
 export interface GazetteerSources {
   osmFeatures: OsmPlaceFeature[];
   geoNamesRows: GeoNamesRow[];
@@ -50,7 +53,7 @@ function buildTables(sources: GazetteerSources): { [Name in TableName]: Map<stri
   const places = labelPlaces(rankPlaces(mergedPlaces));
 
   const borderSettlements = osmPlaces.filter((place) => isSettlement(place.kind) && !isInUk(place));
-  const foreignNames = listForeignNames(sources.worldCities, borderSettlements);
+  const foreignNames = listForeignNames(sources.worldCities, borderSettlements, sources.dictionary);
   const names = buildNameTable(places, councils, foreignNames, sources.dictionary);
   return {
     names,
@@ -67,5 +70,10 @@ function buildTables(sources: GazetteerSources): { [Name in TableName]: Map<stri
 export function compileGazetteer(sources: GazetteerSources): Map<string, Uint8Array> {
   const tables = buildTables(sources);
   const tableNames = Object.keys(TABLE_FILE_NAMES) as TableName[];
-  return new Map(tableNames.map((name) => [TABLE_FILE_NAMES[name], encodeHashTable(tables[name])]));
+  return new Map(
+    tableNames.map((name) => [
+      TABLE_FILE_NAMES[name],
+      encodeHashTable(tables[name], BUCKET_BYTES[name === 'postcodes' ? 'large' : 'small']),
+    ]),
+  );
 }

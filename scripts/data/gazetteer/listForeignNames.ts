@@ -1,4 +1,5 @@
 import { FOREIGN_RANK } from '@/engine/places/gazetteerFormat';
+import { toNameKey } from '@/engine/places/nameKeys';
 import type { NamedPoint } from '@/types/geo';
 
 import type { GeoNamesRow } from './readGeoNames';
@@ -47,7 +48,16 @@ function listCityNames(city: GeoNamesRow): ForeignName[] {
 }
 
 /** `borderSettlements` are those that the OSM extract holds beyond the Irish border. */
-export function listForeignNames(worldCities: GeoNamesRow[], borderSettlements: NamedPoint[]): ForeignName[] {
+export function listForeignNames(
+  worldCities: GeoNamesRow[],
+  borderSettlements: NamedPoint[],
+  dictionary: Set<string>,
+): ForeignName[] {
+  // There are cities called Man, Best and Surprise.
+  const cityNames = worldCities
+    .filter((city) => !UK_COUNTRY_CODES.includes(city.countryCode))
+    .flatMap(listCityNames)
+    .filter(({ name, rank }) => rank === FOREIGN_RANK.major || !dictionary.has(toNameKey(name)));
   const irishCounties = REPUBLIC_OF_IRELAND_COUNTIES.flatMap((county) => [county, `County ${county}`]);
   return [
     ...rankNames([...listCountryNames(), ...MAJOR_FOREIGN_AREAS], FOREIGN_RANK.major, true),
@@ -59,6 +69,6 @@ export function listForeignNames(worldCities: GeoNamesRow[], borderSettlements: 
       FOREIGN_RANK.minor,
       false,
     ),
-    ...worldCities.filter((city) => !UK_COUNTRY_CODES.includes(city.countryCode)).flatMap(listCityNames),
+    ...cityNames,
   ];
 }

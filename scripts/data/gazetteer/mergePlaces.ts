@@ -8,7 +8,7 @@ import { getDisplayName } from './placeNames';
 import { listNameKeys, type SourcePlace } from './sourcePlace';
 
 /** How far apart two records of one name can be and still describe the same place. */
-const DUPLICATE_DISTANCE_M = { venue: 300, osm: 1000, geonames: 3500 };
+const DUPLICATE_DISTANCE_M = { venue: 300, osm: 1000, geonames: 3500, forest: 10_000 };
 /** More than the diagonal of a 100 m grid square, so that a grid reference identifies one car park. */
 const MIN_CAR_PARK_SPACING_M = 180;
 
@@ -16,7 +16,7 @@ const MIN_CAR_PARK_SPACING_M = 180;
 function canDescribeSamePlace(first: SourcePlace, second: SourcePlace): boolean {
   if (first.kind === second.kind) return true;
   const pair = [first, second];
-  if (pair.some(({ kind }) => isVenue(kind))) return false;
+  if (pair.some(({ kind }) => isVenue(kind) || kind === 'station')) return false;
   if (pair.some(({ isLocality }) => isLocality)) return true;
   if (pair.some(({ kind }) => isSettlement(kind))) return pair.every(({ kind }) => isSettlement(kind));
   return (
@@ -27,6 +27,7 @@ function canDescribeSamePlace(first: SourcePlace, second: SourcePlace): boolean 
 
 function getMaxDuplicateDistanceM(kept: SourcePlace, place: SourcePlace): number {
   if (isVenue(place.kind)) return DUPLICATE_DISTANCE_M.venue;
+  if (place.name.endsWith(' Forest')) return DUPLICATE_DISTANCE_M.forest;
   return DUPLICATE_DISTANCE_M[place.source === 'osm' ? 'osm' : 'geonames'] + kept.radiusM + place.radiusM;
 }
 
@@ -54,7 +55,7 @@ function mergeInto(kept: SourcePlace, place: SourcePlace): void {
   kept.otherNames = [...names].filter((name) => name !== kept.name);
 
   const isLargerSettlement = kept.kind === 'hamlet' && (place.kind === 'village' || isTownOrCity(place.kind));
-  if (kept.isLocality || isLargerSettlement) kept.kind = place.kind;
+  if (kept.kind === 'landmark' || isLargerSettlement) kept.kind = place.kind;
   kept.isLocality &&= place.isLocality;
   kept.radiusM = Math.max(kept.radiusM, place.radiusM);
   kept.population = Math.max(kept.population, place.population);

@@ -25,9 +25,9 @@ function convertOsmFeature({ tags, lat, lon, radiusM }: OsmPlaceFeature): Source
   const placeClass = classifyOsmFeature(tags);
   if (!placeClass) return null;
   const kind = placeClass === 'locality' ? 'landmark' : placeClass;
-  const names = NAME_KEYS.map((key) => tags[key])
-    .filter((value) => value !== undefined)
-    .flatMap(splitNames)
+  const tagKeys = Object.keys(tags);
+  const names = NAME_KEYS.filter((key) => tagKeys.includes(key))
+    .flatMap((key) => splitNames(tags[key] ?? ''))
     .map((sourceName) => getDisplayName(sourceName, kind))
     .filter(Boolean);
   if (names.length === 0 && kind !== 'car_park') return null;
@@ -42,8 +42,7 @@ function convertOsmFeature({ tags, lat, lon, radiusM }: OsmPlaceFeature): Source
       radiusM,
       population: parseNumericTag(tags.population),
       elevationM: parseNumericTag(tags.ele),
-      translationCount: Object.keys(tags).filter((key) => key.startsWith('name:') || key === 'wikipedia')
-        .length,
+      translationCount: tagKeys.filter((key) => key.startsWith('name:') || key === 'wikipedia').length,
     },
   );
 }

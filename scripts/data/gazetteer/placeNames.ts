@@ -3,7 +3,7 @@ import { isSettlement, type StoredKind } from '@/engine/places/placeKinds';
 const MAX_NAME_LENGTH = 60;
 const CAR_PARK_WORDS = /\b(car ?park|parking|park (and|&) ride|lay-?by)\b/i;
 const GENERIC_CAR_PARK_NAME =
-  /^((the|main|public|free|visitors?'?|overflow|disabled|coach|(long|short) stay|pay (and|&) display|car ?park|parking|lay-?by) ?)+$/i;
+  /^((the|national trust|nt|main|public|free|visitors?'?|overflow|disabled|coach|(long|short) stay|pay (and|&) display|car ?park|parking|lay-?by) ?)+$/i;
 const STATION_SUFFIX = /( (railway|train|rail|underground|tube|metro))? station$/i;
 const OPERATOR_WORDS = /^(national trust|nt|forestry commission)$/i;
 

@@ -16,7 +16,7 @@ const LOCALITY_PROMINENCE = 5;
 const MIN_WELL_KNOWN_PROMINENCE = 45;
 /** A village's recorded population is often its whole parish's or ward's. */
 const MAX_VILLAGE_POPULATION_BONUS = 4;
-const METRES_OF_HEIGHT_PER_POINT = 80;
+const METRES_OF_HEIGHT_PER_POINT = 60;
 /** Ben Nevis. A greater value is in feet. */
 const MAX_ELEVATION_M = 1345;
 const REFERENCE_RADIUS_M = 200;

@@ -5,21 +5,22 @@ import { findNearestRecords } from './findNearestRecords';
 import type { Area } from './gazetteerFormat';
 import { matchName, type NameMatches } from './matchName';
 import { countWordsBeforeSeparator } from './nameKeys';
+import { isObscure } from './namesakeRules';
 import type { Gazetteer, PlaceRecord } from './openGazetteer';
 import { BASE_PROMINENCE, isSettlement, isTownOrCity, isVenue, SETTLEMENT_KINDS } from './placeKinds';
 import { type Candidate, getDistancePenalty } from './rankCandidates';
 import { CONNECTORS, type Relation, splitLeadingPhrase } from './vocabulary';
 
 /** How far beyond the edge of a named place something is still said to be in or near it. */
-const MAX_VENUE_DISTANCE_M = 4000;
+const MAX_VENUE_DISTANCE_M: Record<Relation, number> = { in: 4000, near: 10_000 };
 const MAX_PLACE_DISTANCE_M = 20_000;
 const ANCHOR_DISTANCE_OFFSET_KM = 0.5;
 /** The share of an anchor's prominence that passes to the places near it. */
 const ANCHOR_PROMINENCE_WEIGHT = 0.5;
 
-const MAX_BORDER_DISTANCE_M = 6000;
-const MAX_BORDER_CANDIDATES = 4;
-const BORDER_NEIGHBOUR_COUNT = 30;
+/** Towns keep their historic counties in everyday use: "Richmond, Surrey". */
+const MAX_BORDER_DISTANCE_M = { town: 12_000, other: 6000 };
+const MAX_BORDER_CANDIDATES = 3;
 
 function isInArea(record: PlaceRecord, area: Area): boolean {
   return (
@@ -43,8 +44,8 @@ async function filterByAreaBorder(
     const neighbours = await findNearestRecords(gazetteer, {
       position: candidate.place,
       kinds: SETTLEMENT_KINDS,
-      maxDistanceM: MAX_BORDER_DISTANCE_M,
-      maxCount: BORDER_NEIGHBOUR_COUNT,
+      maxDistanceM: MAX_BORDER_DISTANCE_M[isTownOrCity(candidate.place.kind) ? 'town' : 'other'],
+      maxCount: Infinity,
     });
     if (neighbours.some((neighbour) => isInArea(neighbour, area))) borderCandidates.push(candidate);
   }
@@ -60,8 +61,7 @@ function canQualify(anchor: PlaceRecord, candidate: PlaceRecord, relation: Relat
 }
 
 function getMaxDistanceM(anchor: Place, place: Place, relation: Relation): number {
-  const isAddress = isVenue(place.kind) && relation === 'in';
-  return anchor.radiusM + (isAddress ? MAX_VENUE_DISTANCE_M : MAX_PLACE_DISTANCE_M);
+  return anchor.radiusM + (isVenue(place.kind) ? MAX_VENUE_DISTANCE_M[relation] : MAX_PLACE_DISTANCE_M);
 }
 
 /** A candidate appears once for each anchor that it is near, scored by its distance from that anchor. */
@@ -97,8 +97,13 @@ async function filterByQualifier(
   if (!area || nearAnchors.length > 0) return nearAnchors;
 
   const insideArea = candidates.filter((candidate) => isInArea(candidate, area));
-  if (insideArea.some((candidate) => !isVenue(candidate.place.kind))) return insideArea;
-  return insideArea.concat(await filterByAreaBorder(gazetteer, candidates, area));
+  const maxInsideProminence = Math.max(0, ...insideArea.map(({ prominence }) => prominence));
+  const hasPlaceInside = !insideArea.every(isObscure);
+  const outsideRivals = candidates.filter(
+    ({ place, prominence }) =>
+      prominence > maxInsideProminence && (!hasPlaceInside || isTownOrCity(place.kind)),
+  );
+  return insideArea.concat(await filterByAreaBorder(gazetteer, outsideRivals, area));
 }
 
 /**
@@ -113,6 +118,8 @@ export async function applyQualifiers(
 ): Promise<Candidate[]> {
   if (words.length === 0 || candidates.length === 0) return candidates;
   const connector = splitLeadingPhrase(words, CONNECTORS);
+  // With no connector, only a near-exact spelling shows that these words are a qualifier at all.
+  if (!connector && editCount > 1) return [];
   const qualifierWords = connector?.remainingWords ?? words;
 
   for (let length = countWordsBeforeSeparator(qualifierWords); length > 0; length--) {

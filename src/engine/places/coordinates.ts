@@ -1,7 +1,8 @@
 import { convertGridToLatLon, formatGridReference } from '@/engine/geo/gridReference';
-import type { LatLon } from '@/types/geo';
+import type { BoundingBox, LatLon } from '@/types/geo';
 
 const COORDINATE_DECIMALS = 4;
+const UK_BOUNDING_BOX: BoundingBox = [-9, 49, 2, 61];
 
 const NUMBER = '\\d{1,3}(?:\\.\\d+)?';
 const DECIMAL_DEGREES = '([-+]?\\d{1,3}(?:\\.\\d+)?)';
@@ -9,6 +10,8 @@ const DECIMAL_DEGREES = '([-+]?\\d{1,3}(?:\\.\\d+)?)';
 const ANGLE = `(${NUMBER}(?: ${NUMBER}){0,2})`;
 
 const SIGNED_PATTERN = new RegExp(`^${DECIMAL_DEGREES} ${DECIMAL_DEGREES}$`);
+/** A pair that fails this, such as "4 - 6" or "2.5, 3", is more likely a range or a list. */
+const PRECISE_NUMBER_PATTERN = /\.\d\d|[4-6]\d\.\d.*\./;
 const HEMISPHERE_PATTERNS = [
   new RegExp(`^${ANGLE} ?[ns] ?-?${ANGLE} ?[ew]$`),
   new RegExp(`^[ns] ?${ANGLE} ?[ew] ?-?${ANGLE}$`),
@@ -31,11 +34,16 @@ function parseAngle(text: string): number {
   return text.split(' ').reduce((degrees, part, index) => degrees + Number(part) / 60 ** index, 0);
 }
 
+/** Map software often puts longitude first. Read the usual way, such a UK position is in the Indian Ocean. */
+function orderDegrees(first: number, second: number): LatLon {
+  const [minLon, minLat, maxLon, maxLat] = UK_BOUNDING_BOX;
+  const isLonFirst = first >= minLon && first <= maxLon && second >= minLat && second <= maxLat;
+  return isLonFirst ? { lat: second, lon: first } : { lat: first, lon: second };
+}
+
 function parseDegrees(text: string): LatLon | null {
   const signed = SIGNED_PATTERN.exec(text);
-  // Without two decimal places, a pair such as "4 - 6" or "2.5, 3" is more likely a range or a list.
-  if (signed)
-    return /\.\d\d|\d\d\.\d.*\./.test(text) ? { lat: Number(signed[1]), lon: Number(signed[2]) } : null;
+  if (signed && PRECISE_NUMBER_PATTERN.test(text)) return orderDegrees(Number(signed[1]), Number(signed[2]));
 
   const match = HEMISPHERE_PATTERNS.map((pattern) => pattern.exec(text)).find(Boolean);
   if (!match) return null;

@@ -2,8 +2,8 @@ import { getBoundingBox, getDistanceM } from '@/engine/geo/measure';
 import type { LatLon } from '@/types/geo';
 import type { PlaceKind } from '@/types/places';
 
-import { CELLS_PER_DEGREE, getCellKey, getCellLayer } from './gazetteerFormat';
-import { decodeRows, type Gazetteer, type PlaceRecord } from './openGazetteer';
+import { CELLS_PER_DEGREE, getCellKey, getCellLayer, type PlaceRow } from './gazetteerFormat';
+import { decodeRows, type Gazetteer, getRowKind, getRowPosition, type PlaceRecord } from './openGazetteer';
 
 /** Bounds the number of cells read where there is nothing to find. */
 const MAX_SEARCH_RADIUS_M = 50_000;
@@ -41,19 +41,21 @@ export async function findNearestRecords(gazetteer: Gazetteer, query: NearestQue
   const { position, kinds, maxCount } = query;
   const layers = [...new Set(kinds.map(getCellLayer))];
   let radiusM = Math.min(query.maxDistanceM, MAX_SEARCH_RADIUS_M);
-  let nearest: { record: PlaceRecord; distanceM: number }[] = [];
+  let nearest: { row: PlaceRow; distanceM: number }[] = [];
 
   for (const cell of listCellsByDistance(position, radiusM)) {
     if (cell.distanceM > radiusM) break;
     for (const layer of layers) {
-      const rows = await gazetteer.cells.get(getCellKey(layer, cell.row, cell.column));
-      for (const record of await decodeRows(gazetteer, rows)) {
-        const distanceM = getDistanceM(position, record.place);
-        if (distanceM <= radiusM && kinds.includes(record.place.kind)) nearest.push({ record, distanceM });
-      }
+      (await gazetteer.cells.get(getCellKey(layer, cell.row, cell.column)))?.forEach((row) => {
+        const distanceM = getDistanceM(position, getRowPosition(row));
+        if (distanceM <= radiusM && kinds.includes(getRowKind(row))) nearest.push({ row, distanceM });
+      });
     }
     nearest = nearest.sort((first, second) => first.distanceM - second.distanceM).slice(0, maxCount);
     if (nearest.length === maxCount) radiusM = nearest[maxCount - 1].distanceM;
   }
-  return nearest.map(({ record }) => record);
+  return decodeRows(
+    gazetteer,
+    nearest.map(({ row }) => row),
+  );
 }

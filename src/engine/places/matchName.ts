@@ -3,6 +3,7 @@ import type { Place, PlaceKind, PlaceQuery } from '@/types/places';
 
 import { FOREIGN_RANK, type NameEntry } from './gazetteerFormat';
 import { ARTICLE, getContentWords, joinNameKey } from './nameKeys';
+import { isOutrankedByForeignPlace } from './namesakeRules';
 import { decodeRows, type Gazetteer, type PlaceRecord } from './openGazetteer';
 import { findCorrections } from './spelling';
 import { KIND_DESCRIPTORS, KIND_NOUNS, splitLeadingPhrase, splitTrailingPhrase } from './vocabulary';
@@ -12,6 +13,7 @@ export interface NameMatches {
   records: PlaceRecord[];
   /** The entries of the name as a whole, which say whether it is also an area or a place abroad. */
   entries: NameEntry[];
+  isSpellingCorrected: boolean;
 }
 
 /** One way to read a name: "Hope station" is the name "Hope" with the kind `station`. */
@@ -49,8 +51,10 @@ export async function matchName(
   words: string[],
   editCount: number,
 ): Promise<NameMatches> {
-  const matches: NameMatches = { records: [], entries: [] };
-  for (const reading of listReadings(words)) {
+  const matches: NameMatches = { records: [], entries: [], isSpellingCorrected: editCount > 0 };
+  // Two edits are searched for only in the name as a whole, to bound the time.
+  const readings = editCount < 2 ? listReadings(words) : [{ words, kinds: null }];
+  for (const reading of readings) {
     const lookups =
       editCount === 0
         ? [{ key: joinNameKey(reading.words), minProminence: 0 }]
@@ -64,6 +68,8 @@ export async function matchName(
         (record) =>
           record.prominence >= minProminence && (reading.kinds?.includes(record.place.kind) ?? true),
       );
+      // "Pariss" is a typo of the capital, not of the hamlet.
+      if (editCount > 0 && isOutrankedByForeignPlace(records, getForeignRank([entry]))) continue;
       matches.records = matches.records.concat(records);
     }
   }

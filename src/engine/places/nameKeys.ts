@@ -14,6 +14,7 @@ const CANONICAL_WORDS = new Map([
   ['center', 'centre'],
   ['olde', 'old'],
   ['ye', ARTICLE],
+  ['teh', ARTICLE],
 ]);
 
 /** Expanded only at the start of a name: "N Yorks", "Co. Durham". */

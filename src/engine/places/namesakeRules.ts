@@ -10,7 +10,7 @@ import { BASE_PROMINENCE, isTownOrCity, isVenue } from './placeKinds';
 const MAX_COMMON_NOUN_DISTANCE_M = 3000;
 /** That of a large village. */
 const MIN_COMMON_NOUN_PROMINENCE = 33;
-const MAX_LOCAL_PUB_DISTANCE_M = 15_000;
+const MAX_LOCAL_DISTANCE_M = 15_000;
 /** A name that this many pubs share is a pub name wherever it is said. */
 const MIN_COMMON_PUB_NAME_COUNT = 20;
 
@@ -20,6 +20,10 @@ export function isObscure(record: PlaceRecord): boolean {
     isVenue(record.place.kind) ||
     (record.place.kind === 'landmark' && record.prominence < BASE_PROMINENCE.pub)
   );
+}
+
+export function isLocal({ place }: PlaceRecord, near: LatLon | null): boolean {
+  return near !== null && getDistanceM(near, place) <= MAX_LOCAL_DISTANCE_M;
 }
 
 /** "The bridge" means one nearby, but "Bridge" can also mean the village in Kent. */
@@ -41,14 +45,11 @@ function isKnownWithArticle({ place, prominence }: PlaceRecord): boolean {
 export function isPubReference(words: string[], records: PlaceRecord[], near: LatLon | null): boolean {
   if (words[0] !== ARTICLE || records.some(isKnownWithArticle)) return false;
   const pubs = records.filter(({ place }) => place.kind === 'pub');
-  return (
-    pubs.length >= MIN_COMMON_PUB_NAME_COUNT ||
-    (near !== null && pubs.some(({ place }) => getDistanceM(near, place) <= MAX_LOCAL_PUB_DISTANCE_M))
-  );
+  return pubs.length >= MIN_COMMON_PUB_NAME_COUNT || pubs.some((pub) => isLocal(pub, near));
 }
 
 /** A settlement, hill or lake beats the pubs, cafés and car parks that are named after it. */
-export function removeOutrankedVenues<Record extends PlaceRecord>(records: Record[]): Record[] {
+export function removeOutrankedVenues<Item extends PlaceRecord>(records: Item[]): Item[] {
   return records.every(isObscure) ? records : records.filter(({ place }) => !isVenue(place.kind));
 }
 

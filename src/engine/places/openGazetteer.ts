@@ -1,5 +1,6 @@
 import type { BundleReader } from '@/types/bundle';
-import type { Place } from '@/types/places';
+import type { LatLon } from '@/types/geo';
+import type { Place, PlaceKind } from '@/types/places';
 
 import {
   COUNTIES_KEY,
@@ -34,23 +35,27 @@ export function openGazetteer(bundle: BundleReader): Gazetteer {
   };
 }
 
-/** Indexed by council. */
-export async function readCounties(gazetteer: Gazetteer): Promise<County[]> {
-  return (await gazetteer.counties.get(COUNTIES_KEY)) ?? [];
+export function getRowKind(row: PlaceRow): PlaceKind {
+  return STORED_KINDS[row[1]];
+}
+
+export function getRowPosition(row: PlaceRow): LatLon {
+  return { lat: row[2] / UNITS_PER_DEGREE, lon: row[3] / UNITS_PER_DEGREE };
 }
 
 /** Indexes `row` directly, because Hermes destructures through the slow iterator protocol. */
 function decodeRow(row: PlaceRow, counties: County[]): PlaceRecord {
   const name = row[0];
-  const kind = STORED_KINDS[row[1]];
+  const kind = getRowKind(row);
+  const { lat, lon } = getRowPosition(row);
   const councilIndex = row[5];
   const county = councilIndex < 0 ? undefined : counties[councilIndex];
   return {
     place: {
       name,
       kind,
-      lat: row[2] / UNITS_PER_DEGREE,
-      lon: row[3] / UNITS_PER_DEGREE,
+      lat,
+      lon,
       county: county?.name ?? null,
       radiusM: row[6],
       label: formatLabel(name, row[7], kind === 'region' ? undefined : county),
@@ -62,6 +67,6 @@ function decodeRow(row: PlaceRow, counties: County[]): PlaceRecord {
 
 export async function decodeRows(gazetteer: Gazetteer, rows: PlaceRow[] = []): Promise<PlaceRecord[]> {
   if (rows.length === 0) return [];
-  const counties = await readCounties(gazetteer);
+  const counties = (await gazetteer.counties.get(COUNTIES_KEY)) ?? [];
   return rows.map((row) => decodeRow(row, counties));
 }

@@ -15,6 +15,8 @@ const VENUE_DISTANCE_OFFSET_KM = 0.5;
 const MAX_PENALISED_DISTANCE_KM = 100;
 /** A smaller lead than this is a toss-up. */
 export const MIN_WINNING_MARGIN = 5;
+/** A namesake this far behind, in both fame and score, is not worth offering. */
+const MAX_ALTERNATIVE_MARGIN = 28;
 const SAME_LOCATION_DISTANCE_M = 2500;
 const MAX_RESULT_COUNT = 4;
 
@@ -46,16 +48,21 @@ function applyDistancePenalty(candidate: Candidate, near: LatLon): Candidate {
   };
 }
 
-function selectBestCandidates(candidates: Candidate[], near: LatLon | null): Candidate[] {
-  const sortedCandidates = candidates
-    .map((candidate) => (near ? applyDistancePenalty(candidate, near) : candidate))
-    .sort((first, second) => second.score - first.score);
-  const best: Candidate[] = [];
+function selectDistinctCandidates(sortedCandidates: Candidate[]): Candidate[] {
+  const distinct: Candidate[] = [];
   for (const candidate of sortedCandidates) {
-    if (!best.some((other) => isSameLocation(other.place, candidate.place))) best.push(candidate);
-    if (best.length === MAX_RESULT_COUNT) break;
+    if (!distinct.some((other) => isSameLocation(other.place, candidate.place))) distinct.push(candidate);
+    if (distinct.length === MAX_RESULT_COUNT) break;
   }
-  return best;
+  return distinct;
+}
+
+/** The best known of eighty Newtons is still less likely than all the others together. */
+function isOutweighed(winner: Candidate, candidates: Candidate[]): boolean {
+  const rivalWeight = candidates
+    .filter(({ place }) => !isVenue(place.kind) && !isSameLocation(winner.place, place))
+    .reduce((sum, rival) => sum + 10 ** ((rival.score - winner.score) / 10), 0);
+  return rivalWeight > 1;
 }
 
 /** Takes the clearly nearest or best-known candidate, or reports a toss-up. */
@@ -64,11 +71,21 @@ export function rankCandidates(
   near: LatLon | null,
   isSpellingCorrected: boolean,
 ): PlaceSearchResult {
-  const best = selectBestCandidates(candidates, near);
+  const sortedCandidates = candidates
+    .map((candidate) => (near ? applyDistancePenalty(candidate, near) : candidate))
+    .sort((first, second) => second.score - first.score);
+  const best = selectDistinctCandidates(sortedCandidates);
   if (best.length === 0) return NOT_FOUND;
-  const places = best.map(({ place }) => place);
-  if (best.length > 1 && best[0].score - best[1].score < MIN_WINNING_MARGIN) {
-    return { status: 'ambiguous', candidates: places };
+  const [winner, ...others] = best;
+  const isCloseContest = others.length > 0 && winner.score - others[0].score < MIN_WINNING_MARGIN;
+  if (isCloseContest || isOutweighed(winner, sortedCandidates)) {
+    return { status: 'ambiguous', candidates: best.map(({ place }) => place) };
   }
-  return { status: 'found', place: places[0], alternatives: places.slice(1), isSpellingCorrected };
+  const alternatives = others
+    .filter(
+      (other) =>
+        Math.min(winner.score - other.score, winner.prominence - other.prominence) <= MAX_ALTERNATIVE_MARGIN,
+    )
+    .map(({ place }) => place);
+  return { status: 'found', place: winner.place, alternatives, isSpellingCorrected };
 }

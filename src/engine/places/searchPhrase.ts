@@ -1,12 +1,13 @@
 import { getDistanceM } from '@/engine/geo/measure';
-import type { Place, PlaceKind, PlaceQuery, PlaceSearchResult } from '@/types/places';
+import type { PlaceKind, PlaceQuery, PlaceSearchResult } from '@/types/places';
 
 import { findNearestPlaces } from './findNearestPlaces';
 import { SEPARATOR } from './nameKeys';
 import type { Gazetteer } from './openGazetteer';
 import { SETTLEMENT_KINDS } from './placeKinds';
 import { type EditCounts, searchName } from './searchName';
-import { listResultPlaces, NOT_FOUND, toSingleResult } from './searchResults';
+import { isArrivalPoint, searchNearAnchor } from './searchNearAnchor';
+import { NOT_FOUND, toSingleResult } from './searchResults';
 import {
   CONNECTORS,
   DETERMINERS,
@@ -17,9 +18,7 @@ import {
 } from './vocabulary';
 
 const DEFAULT_NEAREST_DISTANCE_KM = 25;
-/** How far beyond the edge of a place "its" car park, station or pub can be. */
-const MAX_FACILITY_DISTANCE_M = 3000;
-const FACILITY_CANDIDATE_COUNT = 5;
+const NEXT_PLACE_CANDIDATE_COUNT = 5;
 
 /** A phrase that gives a kind in place of a name: "the nearest pub", "the car park in Castleton". */
 interface KindPhrase {
@@ -54,38 +53,11 @@ async function searchNearWalker(
     position,
     kinds: restrictKinds(phrase.kinds, query),
     maxDistanceM: (query.maxDistanceKm ?? DEFAULT_NEAREST_DISTANCE_KM) * 1000,
-    maxCount: phrase.excludesCurrentPlace ? FACILITY_CANDIDATE_COUNT : 1,
+    maxCount: phrase.excludesCurrentPlace ? NEXT_PLACE_CANDIDATE_COUNT : 1,
   });
   return toSingleResult(
     places.find((place) => !phrase.excludesCurrentPlace || getDistanceM(position, place) > place.radiusM),
   );
-}
-
-/** Replaces each place in `anchorResult` with the nearest place of one of `kinds`. */
-async function searchNearAnchor(
-  gazetteer: Gazetteer,
-  kinds: PlaceKind[],
-  anchorResult: PlaceSearchResult,
-): Promise<PlaceSearchResult> {
-  const facilitiesByAnchor: Place[][] = [];
-  for (const anchor of listResultPlaces(anchorResult)) {
-    const maxDistanceM = anchor.radiusM + MAX_FACILITY_DISTANCE_M;
-    facilitiesByAnchor.push(
-      await findNearestPlaces(gazetteer, { position: anchor, kinds, maxDistanceM, maxCount: 1 }),
-    );
-  }
-  const facilities = facilitiesByAnchor.flat();
-
-  if (anchorResult.status === 'ambiguous') {
-    return facilities.length > 1
-      ? { status: 'ambiguous', candidates: facilities }
-      : toSingleResult(facilities[0]);
-  }
-  if (anchorResult.status !== 'found') return anchorResult;
-  if (facilitiesByAnchor[0].length > 0)
-    return { ...anchorResult, place: facilities[0], alternatives: facilities.slice(1) };
-  // Car parks are unmapped in whole districts. The place itself is the nearest start, and its label says so.
-  return kinds.includes('car_park') ? anchorResult : NOT_FOUND;
 }
 
 /** Resolves a name, or a place described by its kind and what it is near. */
@@ -108,6 +80,10 @@ export async function searchPhrase(
   const phrase = parseKindPhrase(words);
   if (phrase?.anchorWords.length === 0) return searchNearWalker(gazetteer, phrase, query);
 
+  // A name such as "The Inn at Whitewell" comes first, but only if it is spelt exactly.
+  const hasEdits = editCounts.name + editCounts.qualifier > 0;
+  if (phrase && hasEdits) return searchFacility(phrase.kinds, phrase.anchorWords);
+
   const namedResult = await searchName(gazetteer, words, query, editCounts);
   if (namedResult.status !== 'not_found') return namedResult;
   if (phrase) return searchFacility(phrase.kinds, phrase.anchorWords);
@@ -115,7 +91,7 @@ export async function searchPhrase(
 
   // Other trailing nouns describe the walk rather than its start: "a Bakewell pub walk".
   const noun = splitTrailingPhrase(words, KIND_NOUNS);
-  if (noun?.value.some((kind) => kind === 'car_park' || kind === 'station')) {
+  if (noun?.value.some(isArrivalPoint)) {
     return searchFacility(noun.value, noun.remainingWords);
   }
 

@@ -7,7 +7,8 @@ import { BASE_PROMINENCE } from './placeKinds';
 
 export const MIN_CORRECTED_LENGTH = 4;
 const MIN_LENGTH_FOR_TWO_EDITS = 8;
-const MAX_CORRECTION_COUNT = 16;
+const MAX_CORRECTION_COUNT = 32;
+const HOMOPHONE_ENDINGS = ['borough', 'brough', 'burgh', 'boro'];
 
 /** Characters typed per edit that justify a correction to any place, and to a hamlet. */
 const LENGTH_PER_EDIT = { anyPlace: 6, hamlet: 5 };
@@ -35,9 +36,17 @@ function listTranspositions(key: string): string[] {
   );
 }
 
+/** Writing "Edinborough" for "Edinburgh" is one mistake, although it is three edits. */
+function listHomophones(key: string): string[] {
+  const typedEnding = HOMOPHONE_ENDINGS.find((ending) => key.endsWith(ending));
+  if (!typedEnding) return [];
+  const stem = key.slice(0, -typedEnding.length);
+  return HOMOPHONE_ENDINGS.filter((ending) => ending !== typedEnding).map((ending) => stem + ending);
+}
+
 async function findSimilarKeys(gazetteer: Gazetteer, typedKey: string, editCount: number): Promise<string[]> {
   const transpositions = listTranspositions(typedKey);
-  const similarKeys = new Set<string>();
+  const similarKeys = new Set(editCount === 1 ? listHomophones(typedKey) : []);
   for (let length = typedKey.length - editCount; length <= typedKey.length + editCount; length++) {
     for (const spellingKey of getSpellingKeys(typedKey, length)) {
       (await gazetteer.spelling.get(spellingKey))?.forEach((key) => {

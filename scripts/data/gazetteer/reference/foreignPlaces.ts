@@ -33,9 +33,9 @@ export const WELL_KNOWN_FOREIGN_PLACES = splitList(`
   Cobh, Croagh Patrick, Dalkey, Dingle, Doolin, Drogheda, Dundalk, Dunfanaghy, Dungarvan, Ennis, Enniscorthy,
   Enniskerry, Glendalough, Howth, Kenmare, Killarney, Killybegs, Kinsale, Lifford, Mallow, Maynooth, Moville,
   Mullingar, Nenagh, Portlaoise, Shannon, Skibbereen, Thurles, Tramore, Tuam, Tullamore, Westport, Youghal,
-  Benidorm, Bruges, Calais, Cannes, Chamonix, Dunkirk, Grindelwald, Interlaken, Pisa, Venice, Zermatt,
+  Benidorm, Bruges, Calais, Cannes, Chamonix, Dunkirk, Grindelwald, Interlaken, Nice, Pisa, Venice, Zermatt,
   Everest, Mount Everest, Grand Canyon, Kilimanjaro, Lake Como, Lake Garda, Machu Picchu, Matterhorn,
-  Mont Blanc, Yosemite`);
+  Mont Blanc, Yosemite, Cologne, Split`);
 
 /** Recognised even in a bundle that was built without the world cities file. */
 export const MAJOR_FOREIGN_CITIES = splitList(`

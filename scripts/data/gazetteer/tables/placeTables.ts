@@ -12,6 +12,7 @@ import {
 import { toNameKey } from '@/engine/places/nameKeys';
 import { isSettlement, isVenue } from '@/engine/places/placeKinds';
 import { MIN_CORRECTED_LENGTH } from '@/engine/places/spelling';
+import { KIND_NOUNS } from '@/engine/places/vocabulary';
 
 import type { Council } from '../councils';
 import { appendToGroup, groupBy } from '../groupBy';
@@ -20,8 +21,8 @@ import type { ForeignName } from '../listForeignNames';
 import { listShortNames } from '../placeNames';
 import { listNameKeys, type SourcePlace } from '../sourcePlace';
 
-/** A short form is a weaker match, the more so the more places have it as their full name: "Newton". */
-const SHORT_NAME_PENALTY = { base: 1, perNamesakeDoubling: 3 };
+/** Any name but a place's own is a weaker match, the more so the more settlements bear it: "Newton". */
+const OTHER_NAME_PENALTY = { base: 2, perNamesakeDoubling: 3 };
 
 function encodeRow(place: SourcePlace, prominence = place.prominence): PlaceRow {
   return [
@@ -36,33 +37,21 @@ function encodeRow(place: SourcePlace, prominence = place.prominence): PlaceRow 
   ];
 }
 
-/** Returns a function that maps each key of a place to its prominence under that key. */
-function createKeyLister(
-  places: SourcePlace[],
-  dictionary: Set<string>,
-): (place: SourcePlace) => Map<string, number> {
-  const settlementsByKey = groupBy(
-    places.filter(({ kind }) => isSettlement(kind)),
-    ({ key }) => key,
-  );
+function listKeys(place: SourcePlace, dictionary: Set<string>): Set<string> {
+  const { name, kind } = place;
+  // "The Plough" is a pub and "Wells" a town, but "Box" and "Long" are not hills.
+  const allowsOrdinaryWord = isSettlement(kind) || isVenue(kind) || kind === 'station';
+  const shortKeys = listShortNames(name, kind)
+    .map(toNameKey)
+    .filter((key) => !KIND_NOUNS.has(key) && (allowsOrdinaryWord || !dictionary.has(key)));
+  return new Set([...listNameKeys(place), ...shortKeys].filter((key) => key !== ''));
+}
 
-  return (place) => {
-    const { name, otherNames, kind, prominence } = place;
-    const fullNames = [name, ...otherNames];
-    // "The Plough" is a pub and "Wells" a town, but "Box" and "Long" are not hills.
-    const allowsOrdinaryWord = isSettlement(kind) || isVenue(kind) || kind === 'station';
-    const prominenceByKey = new Map<string, number>();
-    for (const key of fullNames.flatMap((fullName) => listShortNames(fullName, kind)).map(toNameKey)) {
-      if (!allowsOrdinaryWord && dictionary.has(key)) continue;
-      const namesakeCount = isVenue(kind) ? 0 : (settlementsByKey.get(key)?.length ?? 0);
-      const penalty =
-        SHORT_NAME_PENALTY.base + SHORT_NAME_PENALTY.perNamesakeDoubling * Math.log2(1 + namesakeCount);
-      prominenceByKey.set(key, Math.max(0, Math.round(prominence - penalty)));
-    }
-    for (const key of listNameKeys(place)) prominenceByKey.set(key, prominence);
-    prominenceByKey.delete('');
-    return prominenceByKey;
-  };
+function getOtherNameProminence(place: SourcePlace, namesakeCount: number): number {
+  if (place.isWellKnown) return place.prominence;
+  const doublingCount = isVenue(place.kind) ? 0 : Math.log2(1 + namesakeCount);
+  const penalty = OTHER_NAME_PENALTY.base + OTHER_NAME_PENALTY.perNamesakeDoubling * doublingCount;
+  return Math.max(0, Math.round(place.prominence - penalty));
 }
 
 export function buildNameTable(
@@ -71,7 +60,10 @@ export function buildNameTable(
   foreignNames: ForeignName[],
   dictionary: Set<string>,
 ): Map<string, NameEntry> {
-  const listKeys = createKeyLister(places, dictionary);
+  const settlementsByKey = groupBy(
+    places.filter(({ kind }) => isSettlement(kind)),
+    ({ key }) => key,
+  );
   const table = new Map<string, NameEntry>();
   function ensureEntry(key: string): NameEntry {
     const entry = table.get(key) ?? {};
@@ -79,15 +71,16 @@ export function buildNameTable(
     return entry;
   }
 
-  for (const place of places.filter(({ name }) => name !== '')) {
-    for (const [key, prominence] of listKeys(place)) {
+  for (const place of places) {
+    for (const key of listKeys(place, dictionary)) {
+      const namesakeCount = settlementsByKey.get(key)?.length ?? 0;
+      const prominence = key === place.key ? place.prominence : getOtherNameProminence(place, namesakeCount);
       (ensureEntry(key).rows ??= []).push(encodeRow(place, prominence));
     }
   }
   for (const { name, rank, isArea } of foreignNames) {
     const key = toNameKey(name);
-    // There are towns called Best, Most and Along.
-    if (key === '' || (rank === FOREIGN_RANK.minor && dictionary.has(key))) continue;
+    if (key === '') continue;
     const entry = ensureEntry(key);
     entry.foreignRank = Math.max(rank, entry.foreignRank ?? FOREIGN_RANK.none);
     if (isArea) entry.isForeignArea = true;
