@@ -15,6 +15,12 @@ export interface SharedFile {
   text: string;
 }
 
+/** The `extra` section of app.config.ts, validated at build time and read by the phone entry. */
+export interface RuntimeConfig {
+  tileSource: TileSource;
+  userAgent: string;
+}
+
 /** Everything that the app needs from the device. Each entry point supplies one implementation. */
 export interface AppServices {
   openDatabase(): Promise<SqlConnection>;
