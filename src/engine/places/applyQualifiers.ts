@@ -118,8 +118,8 @@ export async function applyQualifiers(
 ): Promise<Candidate[]> {
   if (words.length === 0 || candidates.length === 0) return candidates;
   const connector = splitLeadingPhrase(words, CONNECTORS);
-  // With no connector, only a near-exact spelling shows that these words are a qualifier at all.
-  if (!connector && editCount > 1) return [];
+  // With no connector, only a single, nearly exact word is likely enough to be worth a spelling search.
+  if (!connector && editCount > 0 && (editCount > 1 || words.length > 1)) return [];
   const qualifierWords = connector?.remainingWords ?? words;
 
   for (let length = countWordsBeforeSeparator(qualifierWords); length > 0; length--) {

@@ -7,6 +7,7 @@ import { listResultPlaces, NOT_FOUND, toSingleResult } from './searchResults';
 /** How far beyond the edge of a place "its" car park, station or pub can be. */
 const MAX_FACILITY_DISTANCE_M = 3000;
 const STATION_CANDIDATE_COUNT = 10;
+const MAX_ANCHOR_COUNT = 3;
 
 export function isArrivalPoint(kind: PlaceKind): boolean {
   return kind === 'car_park' || kind === 'station';
@@ -35,9 +36,11 @@ export async function searchNearAnchor(
   kinds: PlaceKind[],
   anchorResult: PlaceSearchResult,
 ): Promise<PlaceSearchResult> {
-  const facilities = await Promise.all(
-    listResultPlaces(anchorResult).map((anchor) => findFacility(gazetteer, kinds, anchor)),
-  );
+  const facilities: (Place | undefined)[] = [];
+  // Sequential, so that the table's index is read once.
+  for (const anchor of listResultPlaces(anchorResult).slice(0, MAX_ANCHOR_COUNT)) {
+    facilities.push(await findFacility(gazetteer, kinds, anchor));
+  }
   const places = facilities.filter((facility) => facility !== undefined);
 
   if (anchorResult.status === 'ambiguous') {
