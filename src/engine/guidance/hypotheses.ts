@@ -4,12 +4,14 @@ import type { RouteIndex } from './routeIndex';
 import { wrapDistance } from './routeSections';
 import type { Step } from './steps';
 
-// Costs are in metres of backtracking: a switch to the return leg wins after 60 to 80 m of walking back.
-const SKIP_COST = 60;
-/** Scaled by the fraction of the route covered, so that the shorter of two skips wins. */
+// Costs are in metres of backtracking: a switch to the return leg wins after 70 to 90 m of walking back.
+const SKIP_COST = 70;
+/** Scaled by the fraction of the route skipped, so that the shorter of two skips wins. */
 const FULL_LAP_COST = 20;
+const MAX_LENGTH_MISMATCH_COST = 40;
 const REVERSE_DIRECTION_COST = 30;
 const MAX_BACKTRACK_COST = 90;
+const UNRELIABLE_BACKTRACK_WEIGHT = 0.25;
 
 const BEAM_WIDTH = 8;
 /** Progress may pass the finish by this much before it counts as a new lap. */
@@ -32,25 +34,28 @@ function listCandidates(route: RouteIndex, originM: number, step: Step): Candida
     .filter((candidate) => Math.abs(candidate.signedProgressM) <= route.lengthM + MAX_OVERRUN_M);
 }
 
+function getLengthCost(route: RouteIndex, distanceM: number, { expectedM, maxM }: Step): number {
+  if (distanceM > maxM) return SKIP_COST + (FULL_LAP_COST * distanceM) / route.lengthM;
+  return (MAX_LENGTH_MISMATCH_COST * Math.abs(distanceM - expectedM)) / (maxM - expectedM);
+}
+
 function getTransitionCost(route: RouteIndex, fromM: number, toM: number, step: Step): number {
   const skipsWholeLap = Math.abs(toM) >= route.lengthM && Math.abs(fromM) < MAX_OVERRUN_M;
   if (skipsWholeLap) return Infinity;
 
-  const distanceM = Math.abs(toM - fromM);
-  const lengthMismatch = Math.abs(distanceM - step.expectedM) / (step.maxM - step.expectedM);
   const backtrackM = fromM * toM < 0 ? Math.abs(fromM) : Math.max(0, Math.abs(fromM) - Math.abs(toM));
   return (
-    SKIP_COST * Math.min(1, lengthMismatch) +
-    (FULL_LAP_COST * distanceM) / route.lengthM +
-    Math.min(backtrackM, MAX_BACKTRACK_COST) +
+    getLengthCost(route, Math.abs(toM - fromM), step) +
+    Math.min(backtrackM * (step.isDirectionReliable ? 1 : UNRELIABLE_BACKTRACK_WEIGHT), MAX_BACKTRACK_COST) +
     (fromM >= 0 && toM < 0 ? REVERSE_DIRECTION_COST : 0)
   );
 }
 
 /** A skipped section is not counted: the step is then measured to the nearest candidate along the route. */
 function getStepLengthM(fromM: number, toM: number, candidates: Candidate[], step: Step): number {
-  if (!step.followsRoute) return step.straightLineM;
   const distanceM = Math.abs(toM - fromM);
+  const isSideways = distanceM < step.straightLineM / 2;
+  if (!step.followsRoute || (isSideways && step.isDirectionReliable)) return step.straightLineM;
   if (distanceM <= step.maxM) return distanceM;
   const shortestM = Math.min(...candidates.map((candidate) => Math.abs(candidate.signedProgressM - fromM)));
   return shortestM <= step.maxM ? Math.max(shortestM, step.straightLineM) : step.straightLineM;

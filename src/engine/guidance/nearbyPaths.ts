@@ -18,18 +18,14 @@ export async function fetchNearbyPaths(pathSource: PathSource, center: LatLon): 
   const projection = createProjection(graph.origin);
   const centerX = projection.toX(center.lon);
   const centerY = projection.toY(center.lat);
-  const nearestEdges = Array.from({ length: graph.edgeCount }, (_, edgeIndex) => {
-    const nodeIndex = graph.edgeFrom[edgeIndex];
-    return {
-      edgeIndex,
-      distanceM: Math.hypot(graph.nodeX[nodeIndex] - centerX, graph.nodeY[nodeIndex] - centerY),
-    };
-  })
-    .sort((first, second) => first.distanceM - second.distanceM)
-    .slice(0, MAX_EDGE_COUNT);
+  const edgeDistancesM = Float64Array.from(graph.edgeFrom.subarray(0, graph.edgeCount), (nodeIndex) =>
+    Math.hypot(graph.nodeX[nodeIndex] - centerX, graph.nodeY[nodeIndex] - centerY),
+  );
+  const cutoffM = edgeDistancesM.slice().sort()[MAX_EDGE_COUNT] ?? Infinity;
 
   const nearby: NearbyPaths = { paths: [], roads: [] };
-  for (const { edgeIndex } of nearestEdges) {
+  for (let edgeIndex = 0; edgeIndex < graph.edgeCount; edgeIndex++) {
+    if (edgeDistancesM[edgeIndex] >= cutoffM) continue;
     const isRoad = graph.edgeKind[edgeIndex] >= EdgeKind.Pavement;
     (isRoad ? nearby.roads : nearby.paths).push(graph.getEdgeShape(edgeIndex).points);
   }

@@ -1,9 +1,11 @@
-import { getDistanceM } from '@/engine/geo/measure';
+import { getDistanceM, toLatLon } from '@/engine/geo/measure';
 import type { ProgressState, UsableFix } from '@/types/navigation';
 
+import { isPreciseFix } from './fixAccuracy';
 import { OFF_ROUTE_DISTANCE_M, ON_ROUTE_DISTANCE_M } from './offRoute';
 import type { RouteIndex } from './routeIndex';
 import { findMatches, type RouteMatch } from './routeMatches';
+import { getPointAt } from './routeSections';
 
 /** A displacement too large to be GPS drift. Progress and distance change only in steps. */
 export interface Step {
@@ -18,14 +20,17 @@ export interface Step {
   /** Whether the step is measured along the route rather than in a straight line. */
   followsRoute: boolean;
   endsOnRoute: boolean;
+  /** False for a weak fix or a detour, which can move backwards without the user having turned back. */
+  isDirectionReliable: boolean;
 }
 
 const MOVING_THRESHOLD = { minM: 20, accuracyFactor: 2 };
 const STATIONARY_THRESHOLD = { minM: 45, accuracyFactor: 5 };
-const MIN_MOVING_SPEED_MPS = 0.5;
+const MAX_MOVING_STEP_MS = 40_000;
 
 const MAX_LENGTH_FACTOR = 2;
 const LENGTH_TOLERANCE_M = 40;
+const WINDING_SAMPLE_M = 10;
 
 const MIN_GAP_MS = 30_000;
 /** A gap in fixes that ends closer than this to where it began is treated as a rest. */
@@ -34,12 +39,32 @@ const GAP_MAX_LENGTH_FACTOR = 3.5;
 /** Covers a phone that is unlocked at a pub, which can be 200 m from the route. */
 const GAP_MATCH_RADIUS_M = 250;
 
-/** Drift is slow, so a slow displacement must be larger before it counts as movement. */
+/** A slow or imprecise displacement may be drift, so it must be larger before it counts as movement. */
 export function isStepComplete(anchor: UsableFix, fix: UsableFix): boolean {
-  const distanceM = getDistanceM(anchor, fix);
-  const isMoving = distanceM >= (MIN_MOVING_SPEED_MPS * (fix.ts - anchor.ts)) / 1000;
+  const isMoving = fix.ts - anchor.ts <= MAX_MOVING_STEP_MS && isPreciseFix(fix);
   const { minM, accuracyFactor } = isMoving ? MOVING_THRESHOLD : STATIONARY_THRESHOLD;
-  return distanceM >= Math.max(minM, accuracyFactor * Math.max(anchor.accuracyM, fix.accuracyM));
+  return getDistanceM(anchor, fix) >= Math.max(minM, accuracyFactor * fix.accuracyM);
+}
+
+/** The length of route that stays within the step's radius, which on switchbacks far exceeds that radius. */
+function getWindingLengthM(route: RouteIndex, progress: ProgressState, fix: UsableFix): number {
+  const { anchor, originM, hypotheses } = progress;
+  const startM = originM + hypotheses[0].signedProgressM;
+  const direction = hypotheses[0].signedProgressM < 0 ? -1 : 1;
+  const start = toLatLon(getPointAt(route, startM));
+  const radiusM = getDistanceM(anchor, fix) + fix.accuracyM;
+  const maxWalkableM = MAX_LENGTH_FACTOR * getExpectedDistanceM(route, fix.ts - anchor.ts);
+  let lengthM = 0;
+  while (lengthM < maxWalkableM) {
+    const nextPoint = getPointAt(route, startM + direction * (lengthM + WINDING_SAMPLE_M));
+    if (getDistanceM(start, toLatLon(nextPoint)) > radiusM) break;
+    lengthM += WINDING_SAMPLE_M;
+  }
+  return lengthM;
+}
+
+function getExpectedDistanceM(route: RouteIndex, durationMs: number): number {
+  return (route.expectedSpeedMps * durationMs) / 1000;
 }
 
 /** `intervalMs` is the time between `fix` and the fix before it. */
@@ -51,17 +76,27 @@ export function measureStep(
 ): Step {
   const straightLineM = getDistanceM(progress.anchor, fix);
   const isGap = intervalMs >= MIN_GAP_MS && straightLineM >= MIN_GAP_DISPLACEMENT_M;
-  const unobservedM = isGap ? (route.expectedSpeedMps * intervalMs) / 1000 : 0;
-  const expectedM = progress.unmatchedM + Math.max(straightLineM, unobservedM);
-  const matches = findMatches(route, fix, isGap ? GAP_MATCH_RADIUS_M : OFF_ROUTE_DISTANCE_M);
-  const endsOnRoute = matches.length > 0 && matches[0].offsetM <= ON_ROUTE_DISTANCE_M;
+  const onRouteRadiusM = Math.max(ON_ROUTE_DISTANCE_M, MOVING_THRESHOLD.accuracyFactor * fix.accuracyM);
+  const matches = findMatches(
+    route,
+    fix,
+    isGap ? GAP_MATCH_RADIUS_M : Math.max(OFF_ROUTE_DISTANCE_M, onRouteRadiusM),
+  );
+  const endsOnRoute = matches.length > 0 && matches[0].offsetM <= onRouteRadiusM;
+  const followsRoute = isGap || (progress.isAnchorOnRoute && endsOnRoute);
+
+  const alongRouteM = isGap
+    ? getExpectedDistanceM(route, intervalMs)
+    : getWindingLengthM(route, progress, fix);
+  const expectedM = progress.unmatchedM + Math.max(straightLineM, followsRoute ? alongRouteM : 0);
   return {
     matches,
     accuracyM: fix.accuracyM,
     straightLineM,
     expectedM,
     maxM: expectedM * (isGap ? GAP_MAX_LENGTH_FACTOR : MAX_LENGTH_FACTOR) + LENGTH_TOLERANCE_M,
-    followsRoute: isGap || (progress.isAnchorOnRoute && endsOnRoute),
+    followsRoute,
     endsOnRoute,
+    isDirectionReliable: followsRoute && isPreciseFix(progress.anchor) && isPreciseFix(fix),
   };
 }
