@@ -13,7 +13,7 @@ export interface TileIndexOptions {
 }
 
 /** Increment when a change to mapFeature.ts or spatialIndex/ alters the files of the index. */
-const INDEX_VERSION = 1;
+const INDEX_VERSION = 2;
 /** The build allocates tens of millions of short-lived points, which suits a larger young generation. */
 const NODE_ARGUMENTS = [
   '--max-semi-space-size=64',

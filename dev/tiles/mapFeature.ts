@@ -22,7 +22,7 @@ const LINE_MIN_ZOOMS = {
 };
 
 const POINT_MIN_ZOOMS = {
-  city: 5,
+  city: 7,
   town: 8,
   village: 11,
   summit: 11,

@@ -14,6 +14,7 @@ import { MAX_ZOOM, MIN_ZOOM } from './mercator';
 export interface TileServer {
   /** Append `?fault=slow` or `?fault=broken` to make those requests, and no others, slow or fail. */
   urlTemplate: string;
+  /** Drops open connections. Idempotent. */
   close(): Promise<void>;
 }
 
@@ -69,12 +70,13 @@ export async function startTileServer(options: TileIndexOptions & { port: number
     });
   });
   await once(server.listen(options.port, HOST), 'listening');
+  const closed = once(server, 'close');
 
   return {
     urlTemplate: `http://${HOST}:${(server.address() as AddressInfo).port}/{z}/{x}/{y}.png`,
     async close() {
       server.close().closeAllConnections();
-      await once(server, 'close');
+      await closed;
     },
   };
 }

@@ -10,7 +10,14 @@ import {
 } from '../boxes';
 import type { MapFeature } from '../mapFeature';
 import type { Box, Point } from '../mercator';
-import { getMetatileKey, getOriginPx, METATILE_BOX, METATILE_SIZE_PX, type Metatile } from '../metatile';
+import {
+  getMetatileKey,
+  getOriginPx,
+  METATILE_BOX,
+  METATILE_SIZE_PX,
+  STROKE_MARGIN_PX,
+  type Metatile,
+} from '../metatile';
 import type { FeatureQuery } from '../spatialIndex/openFeatureIndex';
 import { adaptStyleToZoom, POINT_LABEL_STYLES } from '../style/labelStyles';
 import { listArrangements, MAX_LABEL_REACH_PX, type PointLabel } from './pointLabel';
@@ -52,7 +59,7 @@ function collidesWith(label: PointLabel, other: PointLabel | null): boolean {
 }
 
 /**
- * Returns a function that lists the labels visible in a metatile. The result is that of placing every label
+ * Returns a function that lists the labels in and near a metatile. The result is that of placing every label
  * in the world greedily by precedence, evaluated lazily, so metatiles agree in whatever order they are drawn.
  */
 export function createPointLabelPlacer(queryFeatures: FeatureQuery): (metatile: Metatile) => PointLabel[] {
@@ -93,8 +100,11 @@ export function createPointLabelPlacer(queryFeatures: FeatureQuery): (metatile: 
     return candidate.placement;
   }
 
-  return (metatile) =>
-    findCandidates(translateBox(METATILE_BOX, getOriginPx(metatile)), metatile.zoom).flatMap(
+  return (metatile) => {
+    // The margin covers halos, which extend past a label's boxes.
+    const viewBox = expandBox(translateBox(METATILE_BOX, getOriginPx(metatile)), STROKE_MARGIN_PX);
+    return findCandidates(viewBox, metatile.zoom).flatMap(
       (candidate) => resolvePlacement(candidate, metatile.zoom) ?? [],
     );
+  };
 }

@@ -3,7 +3,7 @@ import { contours } from 'd3-contour';
 
 import { getMetresPerLonDegree } from '@/engine/geo/projection';
 
-import type { ElevationSource } from '../openTerrain';
+import type { Terrain } from '../../../scripts/data/sources/readTerrain';
 import { convertWorldXToLon, convertWorldYToLat, getPixelsPerUnit, type Point } from '../mercator';
 import { getOriginPx, METATILE_SIZE_PX, type Metatile } from '../metatile';
 import { OVERVIEW_MAX_ZOOM, type OverviewSampler } from '../spatialIndex/terrainOverview';
@@ -39,7 +39,7 @@ function getCellSizePx(zoom: number): number {
 
 export function sampleHeightGrid(
   metatile: Metatile,
-  terrain: ElevationSource,
+  terrain: Terrain,
   sampleOverview: OverviewSampler,
 ): HeightGrid {
   const { zoom } = metatile;

@@ -13,10 +13,11 @@ import {
   type MapFeatureKind,
   type PointKind,
 } from '../mapFeature';
-import { getPixelsPerUnit, projectToWorld, type Point } from '../mercator';
+import { getPixelsPerUnit, MIN_ZOOM, projectToWorld, type Point } from '../mercator';
 import { classifyArea, classifyLine, classifyPoint } from './classifyTags';
 import type { PopulationLookup } from './createPopulationLookup';
 
+const MAJOR_CITY_POPULATION = 140_000;
 const MIN_AREA_WIDTH_PX = 3;
 const MIN_LABELLED_AREA_WIDTH_PX = 45;
 const LABEL_PRECISION_RATIO = 0.02;
@@ -54,7 +55,8 @@ function createLineFeature(kind: LineKind, tags: OsmTags, line: Point[]): MapFea
 }
 
 function createPointFeature(kind: PointKind, { lat, lon }: LatLon, label = '', importance = 0): MapFeature {
-  return { kind, minZoom: MIN_ZOOMS[kind], label, importance, lines: [[projectToWorld([lat, lon])]] };
+  const minZoom = kind === 'city' && importance >= MAJOR_CITY_POPULATION ? MIN_ZOOM : MIN_ZOOMS[kind];
+  return { kind, minZoom, label, importance, lines: [[projectToWorld([lat, lon])]] };
 }
 
 function createSummitFeature(node: OsmNode): MapFeature {

@@ -2,9 +2,9 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { readCoastline } from '../../../scripts/data/sources/readCoastline';
+import type { Terrain } from '../../../scripts/data/sources/readTerrain';
 import { getEnclosingBox, intersectsBox } from '../boxes';
 import { projectToWorld, type Box, type Point } from '../mercator';
-import type { ElevationSource } from '../openTerrain';
 
 /** An island, or the part of one that lies in one country, in world units. */
 export interface Landmass {
@@ -32,7 +32,7 @@ const COUNTRY_CODES = [
 ];
 const VISIBLE_BOX: Box = [...projectToWorld([66, -15]), ...projectToWorld([42, 15])];
 
-export function writeLandmasses(terrain: ElevationSource, directory: string): void {
+export function writeLandmasses(terrain: Terrain, directory: string): void {
   const landmasses = readCoastline(COUNTRY_CODES)
     .map(([outerRing]): Landmass => {
       const ring = outerRing.map(projectToWorld);

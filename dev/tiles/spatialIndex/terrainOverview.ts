@@ -1,7 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import type { ElevationSource } from '../openTerrain';
+import type { Terrain } from '../../../scripts/data/sources/readTerrain';
 import { convertWorldXToLon, convertWorldYToLat, getPixelsPerUnit, projectToWorld } from '../mercator';
 
 /** Up to this zoom a screenful spans too many terrain squares to decode on demand. */
@@ -17,7 +17,7 @@ const COLUMN_COUNT = RIGHT - LEFT;
 /** Returns the mean height of the square of side `size` whose top left corner is `x`, `y`, in world units. */
 export type OverviewSampler = (x: number, y: number, size: number) => number;
 
-export function writeTerrainOverview(terrain: ElevationSource, directory: string): void {
+export function writeTerrainOverview(terrain: Terrain, directory: string): void {
   const heightsM = new Int16Array(COLUMN_COUNT * (BOTTOM - TOP));
   for (let row = TOP; row < BOTTOM; row++) {
     const lat = convertWorldYToLat((row + 0.5) * CELL_SIZE);

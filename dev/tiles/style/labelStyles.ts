@@ -22,7 +22,7 @@ export interface LineLabelStyle extends TextStyle {
 /** In order of precedence. */
 // prettier-ignore
 export const POINT_LABEL_STYLES: PointLabelStyle[] = [
-  { kind: 'city', face: 'bold', sizePx: 18, color: COLORS.text, spacingPx: 7, dotMaxZoom: 9 },
+  { kind: 'city', face: 'bold', sizePx: 18, color: COLORS.text, spacingPx: 2, dotMaxZoom: 9 },
   { kind: 'town', face: 'bold', sizePx: 16, color: COLORS.text, spacingPx: 22, dotMaxZoom: 9 },
   { kind: 'village', face: 'bold', sizePx: 14, color: COLORS.text, spacingPx: 24 },
   { kind: 'waterName', face: 'italic', sizePx: 13, color: COLORS.waterText, spacingPx: 30 },
