@@ -85,6 +85,12 @@ test.each([
   expect(store.getState().fixStatus).toBe(expectedStatus);
 });
 
+test('a single weak fix among good ones does not change the status', () => {
+  walkThrough('0,0 0,10');
+  services.location.emitFix(createFix([0, 10], 0, 35));
+  expect(store.getState().fixStatus).toBe('good');
+});
+
 test('the position is stale after 20 s without a fix', async () => {
   walkThrough('0,0 0,10');
   await jest.advanceTimersByTimeAsync(20_000);

@@ -12,6 +12,8 @@ import type { AppServices } from '@/types/services';
 
 const SAVE_INTERVAL_MS = 5000;
 const STALE_FIX_TIMEOUT_MS = 20_000;
+/** Stops the status from flickering while accuracy hovers around its limit. */
+const TOLERATED_WEAK_FIX_COUNT = 2;
 
 export interface NavigationState {
   /** The session that was in progress when the app was last killed. */
@@ -64,12 +66,19 @@ export async function createNavigationStore({
       });
     }
 
+    let weakFixCount = 0;
+
+    function updateFixStatus(fix: LocationFix): void {
+      weakFixCount = isPreciseFix(fix) ? 0 : weakFixCount + 1;
+      const toleratedCount = get().fixStatus === 'good' ? TOLERATED_WEAK_FIX_COUNT : 0;
+      set({ fixStatus: weakFixCount > toleratedCount ? 'weak' : 'good' });
+    }
+
     function handleFix(fix: LocationFix): void {
       const { session, routeIndex } = get();
       if (!session || !routeIndex) return;
       const { tracker, shouldAlert } = trackFix(routeIndex, session.tracker, fix, session.state === 'paused');
       setSession(applyTracker(session, tracker), routeIndex);
-      set({ fixStatus: isPreciseFix(fix) ? 'good' : 'weak' });
       if (shouldAlert) services.triggerHapticPulse();
     }
 
@@ -96,6 +105,7 @@ export async function createNavigationStore({
         const stopPositionUpdates = services.location.watchPosition((fix) => {
           clearTimeout(staleTimer);
           staleTimer = setTimeout(() => set({ fixStatus: 'stale' }), STALE_FIX_TIMEOUT_MS);
+          updateFixStatus(fix);
           handleFix(fix);
         });
         return () => {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/layout/AppText';
 import { Icon } from '@/components/layout/Icon';
@@ -16,10 +16,12 @@ const DEGREE_DECIMALS = 4;
 export function GridReferenceButton(): ReactElement | null {
   const services = useServices();
   const fix = useStoreState('navigation', (state) => state.session?.lastFix);
+  const isCurrent = useStoreState('navigation', (state) => state.fixStatus === 'good');
   if (!fix) return null;
 
   const gridReference = formatGridReference(fix, GRID_DIGIT_COUNT);
-  const label = gridReference === null ? 'Position' : 'Grid reference';
+  const formatName = gridReference === null ? 'Position' : 'Grid reference';
+  const label = isCurrent ? formatName : 'Last known position';
   const text = gridReference ?? `${fix.lat.toFixed(DEGREE_DECIMALS)}, ${fix.lon.toFixed(DEGREE_DECIMALS)}`;
   const copyPosition = (): Promise<void> =>
     services.copyText(text).then(
@@ -34,22 +36,22 @@ export function GridReferenceButton(): ReactElement | null {
       onPress={copyPosition}
       style={({ pressed }) => [styles.button, pressed && styles.pressed]}
     >
-      <AppText variant="heading" style={styles.text}>
-        {text}
+      <AppText variant="caption" color="textSecondary">
+        {label}
       </AppText>
-      <Icon name="copy-outline" size={18} color="primary" />
+      <View style={styles.row}>
+        <AppText variant="heading" style={styles.text}>
+          {text}
+        </AppText>
+        <Icon name="copy-outline" size={18} color="primary" />
+      </View>
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    minHeight: SIZES.touchTarget,
-    maxWidth: '100%',
-  },
+  button: { minHeight: SIZES.touchTarget, maxWidth: '100%', justifyContent: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   pressed: { opacity: DISABLED_OPACITY },
   text: { flexShrink: 1, fontWeight: '600', fontVariant: ['tabular-nums'] },
 });

@@ -31,7 +31,7 @@ const BANNERS = {
     variant: 'warning',
     icon: 'warning-outline',
     title: 'GPS is weak here',
-    detail: 'Your position may be out. Alerts will wait.',
+    detail: 'Alerts wait until it improves.',
   },
   stale: {
     variant: 'warning',

@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { Chip } from '@/components/layout/Chip';
 import { IconButton } from '@/components/layout/IconButton';
 import { showToast } from '@/components/layout/toast';
+import { describeWriteFailure } from '@/constants/text';
 import { useIsOnline, useServices, useSettings, useStoreState } from '@/hooks/useAppContext';
 import type { LocationPermission } from '@/types/location';
 
@@ -33,7 +34,7 @@ function PackNotice({ routeId, onDismiss }: { routeId: string; onDismiss: () => 
   const repairPack = (): Promise<void> =>
     startDownload(routeId).then(
       () => showToast('success', 'Repairing the map while you walk.'),
-      () => showToast('error', 'The repair couldn’t be started. Try again.'),
+      () => showToast('error', describeWriteFailure('start the repair')),
     );
   return (
     <PanelNotice
@@ -50,7 +51,7 @@ function ScreenLockNotice(): ReactElement {
   const updateSettings = useStoreState('settings', (state) => state.updateSettings);
   const acknowledgeNotice = (): Promise<void> =>
     updateSettings({ screenLockAcknowledged: true }).catch(() =>
-      showToast('error', 'That couldn’t be saved.'),
+      showToast('error', describeWriteFailure('save that')),
     );
   return (
     <PanelNotice

@@ -30,11 +30,11 @@ export function NavigationPanel({ notice, onLeave }: NavigationPanelProps): Reac
         {notice}
         {sessionState && (
           <View style={styles.readings}>
+            <WalkFigures />
             <View style={styles.statusRow}>
               <GridReferenceButton />
               <SignalBadge />
             </View>
-            <WalkFigures />
           </View>
         )}
       </ScrollView>
@@ -51,10 +51,10 @@ export function NavigationPanel({ notice, onLeave }: NavigationPanelProps): Reac
                 onPress={() => setPaused(true)}
               />
             )}
-            <Button label="End" icon="stop-outline" variant="neutral" onPress={onLeave} />
+            <Button label="End" icon="flag-outline" variant="neutral" onPress={onLeave} />
           </ButtonRow>
         ) : (
-          <Button label="Go back" variant="neutral" onPress={onLeave} />
+          <Button label="Go back" variant="neutral" onPress={onLeave} style={styles.backButton} />
         )}
       </View>
     </View>
@@ -63,13 +63,16 @@ export function NavigationPanel({ notice, onLeave }: NavigationPanelProps): Reac
 
 const useStyles = createStylesHook((colors) => ({
   panel: { maxHeight: '60%', backgroundColor: colors.surface, boxShadow: FLOATING_SHADOW },
-  readings: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  readings: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
   statusRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
-    minHeight: SIZES.touchTarget,
+    minHeight: SIZES.row,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
   },
-  actions: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  actions: { paddingHorizontal: SPACING.lg },
+  backButton: { marginTop: SPACING.md },
 }));

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
+import { AppText } from '@/components/layout/AppText';
 import { Button } from '@/components/layout/Button';
 import { Card } from '@/components/layout/Card';
 import { FigureStrip } from '@/components/layout/FigureStrip';
-import { MessageView } from '@/components/layout/MessageView';
+import { IconTile } from '@/components/layout/IconTile';
 import { Screen } from '@/components/layout/Screen';
 import { formatDistance, formatDuration } from '@/engine/format/units';
 import { useSettings } from '@/hooks/useAppContext';
@@ -21,8 +23,15 @@ export function WalkSummaryView({ routeName, summary, onDone }: WalkSummaryViewP
   const { units } = useSettings();
   return (
     <Screen>
-      <MessageView icon="trail-sign-outline" title="Walk ended" message={routeName}>
-        <Card>
+      <ScrollView contentContainerStyle={styles.content}>
+        <IconTile icon="trail-sign-outline" size="large" />
+        <AppText role="heading" variant="title">
+          Walk ended
+        </AppText>
+        <AppText color="textSecondary" style={styles.routeName}>
+          {routeName}
+        </AppText>
+        <Card style={styles.card}>
           <FigureStrip
             size="large"
             figures={[
@@ -31,8 +40,21 @@ export function WalkSummaryView({ routeName, summary, onDone }: WalkSummaryViewP
             ]}
           />
         </Card>
-        <Button label="Done" onPress={onDone} />
-      </MessageView>
+      </ScrollView>
+      <Button label="Done" onPress={onDone} style={styles.button} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
+    padding: SPACING.lg,
+  },
+  routeName: { textAlign: 'center' },
+  card: { alignSelf: 'stretch', marginTop: SPACING.md },
+  button: { margin: SPACING.lg },
+});

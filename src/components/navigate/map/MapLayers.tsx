@@ -31,8 +31,13 @@ export function MapLayers({
   };
   return (
     <>
-      {baseMap.mountsTileMap && (
-        <TopoMap {...mapProps} tiles={baseMap.packTiles} onReady={baseMap.markTileMapReady} />
+      {baseMap.tileMapKey !== null && (
+        <TopoMap
+          key={baseMap.tileMapKey}
+          {...mapProps}
+          tiles={baseMap.packTiles}
+          onReady={baseMap.markTileMapReady}
+        />
       )}
       {baseMap.showsVectorMap && (
         <BundledPathsMap

@@ -12,8 +12,8 @@ export interface BaseMap {
   /** Undefined for the online tile source. */
   packTiles: MapTiles | undefined;
   canToggleMap: boolean;
-  /** Stays true after a timeout, so that a tile map that is only slow can still take over. */
-  mountsTileMap: boolean;
+  /** Null when no tile map is mounted. One that times out stays mounted, and takes over if it becomes ready. */
+  tileMapKey: string | null;
   showsVectorMap: boolean;
   /** Identifies the visible map. */
   mapKey: string;
@@ -37,21 +37,26 @@ export function useBaseMap(routeId: string): BaseMap {
   const [prefersVectorMap, setPrefersVectorMap] = useState(false);
   const [tileMapStatus, setTileMapStatus] = useState<'loading' | 'ready' | 'timed_out'>('loading');
   const hasTiles = packId !== null || isOnline;
-  const mountsTileMap = hasTiles && !prefersVectorMap;
-  const showsVectorMap = !mountsTileMap || tileMapStatus === 'timed_out';
+  const tileMapKey = hasTiles && !prefersVectorMap ? (packId ?? 'online') : null;
+  const [previousTileMapKey, setPreviousTileMapKey] = useState(tileMapKey);
+  if (tileMapKey !== previousTileMapKey) {
+    setPreviousTileMapKey(tileMapKey);
+    setTileMapStatus('loading');
+  }
+  const showsVectorMap = tileMapKey === null || tileMapStatus === 'timed_out';
 
   useEffect(() => {
-    if (!mountsTileMap || tileMapStatus !== 'loading') return;
+    if (tileMapKey === null || tileMapStatus !== 'loading') return;
     const timer = setTimeout(() => setTileMapStatus('timed_out'), MAP_READY_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [mountsTileMap, tileMapStatus]);
+  }, [tileMapKey, tileMapStatus]);
 
   return {
     packTiles,
     canToggleMap: hasTiles && tileMapStatus !== 'timed_out',
-    mountsTileMap,
+    tileMapKey,
     showsVectorMap,
-    mapKey: showsVectorMap ? 'vector' : `${packId ?? 'online'}:${tileMapStatus}`,
+    mapKey: showsVectorMap ? 'vector' : `${tileMapKey}:${tileMapStatus}`,
     markTileMapReady: () => setTileMapStatus('ready'),
     toggleVectorMap: () => setPrefersVectorMap(!prefersVectorMap),
   };

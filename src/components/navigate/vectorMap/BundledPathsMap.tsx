@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 0,
     paddingHorizontal: SPACING.xs,
-    fontSize: 11,
+    fontSize: 10,
     color: LIGHT_COLORS.textSecondary,
     backgroundColor: MAP_COLORS.ground,
   },

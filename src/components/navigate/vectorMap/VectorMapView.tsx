@@ -7,6 +7,7 @@ import { SPACING } from '@/constants/theme';
 import type { ViewSize } from '@/engine/geo/viewport';
 import type { MapViewProps } from '@/types/map';
 
+import { ScaleBar } from './ScaleBar';
 import { useViewport } from './useViewport';
 import { VectorCanvas, type VectorContent } from './VectorCanvas';
 
@@ -41,6 +42,7 @@ export function VectorMapView({ camera, onUserPan, size, ...content }: VectorMap
           <VectorCanvas {...content} viewport={viewport} size={size} />
         </View>
       </GestureDetector>
+      <ScaleBar metresPerPoint={viewport.metresPerPoint} />
       <View style={styles.zoomButtons}>
         <MapButton icon="add-outline" accessibilityLabel="Zoom in" onPress={() => zoomBy(ZOOM_STEP)} />
         <MapButton
