@@ -36,7 +36,7 @@ export type Caveat =
   | 'wildlife'
   | 'sights'
   | 'railway_paths'
-  | 'opening_times'
+  | 'second_stop'
   | 'scrambles'
   | 'ferries'
   | 'riding'

@@ -113,6 +113,25 @@ test('a follow-up leaves the fields that it does not mention alone', async () =>
   });
 });
 
+test('two refinements in one message do what they do in two', async () => {
+  const length = fc.constantFrom('a bit longer', 'cut 2 km', 'an hour', '6 km max', 'over 7 km');
+  const wish = fc.constantFrom('less climbing', 'more hills', 'a pub', 'fewer roads', 'from Hope', 'a loop');
+  const { state } = await runMessages('8 km from here');
+  await checkProperty(
+    40,
+    length,
+    wish,
+    fc.constantFrom(' and ', ', ', ' but '),
+    fc.boolean(),
+    async (first, second, link, isSwapped) => {
+      const parts = isSwapped ? [second, first] : [first, second];
+      const together = await sendMessages(createTestPlanner({}, state), parts.join(link));
+      const apart = await sendMessages(createTestPlanner({}, state), ...parts);
+      expect(summariseRequest(together)).toBe(summariseRequest(apart));
+    },
+  );
+});
+
 test('messages sent at once end in the same request as messages sent in turn', async () => {
   const followUps = fc.array(
     fc.oneof(refinement, fc.constantFrom('undo', 'via Box Hill', '90 km', 'flat, near Hope')),

@@ -83,7 +83,7 @@ const FIRST_MESSAGES = {
     "I don't want to walk more than 6 km",
   ],
   'At least 6 km': ['at least 6 km', '6+ km', '6km plus', 'no less than 6k', '6 km minimum'],
-  '8 km, Up to 3 h': ['8 km in 3 hours', '8 km, back by 3pm', '8 km and home by 15:00'],
+  '8 km, Up to 3 h': ['8 km in 3 hours', '8 km, back by 3pm', '8 km and back by 3', '8 km and home by 15:00'],
   '6 km, Less climbing': [
     'flat 6k',
     "6 km, hills aren't my thing",
@@ -185,6 +185,8 @@ const FOLLOW_UPS = {
     'cut 2km',
     '2 km shorter',
     'take 2k off',
+    'take 2k off the route',
+    'no 6k',
     'shorten it by 2 km',
     '2 km less',
     '-2km',
@@ -235,6 +237,7 @@ const FOLLOW_UPS = {
   'From Hope, 8 km, Hike': [
     'Hope',
     'what about Hope?',
+    'no I said Hope',
     'from Hope instead of Edale',
     'move the start to Hope',
   ],

@@ -43,7 +43,7 @@ function insertPlace(message: Message, terms: Term[], span: PlaceSpan | null): T
       endIndex,
       match: 'exact',
       isPlace: true,
-      isDrawback: role === 'area',
+
       topic,
       stance: role === 'start' ? 'requested' : undefined,
     },

@@ -6,8 +6,10 @@ import { createSpellingCorrector } from './spelling';
 import type { Token } from './tokenise';
 import { VOCABULARY } from './vocabulary';
 import { STANDALONE_VOCABULARY } from './vocabulary/commands';
+import { AMOUNT_SUFFIX_VOCABULARY } from './vocabulary/length';
 
 const PHRASE_INDEX = createPhraseIndex(VOCABULARY);
+const AMOUNT_SUFFIX_INDEX = createPhraseIndex(AMOUNT_SUFFIX_VOCABULARY);
 const STANDALONE_INDEX = createPhraseIndex(STANDALONE_VOCABULARY);
 const correctSpelling = createSpellingCorrector([...PHRASE_INDEX.keys()]);
 
@@ -18,9 +20,11 @@ export function correctTokens(tokens: Token[]): string[] {
   );
 }
 
-function matchTerm(tokens: Token[], words: string[], startIndex: number): Term {
+function matchTerm(tokens: Token[], words: string[], startIndex: number, previous: Term | undefined): Term {
   const token = tokens[startIndex];
-  const phrase = findLongestPhrase(PHRASE_INDEX, words, startIndex);
+  const followsAmount = previous?.unit || (previous?.number && !previous.needsUnit);
+  const suffix = followsAmount ? findLongestPhrase(AMOUNT_SUFFIX_INDEX, words, startIndex) : null;
+  const phrase = suffix ?? findLongestPhrase(PHRASE_INDEX, words, startIndex);
   const endIndex = phrase?.endIndex ?? startIndex + 1;
   if (!phrase) {
     const term = { text: token.text, startIndex, endIndex };
@@ -43,7 +47,7 @@ export function matchTerms(tokens: Token[], words: string[], startIndex: number,
   const availableWords = words.slice(0, endIndex);
   const terms: Term[] = [];
   for (let index = startIndex; index < endIndex; index = terms[terms.length - 1].endIndex) {
-    terms.push(matchTerm(tokens, availableWords, index));
+    terms.push(matchTerm(tokens, availableWords, index, terms[terms.length - 1]));
   }
   return terms;
 }

@@ -30,8 +30,8 @@ export interface Meaning {
   stance?: Stance;
   /** Turns a question into a request: "is there one with a pub?". */
   introducesWish?: boolean;
-  /** Gives way to another topic of its type: "and back" in "a loop to Hope and back". */
-  isFallback?: boolean;
+  /** "And back", which does not always mean a there-and-back. */
+  isReturnLeg?: boolean;
   /** Applies to the preceding topics: "stiles are fine". */
   trailingStance?: Stance;
   cue?: PlaceCue;

@@ -20,6 +20,8 @@ export interface PlaceMatch {
 }
 
 const MAX_NAME_TOKEN_COUNT = 9;
+/** "Bourne End", "Over Haddon", "Snake Pass", "Start Point". */
+const CUE_WORDS_IN_NAMES = ['end', 'over', 'pass', 'start'];
 const LINKING_WORDS = ['the', 'a', 'an', 'and', 'of', 'in', 'on', 'at', 'by', 'near'];
 const MAJOR_SETTLEMENT_KINDS: PlaceMatch['kind'][] = ['city', 'town', 'village'];
 /** Kinds that are so often named with everyday words that one word is no evidence of them. */
@@ -31,9 +33,14 @@ export function isUnfamiliar(term: Term): boolean {
 
 function isNameTerminator(term: Term, next: Term | undefined): boolean {
   if (isUnfamiliar(term)) return false;
-  const isQuantity = /^\d/.test(term.text) && next?.unit !== undefined;
-  const isLeadingCue = term.cue?.strength === 'certain' && term.cue.role !== 'finish';
-  return term.endsName === true || isQuantity || isLeadingCue;
+  if (term.endsName || (/^\d/.test(term.text) && next?.unit)) return true;
+  if (!term.cue || CUE_WORDS_IN_NAMES.includes(term.text.split(' ')[0])) return false;
+  return (
+    term.cue.strength === 'certain' ||
+    term.cue.role === 'via' ||
+    term.cue.role === 'avoid' ||
+    (term.cue.role === 'area' && next?.grammar === 'indefinite')
+  );
 }
 
 /** Lists the runs that begin at `startIndex`, longest first. */
@@ -61,9 +68,13 @@ export function listCandidates(tokens: Token[], terms: Term[], startIndex: numbe
   return candidates;
 }
 
-/** False for runs that are not worth a geocoder call, such as "a pub", "the lake" or "north of Hope". */
+/** False for runs that are not worth a geocoder call, such as "a pub near Hope", "the lake" or "north of Hope". */
 export function isPossibleName({ terms, article }: Candidate, cue: PlaceCue): boolean {
   if (getTopicType(terms[0]) === 'bearing' && terms[1]?.text === 'of') return false;
+  const isKindNearPlace = terms[1]?.cue !== undefined || terms[1]?.grammar === 'comma';
+  const isAnyOfKind =
+    terms[0].isFeature && (article === 'indefinite' || (cue.role === 'avoid' && isKindNearPlace));
+  if (isAnyOfKind && cue.role !== 'start' && cue.role !== 'area') return false;
   if (terms.some(isUnfamiliar)) return true;
   if (article === 'indefinite') return false;
   if (terms.length > 1) return cue.strength !== 'possible' || terms.some((term) => term.isFeature);
@@ -71,20 +82,23 @@ export function isPossibleName({ terms, article }: Candidate, cue: PlaceCue): bo
   return terms[0].topic !== undefined && !terms[0].isFeature && article === null;
 }
 
-/** True for "York by the river", where a village called River is the match's qualifier, but not for "Ashford in the Water". */
+/**
+ * True when the geocoder took a wish for a qualifier, as in "York by the river" or "Hope, more": there are villages
+ * called River and More. In "Ashford in the Water" the words are in the label, so they are part of the name.
+ */
 function endsInWish(terms: Term[], label: string): boolean {
-  const linkIndex = terms.findLastIndex((term) => term.cue || term.grammar === 'comma');
-  const tail = linkIndex > 0 ? terms.slice(linkIndex + 1) : [];
-  const labelWords = label.toLowerCase().split(/\W+/);
-  return (
-    !tail.some(isUnfamiliar) &&
-    tail.some((term) => term.topic && !labelWords.includes(term.text.split(' ')[0]))
-  );
+  const last = terms[terms.length - 1];
+  if (terms.length === 1 || isUnfamiliar(last) || label.toLowerCase().includes(last.text.split(' ')[0]))
+    return false;
+  const linkIndex = terms.findLastIndex((term) => term.cue || term.grammar);
+  if (linkIndex > 0) return !terms.slice(linkIndex).some(isUnfamiliar);
+  // A kind may follow a name directly: "Ladybower reservoir".
+  return !last.isFeature || last.isDrawback === true;
 }
 
 /** The weaker the cue and the more ordinary the words, the more notable the matched place must be. */
 export function isConvincingMatch({ terms, article }: Candidate, cue: PlaceCue, match: PlaceMatch): boolean {
-  if (endsInWish(terms, match.label)) return false;
+  if (match.kind !== 'foreign' && endsInWish(terms, match.label)) return false;
   const isMajorSettlement = MAJOR_SETTLEMENT_KINDS.includes(match.kind);
   const isCertain = cue.strength === 'certain';
   if (terms.some(isUnfamiliar)) {

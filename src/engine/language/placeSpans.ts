@@ -101,8 +101,10 @@ export async function findUncuedSpan(message: Message, terms: Term[], word: Term
     startIndex < word.endIndex;
     startIndex += 1
   ) {
-    const candidates = listCandidates(message.tokens, terms, startIndex).filter(
-      (candidate) => candidate.endIndex > word.startIndex,
+    const candidates = listCandidates(message.tokens, terms, startIndex).filter((candidate) =>
+      word.match === 'corrected'
+        ? candidate.endIndex === word.endIndex
+        : candidate.endIndex > word.startIndex,
     );
     const allowsTypos =
       startIndex === word.startIndex && !terms.some((term) => term.isPlace || term.text === 'here');

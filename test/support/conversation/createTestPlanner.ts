@@ -17,7 +17,7 @@ export function createFixedPathSource(input: TestGraphInput): PathSource {
 
 /** A lattice that is flat to the west of Edale and rises to the east. */
 export const GRID_PATH_SOURCE = createFixedPathSource({
-  ways: createGridWays(5000, 250),
+  ways: createGridWays(5000, 500),
   features: TEST_PLACES.flatMap(({ at, kind, name }) =>
     kind === 'pub' || kind === 'cafe' || kind === 'car_park' ? [{ at, kind, name }] : [],
   ),

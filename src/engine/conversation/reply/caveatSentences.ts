@@ -20,7 +20,7 @@ export const CAVEAT_SENTENCES: Record<Caveat, string> = {
   wildlife: "I can't check for wildlife or flowers.",
   sights: "I can't pick out sights, but name one and I'll go past it.",
   railway_paths: "I can't tell which paths are old railway lines.",
-  opening_times: "I can't check opening times or what they serve.",
+  second_stop: 'I can plan around only one stop, a pub or a café.',
   scrambles: "I leave out the scrambles I know of, but I can't check every rocky or exposed stretch.",
   ferries: 'My routes never use ferries.',
   riding: 'I only plan routes on foot, and they may use paths where riding is not allowed.',

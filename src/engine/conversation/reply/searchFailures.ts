@@ -1,9 +1,10 @@
 import { formatDistance } from '@/engine/format/units';
-import { MAX_TARGET_KM, MIN_TARGET_KM } from '@/engine/routing/ranking/lengthGoal';
+import { LENGTH_TOLERANCE, MAX_TARGET_KM, MIN_TARGET_KM } from '@/engine/routing/ranking/lengthGoal';
 import type { RouteRequest, RouteShape } from '@/types/route';
-import type { RoutingFailure, RoutingQuery } from '@/types/routing';
+import type { RoutingFailure } from '@/types/routing';
 
 import { listConstraints } from '../listConstraints';
+import type { SearchQuery } from '../searchOptions';
 import { type Chip, type TurnContext, TurnFailure } from '../turn';
 import { createPendingStart } from './placeFailures';
 import { createDistanceChip, createReplayChip, OFFLINE_CHIP_LABEL, overrideDistance } from './replayChips';
@@ -40,9 +41,35 @@ function createAlternativeChip(context: TurnContext, shape: RouteShape, exactDis
   );
 }
 
+function createNoMatchFailure(
+  context: TurnContext,
+  query: SearchQuery,
+  alternatives: { shape: RouteShape; distanceKm: number }[],
+): TurnFailure {
+  const { request } = query;
+  const chips = alternatives.map(({ shape, distanceKm }) =>
+    createAlternativeChip(context, shape, distanceKm),
+  );
+  const route = `${query.excludedOptions ? 'another' : 'a'} ${SHAPE_NOUNS[request.shape]}`;
+  const targetKm = request.targetDistanceKm;
+  const isRepetitive =
+    request.shape === 'circular' &&
+    alternatives.some(
+      ({ shape, distanceKm }) =>
+        shape === 'circular' &&
+        (targetKm === null || Math.abs(distanceKm / targetKm - 1) <= LENGTH_TOLERANCE),
+    );
+  const suggestion =
+    chips.length > 0 ? 'I can offer the closest fit instead.' : 'Try another length or start.';
+  return new TurnFailure(
+    `The paths around ${request.startLabel} don't make ${route} of that length${isRepetitive ? ' without retracing part of it' : ''}. ${suggestion}`,
+    chips,
+  );
+}
+
 export function createRoutingFailure(
   context: TurnContext,
-  query: Pick<RoutingQuery, 'request' | 'excludedOptions'>,
+  query: SearchQuery,
   failure: RoutingFailure,
 ): TurnFailure {
   const { request } = query;
@@ -79,17 +106,7 @@ export function createRoutingFailure(
         [...distanceChips, ...createRemovalChips(context, request, failure.name)],
       );
     }
-    case 'no_matching_route': {
-      const chips = failure.alternatives.map(({ shape, distanceKm }) =>
-        createAlternativeChip(context, shape, distanceKm),
-      );
-      const route = `${query.excludedOptions ? 'another' : 'a'} ${SHAPE_NOUNS[request.shape]}`;
-      const suggestion =
-        chips.length > 0 ? 'I can offer the closest fit instead.' : 'Try another length or start.';
-      return new TurnFailure(
-        `The paths around ${request.startLabel} don't make ${route} of that length. ${suggestion}`,
-        chips,
-      );
-    }
+    case 'no_matching_route':
+      return createNoMatchFailure(context, query, failure.alternatives);
   }
 }

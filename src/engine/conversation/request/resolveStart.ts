@@ -62,7 +62,7 @@ export async function findStartChange(context: TurnContext): Promise<Change | un
     (change) => change.type === 'start_position' || (change.type === 'place' && change.role === 'start'),
   );
   const here = findLastChange(changes, 'start_here');
-  if (statedStart || here) return changes.findLast((change) => change === statedStart || change === here);
+  if (statedStart || here) return statedStart ?? here;
 
   const area = filterChanges(changes, 'place').find((change) => change.role === 'area');
   if (!area || !state.request || state.pending?.question || isFullRequest(changes)) return area;

@@ -41,6 +41,14 @@ function readImpliedShape(changes: Change[]): Change[] {
   ];
 }
 
+/** "A pub and a café" loses one of them, which the reply must say; "a pub or a café" does not. */
+function readSecondStop(terms: Term[], changes: Change[]): Change[] {
+  const kinds = filterChanges(changes, 'poi').map(({ kind }) => kind);
+  const asksForBoth =
+    kinds.includes('pub') && kinds.includes('cafe') && !terms.some((term) => term.grammar === 'or');
+  return asksForBoth ? [{ type: 'caveat', caveat: 'second_stop' }] : [];
+}
+
 function readUnknownWords(terms: Term[]): Change[] {
   const runs: string[] = [];
   terms.forEach((term, index) => {
@@ -70,12 +78,16 @@ function removeUnrelatedTimings(terms: Term[]): Term[] {
   return terms.filter((term) => term === nearest || !timings.includes(term));
 }
 
-function removeOverriddenFallbacks(terms: Term[]): Term[] {
-  return terms.filter(
-    (term) =>
-      !term.isFallback ||
-      !terms.some((other) => !other.isFallback && getTopicType(other) === getTopicType(term)),
-  );
+/** "And back" sets the shape only when there is somewhere to come back from, and no other shape is stated. */
+function removeIncidentalReturn(terms: Term[]): Term[] {
+  const hasOtherShape = terms.some((term) => !term.isReturnLeg && getTopicType(term) === 'shape');
+  const hasTurningPoint =
+    terms.some((term) => term.cue?.role === 'destination' || term.cue?.role === 'summit') ||
+    terms.filter((term) => term.isPlace).length > 1;
+  const isLastTerm = terms[terms.length - 1].isReturnLeg;
+  return hasOtherShape || !(hasTurningPoint || isLastTerm)
+    ? terms.filter((term) => !term.isReturnLeg)
+    : terms;
 }
 
 export function readChanges(terms: Term[], hasOptions: boolean): Change[] {
@@ -88,7 +100,7 @@ export function readChanges(terms: Term[], hasOptions: boolean): Change[] {
   const asksForWalk = !hasOptions && terms.some((term) => term.isGenericNoun);
   const allowsQuestions = !asksForWalk && !isNewSearch && quantityChanges.length === 0;
   const topicChanges = readTopics(
-    removeUnrelatedTimings(removeOverriddenFallbacks(terms)),
+    removeUnrelatedTimings(removeIncidentalReturn(terms)),
     allowsQuestions,
   ).flatMap((change) => (isNewSearch ? convertSelection(change) : [change]));
   // Length comes last, because a duration converts at the pace of the message's activity.
@@ -105,6 +117,7 @@ export function readChanges(terms: Term[], hasOptions: boolean): Change[] {
     ),
     ...readImpliedShape(changes),
     ...changes,
+    ...readSecondStop(terms, changes),
     ...unknownWords,
   ];
 }

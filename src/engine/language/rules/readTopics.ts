@@ -18,9 +18,11 @@ function isSubject(term: Term | undefined): boolean {
 /** True when the stance on `terms[index]` also covers what follows: "no steep hills or roads". */
 function isStanceContinued(terms: Term[], index: number): boolean {
   const [next, afterNext] = terms.slice(index + 1);
-  if (next?.grammar === 'or' || next?.isDrawback) return true;
-  if (getTopicType(terms[index]) === 'activity') return next?.cue !== undefined;
-  if (next?.grammar === 'and') return afterNext?.isDrawback === true;
+  if (next?.grammar === 'or') return true;
+  if (getTopicType(terms[index]) === 'activity') return next?.cue !== undefined || next?.isDrawback === true;
+  if (terms[index].isPlace) return next?.grammar === 'and' && afterNext?.isPlace === true;
+  if (!terms[index].isDrawback) return false;
+  if (next?.isDrawback || next?.grammar === 'and') return (next.isDrawback ?? afterNext?.isDrawback) === true;
   const isListItem = next?.text === ',' && afterNext?.isDrawback === true;
   return (
     isListItem &&
@@ -34,7 +36,8 @@ function findTrailingStance(terms: Term[], index: number): Stance | undefined {
   const next = terms[index + 1];
   if (next?.trailingStance) return next.trailingStance;
   const itemIndex = next?.grammar === 'and' || next?.grammar === 'or' ? index + 2 : index + 1;
-  const isSameList = isSubject(terms[itemIndex]) || terms[itemIndex]?.isPartNoun;
+  const isLinked = itemIndex > index + 1 || terms[index].isDrawback;
+  const isSameList = (isLinked && isSubject(terms[itemIndex])) || terms[itemIndex]?.isPartNoun;
   const listStance = isSameList && !terms[index].isPlace ? findTrailingStance(terms, itemIndex) : undefined;
   return listStance === 'accepted' ? listStance : undefined;
 }
@@ -96,7 +99,9 @@ export function readTopics(terms: Term[], allowsQuestions: boolean): Change[] {
     const trailingStance = findTrailingStance(terms, index);
     // "No hills, OK" is not an acceptance of hills.
     const topicStance =
-      trailingStance === 'accepted' && stance !== 'requested' ? stance : (trailingStance ?? stance);
+      trailingStance === 'accepted' && stance !== 'requested' && !terms[index + 1].text.includes(' ')
+        ? stance
+        : (trailingStance ?? stance);
     const changes = term.topic[topicStance].map((change) => applyDegree(change, terms, index));
     (topicStance === 'requested' ? requests : rejections).push(...changes);
     if (stance !== 'asked' && isSubject(term) && !isStanceContinued(terms, index)) stance = 'requested';

@@ -36,7 +36,7 @@ const FILLER_WORDS = `
   people person friend friends mates group party club wife husband partner girlfriend boyfriend mum dad mother father
   parents son daughter sister brother gran granny grandma grandad nan adults walker walkers hikers guests visitors
   postcode grid ref reference os coordinates coords lat lon address called named nah nope btw tbh asap pref fav ta
-  wrong correct mistake fan fans chance chances reason matter problem worry worries bother bothered care case fact course side sides line
+  heres thatll wrong correct mistake fan fans chance chances reason matter problem worry worries bother bothered care case fact course side sides line
   starter few couple half lots less enough ago until till unless per within around against apart aside except
   seen saw heard told says saying read book booked booking buy pay wake woke sleep sit stand rest resting relax
   drive driven drove driving arrived left moved moving travelling visiting living working waiting watching playing
@@ -70,6 +70,8 @@ export const FILLER_VOCABULARY: VocabularyEntry[] = [
     'in time for lunch|dinner|tea',
     'back|home for lunch|dinner|tea',
     'other half',
+    'in the lakes|peaks',
+    'no i|id|im|we|make|lets|sorry|wait|actually',
     'dont|doesnt really? know|drive',
     'not too|really? sure',
     'cant wait',

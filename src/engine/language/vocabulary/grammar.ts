@@ -17,7 +17,10 @@ export const GRAMMAR_VOCABULARY: VocabularyEntry[] = [
     'with|including|add|make|want|possible|chance|anything|something|version',
   ),
   definePhrases({ isPartNoun: true }, 'bits|parts|sections|stretches|stuff|ground|paths|walking'),
-  definePhrases({ endsName: true }, '-|with|for|to|please|instead|i|im|id|we|it|is|or|not|no|that|about'),
+  definePhrases(
+    { endsName: true },
+    '-|loop|circular|hike|nothing|today|tomorrow|with|for|to|please|instead|i|im|id|we|it|is|or|not|no|that|about',
+  ),
 
   definePhrases(
     { stance: 'rejected' },

@@ -71,6 +71,7 @@ export const LENGTH_VOCABULARY: VocabularyEntry[] = [
     'dont|havent have|got that|so? much time',
     'dont|havent have|got that|so? long',
     'too much walking',
+    'dont|havent have|got the? time',
     'too many miles',
   ),
   definePhrases({ topic: createTopic([LONGER]), sign: 1, trailingSign: 1 }, 'longer|further|farther|bigger'),
@@ -84,6 +85,7 @@ export const LENGTH_VOCABULARY: VocabularyEntry[] = [
   definePhrases(
     { topic: createFixedTopic(LONGER) },
     'more distance|mileage|time|walking',
+    'do|manage|want more than that',
     'want|need|add|with|bit more miles|km|kilometres',
     'not|isnt|arent quite|nearly? long|far enough',
   ),
@@ -125,6 +127,7 @@ export const LENGTH_VOCABULARY: VocabularyEntry[] = [
     },
     'before|by|until|till dark|sunset|dusk|nightfall|sundown',
     'back|home|done|finish|finished|finishing home? before|by dark|sunset|dusk|nightfall|sundown',
+    'and back home? before|by dark|sunset|dusk|nightfall|sundown',
     'it|its gets|goes|is? dark',
     'the sun goes|sets down?',
     'the light|daylight goes|fades|fails',
@@ -148,26 +151,22 @@ export const LENGTH_VOCABULARY: VocabularyEntry[] = [
     'at the? least',
     'upwards of',
   ),
-  definePhrases({ bound: 'available' }, 'got|have|ive|weve|spare', 'back|home|done|finished in'),
   definePhrases(
-    { trailingBound: 'max' },
-    'max|maximum|tops|limit',
-    'at the? very? most|outside|max',
-    'or|and less|under|fewer|shorter|below',
+    { bound: 'available' },
+    'got|have|ive|weve|spare',
+    'back|home|done|finished in',
+    'and back home? in',
   ),
-  definePhrases(
-    { trailingBound: 'min' },
-    'min|minimum|plus|+',
-    'at the? very? least',
-    'or|and more|over|longer|above|further|upwards',
-  ),
+  definePhrases({ trailingBound: 'max' }, 'max|maximum|tops|limit', 'at the? very? most|outside|max'),
+  definePhrases({ trailingBound: 'min' }, 'min|minimum|plus|+', 'at the? very? least'),
   definePhrases({ trailingBound: 'available' }, 'spare|available|free', 'to spare|kill', 'to play with'),
-  definePhrases({ sign: 1 }, 'add|adding|another|extra|additional|increase|+', 'tack|stick on'),
+  definePhrases({ sign: 1 }, 'add|adding|another|extra|additional|increase|plus|+', 'tack|stick on'),
   definePhrases(
     { sign: -1 },
     'cut|reduce|decrease|knock|lop|chop|drop|lose|remove|minus|subtract|-',
     'take|cut off|away|out',
   ),
+  definePhrases({}, 'round it? up|down to'),
   definePhrases({ trailingSign: 1 }, 'more|extra|additional'),
   definePhrases({ trailingSign: -1 }, 'less|fewer|off'),
   definePhrases(
@@ -187,7 +186,16 @@ export const LENGTH_VOCABULARY: VocabularyEntry[] = [
     'good|fair bit',
     'quite a bit',
   ),
-  definePhrases({ degree: 'large', stance: 'rejected' }, 'far|miles too'),
+  definePhrases({ degree: 'large', stance: 'rejected' }, 'far too', 'thats|its|is miles too'),
   definePhrases({ degree: 'large', topic: createTopic([SHORTER]) }, 'far shorter'),
   definePhrases({ degree: 'large', topic: createTopic([LONGER]) }, 'far longer'),
+];
+
+/** Phrases that match only straight after a number or unit, so that "shorter and less climbing" is not a bound. */
+export const AMOUNT_SUFFIX_VOCABULARY: VocabularyEntry[] = [
+  definePhrases({ trailingBound: 'max' }, 'or less|under|fewer|shorter|below'),
+  definePhrases({ trailingBound: 'min' }, 'or more|over|longer|above|further', 'and above|upwards'),
+  definePhrases({ trailingSign: -1 }, 'off the'),
+  definePhrases({ unit: { name: 'hours', factor: 1 } }, 'and a bit hours'),
+  definePhrases({ unit: { name: 'mi', factor: 1 } }, 'and a bit miles'),
 ];

@@ -42,7 +42,7 @@ export const NUMBER_VOCABULARY: VocabularyEntry[] = [
     'ish|odd|about|around|round|roughly|approx|approximately|maybe|perhaps|say|like|good|just|only|please|instead|then|total',
     'or so|thereabouts',
     'in total',
-    'and a bit',
+
     'give or take',
     'more or less',
   ),
@@ -55,6 +55,7 @@ export const NUMBER_VOCABULARY: VocabularyEntry[] = [
     { clock: 'deadline' },
     'back|home|done|finish|finished|finishing|return|returning home? by|before',
     'back|home at|for',
+    'and back home? by|before',
     'until|till|til',
   ),
 ];

@@ -62,6 +62,7 @@ export const PLACE_VOCABULARY: VocabularyEntry[] = [
     'in|at|on|by|of|try|about|explore|exploring|meant|mean',
     'switch|change it? to',
     'visiting',
+    'back to',
     'off|going|heading|coming|driving|trip|moved up|down|over? to',
     'how|what about',
     'make it|that',
@@ -170,6 +171,8 @@ export const PLACE_VOCABULARY: VocabularyEntry[] = [
     },
     'next|neighbouring village',
   ),
+
+  definePhrases({ isFeature: true }, 'village|hotel|valley|church'),
 
   defineBearing(0, 'north|northwards|northward|northerly|northbound'),
   defineBearing(45, 'northeast|ne', 'north east|eastwards'),

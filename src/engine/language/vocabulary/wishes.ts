@@ -56,7 +56,7 @@ export const WISH_VOCABULARY: VocabularyEntry[] = [
     'ends|end|ending|finishes|finish|finishing|back up|to? where it|i|we starts|start|started|began',
   ),
   definePhrases(
-    { topic: createShapeTopic('out_and_back', 'circular'), isFallback: true },
+    { topic: createShapeTopic('out_and_back', 'circular'), isReturnLeg: true },
     'and|then then? straight|come|walk|head? back again?',
     'return',
   ),
