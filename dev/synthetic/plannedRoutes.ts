@@ -10,7 +10,7 @@ const BANK_OFFSET_M = 35;
 const FOOTBRIDGE_XS = [-9200, -7600, -4800, -3200, -1600, 400, 3200, 6000, 9200];
 export const FORD_X = 2000;
 
-/** Pairs of indexes into `SETTLEMENTS`. */
+/** Pairs of indexes into `SETTLEMENTS`, whose names are not unique. A lane is named after its second end. */
 // prettier-ignore
 const LANE_ENDS = [[0, 7], [0, 6], [2, 1], [2, 5], [2, 10], [0, 3], [5, 6], [6, 9], [1, 9], [1, 4], [1, 8], [7, 8], [7, 10]];
 

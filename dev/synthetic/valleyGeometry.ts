@@ -8,6 +8,8 @@ export const VALLEY_CENTER = { easting: 410_000, northing: 360_000 };
 
 const MEANDER_DECAY_M = 300;
 
+// The sine terms in this file only make the shapes look natural; their constants are arbitrary metres.
+
 /** Northing of the valley's axis, relative to `VALLEY_CENTER`. */
 export function getAxisOffsetM(x: number): number {
   return 850 * Math.sin(x / 3300 + 0.4) + 170 * Math.sin(x / 1150);

@@ -13,6 +13,15 @@ export function getEnclosingBox(lines: Point[][]): Box {
   return box;
 }
 
+export function mergeBoxes(boxes: Box[]): Box {
+  return getEnclosingBox(
+    boxes.map(([minX, minY, maxX, maxY]) => [
+      [minX, minY],
+      [maxX, maxY],
+    ]),
+  );
+}
+
 export function createCenteredBox([x, y]: Point, width: number, height: number): Box {
   return [x - width / 2, y - height / 2, x + width / 2, y + height / 2];
 }

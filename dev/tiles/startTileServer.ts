@@ -19,7 +19,7 @@ export interface TileServer {
 }
 
 /** Increment when the appearance of the tiles changes. */
-const STYLE_VERSION = 1;
+const STYLE_VERSION = 2;
 const HOST = '127.0.0.1';
 const TILE_PATH_PATTERN = /^\/(\d+)\/(\d+)\/(\d+)\.png$/;
 const SLOW_FAULT_DELAY_MS = 1500;

@@ -6,6 +6,7 @@ import {
   getEnclosingBox,
   intersectsBox,
   listGridCells,
+  mergeBoxes,
   translateBox,
 } from '../boxes';
 import type { MapFeature } from '../mapFeature';
@@ -26,6 +27,8 @@ interface Candidate {
   /** Compared element by element; lower values take precedence. */
   sortKey: number[];
   arrangements: PointLabel[];
+  /** Encloses every arrangement. */
+  extent: Box;
   /** Undefined until resolved; null if no arrangement fits. */
   placement?: PointLabel | null;
 }
@@ -39,9 +42,12 @@ function createCandidate(feature: MapFeature, featureIndex: number, metatile: Me
   const [left, top] = getOriginPx(metatile);
   const [[[x, y]]] = feature.lines;
   const anchor: Point = [Math.round(left + x), Math.round(top + y)];
+  const arrangements = listArrangements(feature.label, anchor, style, metatile.zoom);
+  const boxes = arrangements.flatMap((label) => label.boxes);
   return {
     sortKey: [styleIndex, -feature.importance, feature.label.length, ...anchor, featureIndex],
-    arrangements: listArrangements(feature.label, anchor, style, metatile.zoom),
+    arrangements,
+    extent: mergeBoxes(boxes),
   };
 }
 
@@ -79,9 +85,7 @@ export function createPointLabelPlacer(queryFeatures: FeatureQuery): (metatile: 
   function findCandidates(box: Box, zoom: number): Candidate[] {
     return listGridCells(expandBox(box, MAX_LABEL_REACH_PX), METATILE_SIZE_PX)
       .flatMap((cell) => getCandidates({ zoom, ...cell }))
-      .filter(({ arrangements }) =>
-        arrangements.some(({ boxes }) => boxes.some((other) => intersectsBox(box, other))),
-      );
+      .filter(({ extent }) => intersectsBox(box, extent));
   }
 
   function isBlocked(label: PointLabel, candidate: Candidate, zoom: number): boolean {

@@ -27,9 +27,6 @@ export interface LineLabel {
 const SAMPLE_SPACING_PX = 6;
 /** How far a line may depart from the straight baseline of its label. */
 const MAX_DEVIATION_PX = 3;
-const PADDING_PX = 3;
-/** Road numbers keep this far from other labels, or they would crowd a city. */
-const PLATE_PADDING_PX = 22;
 const METATILE_CENTER: Point = [METATILE_SIZE_PX / 2, METATILE_SIZE_PX / 2];
 
 function isStraight(samples: Point[]): boolean {
@@ -61,7 +58,7 @@ function listCandidates({ text, style, lines }: LabelledLines): LineLabel[] {
 
 /** Approximates the rotated text with a row of squares. */
 function listCollisionBoxes({ style, center, angleRad, widthPx }: LineLabel): Box[] {
-  const sidePx = style.sizePx + 2 * (style.plateColor ? PLATE_PADDING_PX : PADDING_PX);
+  const sidePx = style.sizePx + 2 * style.paddingPx;
   const boxCount = Math.ceil(widthPx / style.sizePx);
   return range(boxCount).map((index) => {
     const offsetPx = ((index + 0.5) / boxCount - 0.5) * widthPx;

@@ -18,6 +18,7 @@ import { getMetresPerPixel } from './heightGrid';
 const CASING_WIDTH_PX = 0.75;
 /** Thin lines scale less than roads, so that they stay legible. */
 const THIN_LINE_SCALE_EXPONENT = 0.6;
+const OUTLINE_WIDTH_PX = 1.8;
 const MIN_OUTLINE_ZOOM = 12;
 const CORNER_CUTS_M: Partial<Record<MapFeatureKind, number>> = {
   river: 40,
@@ -50,7 +51,7 @@ function outlineAreas(
   kind: MapFeatureKind,
   color: string,
 ): void {
-  strokeLines(context, selectLines(features, kind), { color, widthPx: 1.8 });
+  strokeLines(context, selectLines(features, kind), { color, widthPx: OUTLINE_WIDTH_PX });
 }
 
 function drawLines(context: SKRSContext2D, features: MapFeature[], styles: LineStyle[], scale: number): void {

@@ -23,6 +23,7 @@ const CORNER_CUT_M = 120;
 const SHORE_HEIGHT_M = 1.4;
 /** Above any sandbank, so such ground is land even if the coastline polygons omit it. */
 const DRY_LAND_HEIGHT_M = 8;
+const ANTIALIASING_MARGIN_PX = 3;
 const SHORELINE_BLUR_PX = 1.6;
 /** Lets the shoreline continue across the metatile's edges. */
 const MASK_MARGIN_PX = 4;
@@ -57,7 +58,7 @@ function refineShoreFromTerrain(
   fillRings(sea, traceContour(grid, DRY_LAND_HEIGHT_M), COLORS.water);
   clipToRings(sea, traceContour(grid, SHORE_HEIGHT_M));
   // Slightly wider, to erase the anti-aliased edge of the first stroke too.
-  strokeLines(sea, coastlines, { ...toleranceBand, widthPx: toleranceBand.widthPx + 3 });
+  strokeLines(sea, coastlines, { ...toleranceBand, widthPx: toleranceBand.widthPx + ANTIALIASING_MARGIN_PX });
 }
 
 function renderSeaMask(metatile: Metatile, landmasses: Landmass[], grid: HeightGrid): Canvas {

@@ -17,6 +17,12 @@ export interface HeightGrid {
   marginPx: number;
 }
 
+/** Cells grow with zoom, as a pixel becomes smaller than the terrain's resolution. */
+const CELL_SIZES = [
+  { maxZoom: 10, sizePx: 1 },
+  { maxZoom: 12, sizePx: 2 },
+  { maxZoom: Infinity, sizePx: 4 },
+];
 /** Smooths the facets of the 50 m terrain model. */
 const BLUR_RADIUS_M = 16;
 const MIN_BLUR_RADIUS_CELLS = 0.1;
@@ -32,11 +38,6 @@ export function getMetresPerPixel(zoom: number): number {
   return degreesPerPixel * getMetresPerLonDegree(REFERENCE_LAT);
 }
 
-function getCellSizePx(zoom: number): number {
-  if (zoom <= 10) return 1;
-  return zoom <= 12 ? 2 : 4;
-}
-
 export function sampleHeightGrid(
   metatile: Metatile,
   terrain: Terrain,
@@ -44,7 +45,7 @@ export function sampleHeightGrid(
 ): HeightGrid {
   const { zoom } = metatile;
   const scale = getPixelsPerUnit(zoom);
-  const cellSizePx = getCellSizePx(zoom);
+  const cellSizePx = CELL_SIZES.find(({ maxZoom }) => zoom <= maxZoom)!.sizePx;
   const radiusCells = BLUR_RADIUS_M / (cellSizePx * getMetresPerPixel(zoom));
   const blurRadius = Math.max(MIN_BLUR_RADIUS_CELLS, radiusCells);
   const marginPx = (BLUR_PASS_COUNT * Math.ceil(blurRadius) + MARGIN_CELL_COUNT) * cellSizePx;

@@ -6,7 +6,7 @@ import { METATILE_SIZE_PX, STROKE_MARGIN_PX } from '../metatile';
  * A grid of files that serves a range of zooms. A cell is as large as a metatile at `minZoom`, so every
  * metatile reads exactly one file. Lengths are in world units.
  */
-export interface IndexLevel {
+interface IndexLevel {
   minZoom: number;
   maxZoom: number;
   cellSize: number;

@@ -17,6 +17,8 @@ export interface PointLabelStyle extends TextStyle {
 export interface LineLabelStyle extends TextStyle {
   /** Set for a road number, which is drawn upright on a plate of this colour. */
   plateColor?: string;
+  /** Space that no other label may enter. */
+  paddingPx: number;
 }
 
 /** In order of precedence. */
@@ -40,9 +42,14 @@ export const POINT_LABEL_STYLES: PointLabelStyle[] = [
   { kind: 'toilets', face: 'regular', sizePx: 11, color: COLORS.waterText, spacingPx: 50, symbol: 'toilets', optionalTextMinZoom: Infinity },
 ];
 
-const ROAD_NUMBER: TextStyle = { face: 'bold', sizePx: 10, color: COLORS.minorText };
-const WATERCOURSE_NAME: TextStyle = { face: 'italic', sizePx: 11.5, color: COLORS.waterText };
-const ROAD_NAME: TextStyle = { face: 'regular', sizePx: 10.5, color: COLORS.minorText };
+const ROAD_NUMBER: LineLabelStyle = { face: 'bold', sizePx: 10, color: COLORS.minorText, paddingPx: 22 };
+const WATERCOURSE_NAME: LineLabelStyle = {
+  face: 'italic',
+  sizePx: 11.5,
+  color: COLORS.waterText,
+  paddingPx: 6,
+};
+const ROAD_NAME: LineLabelStyle = { face: 'regular', sizePx: 10.5, color: COLORS.minorText, paddingPx: 4 };
 
 /** In order of precedence. */
 export const LINE_LABEL_STYLES: (LineLabelStyle & { kind: LineKind; minZoom: number })[] = [
@@ -66,6 +73,7 @@ export const CONTOUR_LABEL_STYLE: LineLabelStyle & { minZoom: number } = {
   face: 'italic',
   sizePx: 10,
   color: COLORS.contourText,
+  paddingPx: 16,
 };
 
 const FULL_SIZE_ZOOM = 14;

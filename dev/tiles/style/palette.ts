@@ -9,7 +9,7 @@ export const COLORS = {
   watercourse: '#79B5D8',
   contour: 'rgba(170, 120, 68, 0.26)',
   indexContour: 'rgba(158, 106, 56, 0.56)',
-  path: '#77706A',
+  path: '#6B645E',
   track: '#8F7B65',
   rightOfWay: '#3A8B54',
   railway: '#8E9094',
