@@ -1,5 +1,4 @@
-import { getDistanceM } from '@/engine/geo/measure';
-import type { RouteRequest, RouteShape, Waypoint } from '@/types/route';
+import type { RouteShape } from '@/types/route';
 import type { RoutingFailure, RoutingQuery } from '@/types/routing';
 
 import { createLengthGoal, MAX_TARGET_KM, MIN_TARGET_KM, STRICT_TOLERANCE } from './ranking/lengthGoal';
@@ -7,44 +6,44 @@ import { findUnpaddedPath } from './search/stems';
 import type { SearchContext } from './searchContext';
 import { searchRoutes } from './searchRoutes';
 import { getRouteLengthKm, type StopPlan } from './stops/planStops';
-import { listRequiredWaypoints } from './stops/requiredStops';
+import { findFurthestWaypoint } from './stops/requiredStops';
 
 const SHAPES: RouteShape[] = ['circular', 'out_and_back'];
+const MINIMUM_LENGTH_FACTORS = [1, 1.25, 1.5];
 
-export function findFurthestWaypoint(request: RouteRequest): (Waypoint & { distanceKm: number }) | undefined {
-  return listRequiredWaypoints(request)
-    .map((waypoint) => ({ ...waypoint, distanceKm: getDistanceM(request.start, waypoint) / 1000 }))
-    .sort((a, b) => b.distanceKm - a.distanceKm)[0];
-}
-
-/** Length of the first option that a request for this shape and length gets with `acceptClosest`. */
-async function findClosestKm(
-  context: SearchContext,
-  query: RoutingQuery,
-  shape: RouteShape,
-  targetDistanceKm: number,
-): Promise<number | undefined> {
-  const request = { ...context.request, shape, targetDistanceKm, targetMinutes: null };
-  const { paceKmh, excludedOptions } = query;
-  const outcome = await searchRoutes(
-    { ...context, request },
-    { request, paceKmh, excludedOptions, acceptClosest: true },
-  );
+async function planFirstOptionKm(context: SearchContext, query: RoutingQuery): Promise<number | undefined> {
+  const outcome = await searchRoutes({ ...context, request: query.request }, query);
   return 'reason' in outcome ? undefined : outcome.options[0]?.distanceKm;
 }
 
+/** The length of the closest route of `shape`, once a request for that length is confirmed to succeed. */
 async function findAlternativeKm(
   context: SearchContext,
-  query: RoutingQuery,
+  { paceKmh, excludedOptions }: RoutingQuery,
   shape: RouteShape,
   targetKm: number,
 ): Promise<number | undefined> {
-  const closestKm = await findClosestKm(context, query, shape, targetKm);
+  function planClosestKm(targetDistanceKm: number): Promise<number | undefined> {
+    const request = { ...context.request, shape, targetDistanceKm, targetMinutes: null };
+    return planFirstOptionKm(context, { request, paceKmh, excludedOptions, acceptClosest: true });
+  }
+
+  const closestKm = await planClosestKm(targetKm);
   if (closestKm === undefined) return undefined;
   const distanceKm = Math.min(Math.max(Math.round(closestKm * 10) / 10, MIN_TARGET_KM), MAX_TARGET_KM);
-  const isConfirmed =
-    distanceKm === targetKm || (await findClosestKm(context, query, shape, distanceKm)) !== undefined;
+  const isConfirmed = distanceKm === targetKm || (await planClosestKm(distanceKm)) !== undefined;
   return isConfirmed ? distanceKm : undefined;
+}
+
+/** The shortest path may break a rule, so this tries longer targets until one succeeds. */
+async function findMinimumKm(context: SearchContext, shortestKm: number): Promise<number> {
+  const targetsKm = MINIMUM_LENGTH_FACTORS.map((factor) => Math.ceil(shortestKm * factor));
+  for (const targetDistanceKm of targetsKm.filter((targetKm) => targetKm <= MAX_TARGET_KM)) {
+    const request = { ...context.request, targetDistanceKm, targetMinutes: null, bounds: {} };
+    if ((await planFirstOptionKm(context, { request, paceKmh: context.paceKmh })) !== undefined)
+      return targetDistanceKm;
+  }
+  return targetsKm[0];
 }
 
 /** Says why a search found nothing, and what would succeed instead. */
@@ -56,9 +55,12 @@ export async function explainFailure(
   const waypoint = findFurthestWaypoint(context.request);
   if (waypoint) {
     const shortestPath = await findUnpaddedPath(context, { ...stops.requiredItinerary, approach: 'direct' });
-    const minimumKm = Math.ceil(getRouteLengthKm(context, shortestPath) * 10) / 10;
+    const shortestKm = getRouteLengthKm(context, shortestPath);
     const { maxLengthM } = createLengthGoal(context, stops.targetKm, STRICT_TOLERANCE);
-    if (minimumKm * 1000 > maxLengthM) return { reason: 'waypoint_too_far', name: waypoint.name, minimumKm };
+    if (shortestKm * 1000 > maxLengthM) {
+      const minimumKm = await findMinimumKm(context, shortestKm);
+      return { reason: 'waypoint_too_far', name: waypoint.name, minimumKm };
+    }
   }
 
   const alternatives = [];

@@ -2,10 +2,9 @@ import type { PathGraph } from '@/types/graph';
 import type { RouteRequest } from '@/types/route';
 import type { CancellationSignal, RoutingQuery, RoutingResult } from '@/types/routing';
 
-import { createYieldIfDue, SearchCancelledError } from './cancellation';
 import type { ChosenOptions } from './chooseOptions';
 import { computeEdgeCosts } from './costs/edgeCosts';
-import { explainFailure, findFurthestWaypoint } from './explainFailure';
+import { explainFailure } from './explainFailure';
 import { indexNodeFeatures } from './network/nodeFeatures';
 import { snapStart } from './network/snapStart';
 import { nameOptions } from './option/nameOptions';
@@ -13,6 +12,8 @@ import { findNearestCarPark } from './option/nearestCarPark';
 import { MAX_TARGET_KM, MIN_TARGET_KM } from './ranking/lengthGoal';
 import type { SearchContext } from './searchContext';
 import { searchRoutes } from './searchRoutes';
+import { findFurthestWaypoint } from './stops/requiredStops';
+import { createYieldIfDue, SearchCancelledError, type YieldIfDue } from './yielding';
 
 const SEARCH_MARGIN_KM = 1;
 /** Paths to a waypoint may swing this far beyond it, relative to its distance from the start. */
@@ -25,12 +26,12 @@ export function getSearchRadiusKm(request: RouteRequest): number {
   return Math.min(Math.max(targetRadiusKm, waypointRadiusKm), MAX_TARGET_KM / 2) + SEARCH_MARGIN_KM;
 }
 
-function completeOptions(
+async function completeOptions(
   context: SearchContext,
   { options: drafts, anchoredOption }: ChosenOptions,
-): RoutingResult {
+): Promise<RoutingResult> {
   const requestId = context.request.id;
-  const names = nameOptions(context, drafts);
+  const names = await nameOptions(context, drafts);
   const nearestCarPark = findNearestCarPark(context);
   const options = drafts.map((draft, index) => ({
     ...draft,
@@ -46,7 +47,7 @@ function completeOptions(
 async function runSearch(
   graph: PathGraph,
   query: RoutingQuery,
-  yieldIfDue: () => Promise<void>,
+  yieldIfDue: YieldIfDue,
 ): Promise<RoutingResult> {
   const { request, paceKmh } = query;
   const radiusKm = getSearchRadiusKm(request);
@@ -60,10 +61,9 @@ async function runSearch(
     };
   }
 
-  const snapped = snapStart(graph, request.start, radiusKm * 1000);
+  const snapped = await snapStart(graph, request.start, radiusKm * 1000, yieldIfDue);
   if (!snapped) return { status: 'failed', reason: 'no_path_near_start' };
-  await yieldIfDue();
-  const edgeCosts = computeEdgeCosts(snapped.network.graph, request);
+  const edgeCosts = await computeEdgeCosts(snapped.network.graph, request, yieldIfDue);
   const nodeFeatures = indexNodeFeatures(snapped.network.graph);
   const context: SearchContext = { ...snapped, request, paceKmh, edgeCosts, nodeFeatures, yieldIfDue };
 
@@ -71,7 +71,6 @@ async function runSearch(
   if ('reason' in outcome) return { status: 'failed', ...outcome };
   if (outcome.options.length === 0)
     return { status: 'failed', ...(await explainFailure(context, query, outcome.stops)) };
-  await yieldIfDue();
   return completeOptions(context, outcome);
 }
 

@@ -3,6 +3,7 @@ import type { RouteRequest } from '@/types/route';
 import type { Network } from './network/network';
 import type { LengthGoal } from './ranking/lengthGoal';
 import type { StopPlan } from './stops/planStops';
+import type { YieldIfDue } from './yielding';
 
 /** What every stage of one route search reads. */
 export interface SearchContext {
@@ -13,8 +14,7 @@ export interface SearchContext {
   edgeCosts: Float32Array;
   /** NodeFeature bits of each node. */
   nodeFeatures: Uint8Array;
-  /** Yields to the event loop when a frame's time is used; rejects once the search is cancelled. */
-  yieldIfDue(): Promise<void>;
+  yieldIfDue: YieldIfDue;
 }
 
 /** A SearchContext once the stops are resolved and the length to search for is known. */

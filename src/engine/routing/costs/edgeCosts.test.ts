@@ -12,11 +12,10 @@ import { computeEdgeCosts } from './edgeCosts';
 const { RightOfWay, Unconfirmed } = EdgeAccess;
 const lane = { kind: EdgeKind.Lane };
 
-function getCost(attributes, request = {}) {
-  return computeEdgeCosts(
-    buildTestGraph({ ways: [createWay('0,0 0,300', attributes)] }),
-    createTestRequest(request),
-  )[0];
+async function getCost(attributes, request = {}) {
+  const graph = buildTestGraph({ ways: [createWay('0,0 0,300', attributes)] });
+  const [cost] = await computeEdgeCosts(graph, createTestRequest(request), async () => {});
+  return cost;
 }
 
 describe('computeEdgeCosts', () => {
@@ -41,20 +40,20 @@ describe('computeEdgeCosts', () => {
       { flags: EdgeFlag.BuiltUp | EdgeFlag.Waterside },
       { flags: EdgeFlag.BuiltUp },
     ],
-  ])('makes %s cost less than %s', (_cheaperName, _costlierName, cheaper, costlier) => {
-    expect(getCost(cheaper)).toBeLessThan(getCost(costlier));
+  ])('makes %s cost less than %s', async (_cheaperName, _costlierName, cheaper, costlier) => {
+    expect(await getCost(cheaper)).toBeLessThan(await getCost(costlier));
   });
 
-  it('makes steep ground cost more on a walk than on a hike', () => {
+  it('makes steep ground cost more on a walk than on a hike', async () => {
     const steepPath = { flags: EdgeFlag.Steep };
-    expect(getCost(steepPath, { activity: 'walk' })).toBeGreaterThan(
-      getCost(steepPath, { activity: 'hike' }),
+    expect(await getCost(steepPath, { activity: 'walk' })).toBeGreaterThan(
+      await getCost(steepPath, { activity: 'hike' }),
     );
   });
 
-  it('makes steps cost a runner more than a lane', () => {
-    expect(getCost({ kind: EdgeKind.Steps }, { activity: 'run' })).toBeGreaterThan(
-      getCost(lane, { activity: 'run' }),
+  it('makes steps cost a runner more than a lane', async () => {
+    expect(await getCost({ kind: EdgeKind.Steps }, { activity: 'run' })).toBeGreaterThan(
+      await getCost(lane, { activity: 'run' }),
     );
   });
 });
@@ -69,8 +68,8 @@ describe('an avoided place', () => {
     expect(Math.min(...options.map((option) => getClosestApproachM(option, [700, 0])))).toBeGreaterThan(500);
   });
 
-  it('closes an edge that passes it between two nodes', () => {
-    expect(getCost({}, { avoid: [createWaypoint('Farm', [100, 150])] })).toBe(Infinity);
+  it('closes an edge that passes it between two nodes', async () => {
+    expect(await getCost({}, { avoid: [createWaypoint('Farm', [100, 150])] })).toBe(Infinity);
   });
 
   it('can still be left when it contains the start', async () => {

@@ -4,6 +4,7 @@ import type { Activity, RouteRequest } from '@/types/route';
 
 import { getEdgeAttributes } from '../network/edgeClasses';
 import { findNearestPointOnEdge, listNearbyEdges } from '../network/nearbyEdges';
+import { processInChunks, type IndexRange, type YieldIfDue } from '../yielding';
 import { getCostFactor } from './costFactors';
 
 /** Cost of one metre of ascent or descent. Both count, because a closed route has equal amounts. */
@@ -16,17 +17,23 @@ const MISSING_VERTICAL_COST = 20;
 const MIN_AVOID_RADIUS_M = 150;
 const AVOIDED_START_AREA_FACTOR = 6;
 
+const DIRECT_COST_EXPONENT = 0.25;
+
 const KIND_BIT_COUNT = 4;
 const ACCESS_BIT_COUNT = 2;
 
-function computeSurfaceCosts(graph: PathGraph, request: RouteRequest): Float32Array {
-  const { edgeCount, edgeKind, edgeAccess, edgeFlags, edgeLengthM, edgeAscentM, edgeDescentM } = graph;
+function fillSurfaceCosts(
+  graph: PathGraph,
+  request: RouteRequest,
+  costs: Float32Array,
+  { start, end }: IndexRange,
+): void {
+  const { edgeKind, edgeAccess, edgeFlags, edgeLengthM, edgeAscentM, edgeDescentM } = graph;
   const prefersHills = request.climbPreference === 'more' && graph.hasElevation;
   const verticalCost =
     request.climbPreference === 'less' ? LESS_CLIMB_VERTICAL_COST : VERTICAL_COSTS[request.activity];
   const factorByAttributes = new Map<number, number>();
-  const costs = new Float32Array(edgeCount);
-  for (let edge = 0; edge < edgeCount; edge++) {
+  for (let edge = start; edge < end; edge++) {
     const key =
       (((edgeFlags[edge] << ACCESS_BIT_COUNT) | edgeAccess[edge]) << KIND_BIT_COUNT) | edgeKind[edge];
     let factor = factorByAttributes.get(key);
@@ -41,12 +48,18 @@ function computeSurfaceCosts(graph: PathGraph, request: RouteRequest): Float32Ar
       : verticalM * verticalCost;
     costs[edge] = lengthM * factor + gradientCost;
   }
-  return costs;
 }
 
 /** Cost of each edge, the same in both directions. Edges through an avoided place cost Infinity. */
-export function computeEdgeCosts(graph: PathGraph, request: RouteRequest): Float32Array {
-  const costs = computeSurfaceCosts(graph, request);
+export async function computeEdgeCosts(
+  graph: PathGraph,
+  request: RouteRequest,
+  yieldIfDue: YieldIfDue,
+): Promise<Float32Array> {
+  const costs = new Float32Array(graph.edgeCount);
+  await processInChunks(graph.edgeCount, yieldIfDue, (edges) =>
+    fillSurfaceCosts(graph, request, costs, edges),
+  );
   for (const place of request.avoid) {
     const radiusM = Math.max(place.radiusM, MIN_AVOID_RADIUS_M);
     // A route must be able to leave an avoided place that contains its start.
@@ -68,7 +81,7 @@ export function scaleCosts(costs: Float32Array, arcs: number[], factor: number):
   return scaledCosts;
 }
 
-/** Costs that favour short paths over pleasant ones: the geometric mean of cost and length. */
+/** Costs that favour short paths over pleasant ones. Closed edges stay closed. */
 export function computeDirectCosts({ edgeLengthM }: PathGraph, costs: Float32Array): Float32Array {
-  return costs.map((cost, edge) => Math.sqrt(cost * edgeLengthM[edge]));
+  return costs.map((cost, edge) => edgeLengthM[edge] * (cost / edgeLengthM[edge]) ** DIRECT_COST_EXPONENT);
 }

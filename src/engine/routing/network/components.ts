@@ -7,6 +7,7 @@ import { getNodeDistanceM, projectPosition } from './points';
 export type ComponentClass = 'connected' | 'isolated' | 'fragment';
 
 const MAX_FRAGMENT_LENGTH_M = 1000;
+const CONNECTED_LENGTH_M = 50_000;
 const CONNECTED_DISTANCE_M = 4000;
 const CONNECTED_SHARE_OF_RADIUS = 0.9;
 
@@ -26,7 +27,9 @@ export function createComponentClassifier(
     let lengthM = 0;
     for (let node = stack.pop(); node !== undefined; node = stack.pop()) {
       const isDistant = getNodeDistanceM(network, node, startPoint) >= connectedDistanceM;
-      if (classByNode.has(node) || (isDistant && lengthM > MAX_FRAGMENT_LENGTH_M)) return 'connected';
+      const isLargeEnough = lengthM > (isDistant ? MAX_FRAGMENT_LENGTH_M : CONNECTED_LENGTH_M);
+      // Only a connected component is left partly explored, so a classified node belongs to one.
+      if (isLargeEnough || classByNode.has(node)) return 'connected';
       for (let arc = firstArc[node]; arc !== NO_ARC; arc = nextArc[arc]) {
         lengthM += graph.edgeLengthM[arc >> 1] / 2;
         if (visitedNodes.has(arcTarget[arc])) continue;

@@ -1,4 +1,4 @@
-import type { FeatureKind, PathGraph } from '@/types/graph';
+import type { FeatureKind, GraphFeature, PathGraph } from '@/types/graph';
 
 /** Bit mask values that say what lies beside a node. */
 export const NodeFeature = {
@@ -22,11 +22,20 @@ const RULES: Partial<Record<FeatureKind, { bit: number; maxOffsetM: number }>> =
   toilets: { bit: NodeFeature.Toilets, maxOffsetM: 100 },
 };
 
+const STREAM_NAME_PATTERN =
+  /\b(allt|beck|brook|burn|dike|ditch|drain|dyke|ghyll|gill|nant|race|sike|sitch|spring|stream)\b/i;
+
+/** The graph has one kind for all water, but a stream is neither worth reaching nor a good name for a walk. */
+export function isStream({ kind, name }: GraphFeature): boolean {
+  return kind === 'water' && STREAM_NAME_PATTERN.test(name ?? '');
+}
+
 export function indexNodeFeatures(graph: PathGraph): Uint8Array {
   const nodeFeatures = new Uint8Array(graph.nodeCount);
   graph.features.forEach((feature) => {
     const rule = RULES[feature.kind];
-    if (rule && feature.offsetM <= rule.maxOffsetM) nodeFeatures[feature.nodeIndex] |= rule.bit;
+    if (rule && feature.offsetM <= rule.maxOffsetM && !isStream(feature))
+      nodeFeatures[feature.nodeIndex] |= rule.bit;
   });
   return nodeFeatures;
 }

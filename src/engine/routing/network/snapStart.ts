@@ -1,9 +1,11 @@
 import type { LatLon } from '@/types/geo';
 import type { PathGraph } from '@/types/graph';
 
+import type { YieldIfDue } from '../yielding';
+import { buildNetwork } from './buildNetwork';
 import { createComponentClassifier, type ComponentClass } from './components';
 import { findNearestPointOnEdge, listNearbyEdges, type EdgePoint } from './nearbyEdges';
-import { buildNetwork, type Network } from './network';
+import type { Network } from './network';
 import { splitEdge } from './splitEdge';
 
 const SNAP_RADII_M = [150, 2000];
@@ -17,7 +19,7 @@ const COMPONENT_PENALTY_M: Record<ComponentClass, number> = {
   fragment: Infinity,
 };
 
-export interface SnappedStart {
+interface SnappedStart {
   network: Network;
   startNode: number;
 }
@@ -48,22 +50,35 @@ function findNearestPoint(
   return nearest;
 }
 
-function buildNetworkAt(graph: PathGraph, { edge, fraction }: EdgePoint): SnappedStart {
+async function buildNetworkAt(
+  graph: PathGraph,
+  { edge, fraction }: EdgePoint,
+  yieldIfDue: YieldIfDue,
+): Promise<SnappedStart> {
+  await yieldIfDue();
   const distanceToNodeM = Math.min(fraction, 1 - fraction) * graph.edgeLengthM[edge];
   if (distanceToNodeM >= MIN_SPLIT_LENGTH_M) {
-    return { network: buildNetwork(splitEdge(graph, edge, fraction)), startNode: graph.nodeCount };
+    return {
+      network: await buildNetwork(splitEdge(graph, edge, fraction), yieldIfDue),
+      startNode: graph.nodeCount,
+    };
   }
   return {
-    network: buildNetwork(graph),
+    network: await buildNetwork(graph, yieldIfDue),
     startNode: fraction < 0.5 ? graph.edgeFrom[edge] : graph.edgeTo[edge],
   };
 }
 
 /** Builds the network with a node at the nearest usable point to `start`; null if there is none. */
-export function snapStart(graph: PathGraph, start: LatLon, graphRadiusM: number): SnappedStart | null {
+export async function snapStart(
+  graph: PathGraph,
+  start: LatLon,
+  graphRadiusM: number,
+  yieldIfDue: YieldIfDue,
+): Promise<SnappedStart | null> {
   const nearest = findNearestPoint(graph, start, () => 0);
   if (!nearest) return null;
-  const snapped = buildNetworkAt(graph, nearest);
+  const snapped = await buildNetworkAt(graph, nearest, yieldIfDue);
   const classifyComponent = createComponentClassifier(snapped.network, start, graphRadiusM);
   if (classifyComponent(snapped.startNode) === 'connected') return snapped;
 
@@ -72,5 +87,5 @@ export function snapStart(graph: PathGraph, start: LatLon, graphRadiusM: number)
     start,
     (edge) => COMPONENT_PENALTY_M[classifyComponent(graph.edgeFrom[edge])],
   );
-  return usable && buildNetworkAt(graph, usable);
+  return usable && buildNetworkAt(graph, usable, yieldIfDue);
 }

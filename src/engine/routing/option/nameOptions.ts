@@ -5,12 +5,11 @@ import type { SearchContext } from '../searchContext';
 import type { DraftOption } from './buildOption';
 import { listPassedPlaces, type PassedPlace } from './passedPlaces';
 
-const MAX_PLACE_COUNT = 5;
 /** About two lines of a card, and well inside the limit for a saved route's name. */
 const MAX_NAME_LENGTH = 44;
 
 function formatPair(first: PassedPlace, second: PassedPlace): string {
-  return first.pointIndex <= second.pointIndex
+  return Math.min(...first.pointIndices) <= Math.min(...second.pointIndices)
     ? `${first.name} and ${second.name}`
     : `${second.name} and ${first.name}`;
 }
@@ -21,15 +20,28 @@ interface NameChoice {
   key: string;
 }
 
+function listPairNames(place: PassedPlace, others: PassedPlace[]): NameChoice[] {
+  return others
+    .filter((other) => !other.name.includes(place.name) && !place.name.includes(other.name))
+    .map((other) => ({ name: formatPair(place, other), key: [place.name, other.name].sort().join('\n') }));
+}
+
 function listPlaceNames(context: SearchContext, { geometry, distanceKm, shape }: DraftOption): NameChoice[] {
-  const places = listPassedPlaces(context, geometry, distanceKm * 1000).slice(0, MAX_PLACE_COUNT);
-  return places.flatMap((place, index) => [
-    ...places
-      .slice(index + 1)
-      .filter((other) => !other.name.includes(place.name) && !place.name.includes(other.name))
-      .map((other) => ({ name: formatPair(place, other), key: [place.name, other.name].sort().join('\n') })),
-    { name: `${place.name} ${shape === 'circular' ? 'loop' : 'and back'}`, key: place.name },
-  ]);
+  const places = listPassedPlaces(context, geometry, distanceKm * 1000);
+  const getSingleName = ({ name }: PassedPlace): NameChoice => ({
+    name: `${name} ${shape === 'circular' ? 'loop' : 'and back'}`,
+    key: name,
+  });
+  const turnIndex = (geometry.length - 1) / 2;
+  const placesAtTurn =
+    shape === 'out_and_back' ? places.filter(({ pointIndices }) => pointIndices.includes(turnIndex)) : [];
+  return [
+    ...placesAtTurn.slice(0, 1).map(getSingleName),
+    ...places.flatMap((place, rank) => [
+      ...listPairNames(place, places.slice(rank + 1)),
+      getSingleName(place),
+    ]),
+  ];
 }
 
 function getDirectionName({ geometry, shape }: DraftOption): string {
@@ -46,14 +58,17 @@ function numberIfUsed(baseName: string, usedKeys: Set<string>): NameChoice {
 }
 
 /** A different name for each option, from what it passes or, failing that, from its direction. */
-export function nameOptions(context: SearchContext, options: DraftOption[]): string[] {
+export async function nameOptions(context: SearchContext, options: DraftOption[]): Promise<string[]> {
   const usedKeys = new Set<string>();
-  return options.map((option) => {
+  const names: string[] = [];
+  for (const option of options) {
+    await context.yieldIfDue();
     const choices = listPlaceNames(context, option).filter(({ name }) => name.length <= MAX_NAME_LENGTH);
     const { name, key } =
       choices.find((choice) => !usedKeys.has(choice.key)) ??
       numberIfUsed(choices[0]?.name ?? getDirectionName(option), usedKeys);
     usedKeys.add(key).add(name);
-    return name;
-  });
+    names.push(name);
+  }
+  return names;
 }

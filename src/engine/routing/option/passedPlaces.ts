@@ -1,4 +1,4 @@
-import { getBoundingBox } from '@/engine/geo/measure';
+import { getBoundingBox, getDistanceM } from '@/engine/geo/measure';
 import type { LatLonTuple, NamedPoint } from '@/types/geo';
 import type { FeatureKind, GraphFeature } from '@/types/graph';
 
@@ -11,7 +11,7 @@ const NAMING_RULES: Partial<
   Record<FeatureKind, { prominence: number; radiusM: number; maxOffsetM: number }>
 > = {
   summit: { prominence: 8, radiusM: 60, maxOffsetM: 150 },
-  water: { prominence: 6, radiusM: 150, maxOffsetM: 1500 },
+  water: { prominence: 6, radiusM: 100, maxOffsetM: 250 },
   viewpoint: { prominence: 6, radiusM: 60, maxOffsetM: 100 },
   landmark: { prominence: 5, radiusM: 60, maxOffsetM: 100 },
   park: { prominence: 5, radiusM: 120, maxOffsetM: 300 },
@@ -19,34 +19,45 @@ const NAMING_RULES: Partial<
   wood: { prominence: 4.5, radiusM: 100, maxOffsetM: 250 },
   pub: { prominence: 1, radiusM: 30, maxOffsetM: 50 },
 };
+const MAX_PLACE_COUNT = 6;
 const WAYPOINT_PROMINENCE = 100;
 const WAYPOINT_MARGIN_M = 450;
 const BOUNDING_BOX_MARGIN_M = 600;
 /** Prominence for being far along the route: this much at a third of its length from the start. */
 const REMOTENESS_PROMINENCE = 2;
 const SUMMIT_PROMINENCE_PER_M = 0.01;
-
-export interface PassedPlace {
-  name: string;
-  prominence: number;
-  /** Index of the first point of the line that is near the place. */
-  pointIndex: number;
-}
+/** A lake, river or wood has a feature wherever a path passes it, so a route that follows it passes many. */
+const PROMINENCE_PER_DOUBLING_OF_PASSES = 0.8;
+/** Relative to a lake. */
+const STREAM_PROMINENCE = -4.5;
+const RIVER_PROMINENCE = -2;
+const RIVER_NAME_PATTERN = /\b(afon|canal|river)\b/i;
+/** Named points closer than this are one place under two names, such as Snowdon and Yr Wyddfa. */
+const SAME_PLACE_DISTANCE_M = 100;
 
 interface NameSource extends NamedPoint {
   prominence: number;
   radiusM: number;
 }
 
-function toNameSources({ network }: SearchContext, feature: GraphFeature): NameSource[] {
-  const { name, kind, lat, lon, offsetM, nodeIndex } = feature;
+export interface PassedPlace extends NameSource {
+  /** Indices of the points of the line that are near the place. */
+  pointIndices: number[];
+}
+
+function getExtraProminence({ network }: SearchContext, feature: GraphFeature): number {
+  if (feature.kind === 'summit')
+    return network.graph.nodeElevationM[feature.nodeIndex] * SUMMIT_PROMINENCE_PER_M;
+  if (isStream(feature)) return STREAM_PROMINENCE;
+  return feature.kind === 'water' && RIVER_NAME_PATTERN.test(feature.name ?? '') ? RIVER_PROMINENCE : 0;
+}
+
+function toNameSources(context: SearchContext, feature: GraphFeature): NameSource[] {
+  const { name, kind, lat, lon, offsetM } = feature;
   const rule = NAMING_RULES[kind];
   if (!name || !rule || offsetM > rule.maxOffsetM) return [];
-  const heightProminence =
-    kind === 'summit' ? network.graph.nodeElevationM[nodeIndex] * SUMMIT_PROMINENCE_PER_M : 0;
-  return [
-    { name, lat, lon, prominence: rule.prominence + heightProminence, radiusM: offsetM + rule.radiusM },
-  ];
+  const prominence = rule.prominence + getExtraProminence(context, feature);
+  return [{ name, lat, lon, prominence, radiusM: offsetM + rule.radiusM }];
 }
 
 function listNameSources(context: SearchContext, line: LatLonTuple[]): NameSource[] {
@@ -68,7 +79,16 @@ function listNameSources(context: SearchContext, line: LatLonTuple[]): NameSourc
   return [...waypoints, ...features.flatMap((feature) => toNameSources(context, feature))];
 }
 
-/** The named places that a route passes, other than its start, most prominent first. */
+function mergePasses(passes: PassedPlace[]): PassedPlace {
+  const prominence = Math.max(...passes.map((pass) => pass.prominence));
+  return {
+    ...passes[0],
+    prominence: prominence + PROMINENCE_PER_DOUBLING_OF_PASSES * Math.log2(passes.length),
+    pointIndices: passes.flatMap((pass) => pass.pointIndices),
+  };
+}
+
+/** The most prominent named places that a route passes, other than its start, in order of prominence. */
 export function listPassedPlaces(
   context: SearchContext,
   line: LatLonTuple[],
@@ -76,15 +96,24 @@ export function listPassedPlaces(
 ): PassedPlace[] {
   const { network, request, startNode } = context;
   const index = indexLine(network, line);
-  const [startName] = request.startLabel.split(',');
-  const placeByName = new Map<string, PassedPlace>();
+  const passesByName = new Map<string, PassedPlace[]>();
   for (const source of listNameSources(context, line)) {
     const point = projectPosition(network, source);
     const pointIndices = index.within(point.x, point.y, source.radiusM);
-    if (pointIndices.length === 0 || source.name === startName || placeByName.has(source.name)) continue;
+    if (pointIndices.length === 0 || request.startLabel.includes(source.name)) continue;
     const remoteness = getNodeDistanceM(network, startNode, point) / (lengthM / 3);
-    const prominence = source.prominence + REMOTENESS_PROMINENCE * remoteness;
-    placeByName.set(source.name, { name: source.name, prominence, pointIndex: Math.min(...pointIndices) });
+    const pass = {
+      ...source,
+      prominence: source.prominence + REMOTENESS_PROMINENCE * remoteness,
+      pointIndices,
+    };
+    passesByName.set(source.name, [...(passesByName.get(source.name) ?? []), pass]);
   }
-  return [...placeByName.values()].sort((a, b) => b.prominence - a.prominence);
+  const places = [...passesByName.values()]
+    .map(mergePasses)
+    .sort((a, b) => b.prominence - a.prominence)
+    .slice(0, MAX_PLACE_COUNT);
+  return places.filter((place, rank) =>
+    places.slice(0, rank).every((other) => getDistanceM(place, other) > SAME_PLACE_DISTANCE_M),
+  );
 }

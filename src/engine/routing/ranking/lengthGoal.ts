@@ -7,6 +7,7 @@ export const MAX_REPEATED_SHARE = 0.1;
 export const MIN_TARGET_KM = 1;
 export const MAX_TARGET_KM = 40;
 
+const MIN_ROUTE_LENGTH_M = 600;
 /** Keeps a result inside a limit when it is measured again from its rounded geometry. */
 const ROUNDING_MARGIN = 0.002;
 /** On the steepest ground, a time limit lowers the distance to this share of the target. */
@@ -24,7 +25,7 @@ export const STRICT_TOLERANCE: Tolerance = {
   maxRatio: 1 + LENGTH_TOLERANCE - ROUNDING_MARGIN,
   maxRepeatedShare: MAX_REPEATED_SHARE - ROUNDING_MARGIN,
 };
-export const CLOSEST_TOLERANCE: Tolerance = { minRatio: 0.3, maxRatio: 2.5, maxRepeatedShare: 0.4 };
+export const CLOSEST_TOLERANCE: Tolerance = { minRatio: 0, maxRatio: 2.5, maxRepeatedShare: 0.4 };
 
 export interface LengthGoal extends Tolerance {
   targetM: number;
@@ -51,7 +52,7 @@ export function createLengthGoal(
     targetMinutes: request.targetMinutes,
     paceKmh,
     bounds: { minKm, maxKm, minMinutes, maxMinutes },
-    minLengthM: Math.max(targetM * minRatio, minKm * 1000),
+    minLengthM: Math.max(targetM * minRatio, minKm * 1000, MIN_ROUTE_LENGTH_M),
     maxLengthM: Math.min(
       targetM * tolerance.maxRatio,
       maxKm * 1000,
@@ -85,6 +86,7 @@ export function getTargetError(goal: LengthGoal, lengthM: number, minutes: numbe
 export function getGoalError(goal: LengthGoal, lengthM: number, climbM: number): number {
   const minutes = estimateExactMinutes(lengthM / 1000, climbM, goal.paceKmh);
   const isAcceptable =
+    lengthM >= goal.minLengthM &&
     lengthM <= goal.maxLengthM &&
     getSizeRatio(goal, lengthM, minutes) >= goal.minRatio &&
     isWithinBounds(goal, lengthM / 1000, minutes);

@@ -22,14 +22,17 @@ export interface PathMeasures {
   centroid: Point;
 }
 
+export type MeasurePath = (arcs: number[]) => PathMeasures;
+
 /** The returned function reuses its visit marks between calls. */
-export function createPathMeasurer(context: SearchContext): (arcs: number[]) => PathMeasures {
+export function createPathMeasurer(context: SearchContext): MeasurePath {
   const edgeMarks = new Int32Array(context.network.graph.edgeCount);
   const nodeMarks = new Int32Array(context.network.graph.nodeCount);
   let callCount = 0;
   return (arcs) => measurePath(context, arcs, edgeMarks, nodeMarks, ++callCount);
 }
 
+/** One pass gathers every measure, because this runs for each of several hundred traced paths. */
 function measurePath(
   { network, edgeCosts, nodeFeatures, startNode }: SearchContext,
   arcs: number[],

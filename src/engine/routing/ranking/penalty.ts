@@ -1,3 +1,5 @@
+import type { RouteRequest } from '@/types/route';
+
 import { NodeFeature } from '../network/nodeFeatures';
 import type { GoalContext } from '../searchContext';
 import { getGoalError } from './lengthGoal';
@@ -8,9 +10,13 @@ const SQUARED_TARGET_ERROR_WEIGHT = 6;
 const COMPACTNESS_WEIGHT = 1.6;
 /** A loop this round needs no further reward: a square is 0.79. */
 const IDEAL_COMPACTNESS = 0.75;
-const CLIMB_WEIGHTS = { less: 0.7, any: 0, more: -0.9 };
+const CLIMB_WEIGHTS = { less: 0.7, more: -0.9 };
 /** Added to a route's gradient, so that differences between nearly level routes count for little. */
 const LEVEL_GRADIENT = 0.004;
+
+/** Above this climb per metre, a route is a hike rather than a walk or a run. */
+const GENTLE_GRADIENT = 0.035;
+const EXCESS_GRADIENT_WEIGHTS = { walk: 14, hike: 0, run: 14 };
 
 const TURNING_POINT_REWARDS = [
   { bit: NodeFeature.View, reward: 0.75 },
@@ -26,6 +32,11 @@ export function getRoundness(shoelaceSum: number, lengthM: number): number {
 /** How many times a route follows its path: an out-and-back path is the outward half. */
 export function getPassCount({ request }: Pick<GoalContext, 'request'>): number {
   return request.shape === 'circular' ? 1 : 2;
+}
+
+function getClimbPenalty({ climbPreference, activity }: RouteRequest, gradient: number): number {
+  if (climbPreference !== 'any') return CLIMB_WEIGHTS[climbPreference] * Math.log(gradient + LEVEL_GRADIENT);
+  return gradient > GENTLE_GRADIENT ? EXCESS_GRADIENT_WEIGHTS[activity] * (gradient - GENTLE_GRADIENT) : 0;
 }
 
 /**
@@ -46,7 +57,7 @@ export function getBasePenalty(
     Math.log(cost / lengthM) +
     (TARGET_ERROR_WEIGHT + SQUARED_TARGET_ERROR_WEIGHT * error) * error +
     COMPACTNESS_WEIGHT * compactnessShortfall * compactnessShortfall +
-    CLIMB_WEIGHTS[context.request.climbPreference] * Math.log(verticalM / 2 / lengthM + LEVEL_GRADIENT)
+    getClimbPenalty(context.request, verticalM / 2 / lengthM)
   );
 }
 

@@ -6,10 +6,9 @@ import type { Candidate } from './candidate';
 export const MAX_OPTION_COUNT = 3;
 
 /** Below 70%, because two routes also look alike where they use adjacent edges. */
-const MAX_OVERLAP = 0.66;
+const MAX_OVERLAP = 0.68;
 const UNPENALISED_OVERLAP = 0.35;
 const OVERLAP_WEIGHT = 0.5;
-/** Options are shown by closeness to the target, so a worse route that is closer would come first. */
 const DISPLACEMENT_PENALTY = 0.15;
 /** A candidate this much worse than the best is not worth offering. */
 const MAX_PENALTY_GAP = 1;
@@ -45,6 +44,12 @@ export function isDistinct(graph: PathGraph, candidate: Candidate, edgeSet: Edge
   return getOverlap(graph, candidate, edgeSet) <= MAX_OVERLAP;
 }
 
+/** Options are shown by closeness to the target, so a worse route that is closer would come first. */
+function getDisplacementPenalty(candidate: Candidate, leader: Candidate): number {
+  if (candidate.lengthErrorM >= leader.lengthErrorM) return 0;
+  return candidate.satisfiedCount < leader.satisfiedCount ? Infinity : DISPLACEMENT_PENALTY;
+}
+
 function findBestDistinct(
   graph: PathGraph,
   ranked: Candidate[],
@@ -60,11 +65,10 @@ function findBestDistinct(
       (max, edgeSet) => Math.max(max, getOverlap(graph, candidate, edgeSet)),
       0,
     );
-    const displacesLeader = leader !== undefined && candidate.lengthErrorM < leader.lengthErrorM;
     const penalty =
       candidate.penalty +
       OVERLAP_WEIGHT * Math.max(0, overlap - UNPENALISED_OVERLAP) +
-      (displacesLeader ? DISPLACEMENT_PENALTY : 0);
+      (leader ? getDisplacementPenalty(candidate, leader) : 0);
     if (overlap <= MAX_OVERLAP && penalty < bestPenalty) {
       best = candidate;
       bestPenalty = penalty;

@@ -1,4 +1,5 @@
-import { createPathEvaluator, type Candidate } from '../ranking/candidate';
+import type { Candidate } from '../ranking/candidate';
+import { createPathEvaluator } from '../ranking/evaluatePath';
 import { selectCandidates, type SelectionRules } from '../ranking/selectCandidates';
 import type { GoalContext } from '../searchContext';
 import type { Itinerary } from '../stops/itineraries';
@@ -26,23 +27,36 @@ function getNodeBudget(selected: Candidate[], { count }: SelectionRules): number
   return selected.length < count ? NODE_BUDGETS.partial : NODE_BUDGETS.complete;
 }
 
-/** Searches each tier of itineraries in rounds of growing effort, until enough candidates differ. */
+/** Searches `itineraries` in rounds of growing effort, until the node budget is spent. */
+async function searchTier(
+  context: GoalContext,
+  state: SearchState,
+  itineraries: Itinerary[],
+  rules: SelectionRules,
+): Promise<Candidate[]> {
+  const searches: RunRound[] = [];
+  let selected: Candidate[] = [];
+  for (let roundIndex = 0; roundIndex < ROUND_COUNT; roundIndex++) {
+    for (let index = 0; index < itineraries.length; index++) {
+      searches[index] ??= await createSearch(context, state, itineraries[index]);
+      await searches[index](roundIndex);
+      selected = selectCandidates(context.network.graph, state.candidates, rules);
+      if (state.settledNodeCount >= getNodeBudget(selected, rules)) return selected;
+    }
+  }
+  return selected;
+}
+
+/** Up to `rules.count` candidates that differ, best first. */
 export async function findCandidates(context: GoalContext, rules: SelectionRules): Promise<Candidate[]> {
   const evaluatePath = createPathEvaluator(context);
   const unpadded = evaluatePath(context.stops.unpaddedPath);
   const state: SearchState = { evaluatePath, candidates: unpadded ? [unpadded] : [], settledNodeCount: 0 };
   let selected: Candidate[] = [];
   for (const itineraries of context.stops.itineraryTiers) {
-    const searches: RunRound[] = [];
-    for (let roundIndex = 0; roundIndex < ROUND_COUNT; roundIndex++) {
-      for (let index = 0; index < itineraries.length; index++) {
-        searches[index] ??= await createSearch(context, state, itineraries[index]);
-        await searches[index](roundIndex);
-        selected = selectCandidates(context.network.graph, state.candidates, rules);
-        if (state.settledNodeCount >= getNodeBudget(selected, rules)) return selected;
-      }
-    }
-    if (selected.length === rules.count) break;
+    selected = await searchTier(context, state, itineraries, rules);
+    const requiredCount = state.settledNodeCount < NODE_BUDGETS.partial ? rules.count : 1;
+    if (selected.length >= requiredCount) break;
   }
   return selected;
 }

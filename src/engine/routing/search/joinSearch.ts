@@ -5,7 +5,7 @@ import type { GoalContext } from '../searchContext';
 import { joinTrees } from './joinTrees';
 import { growTree, tracePath, type PathTree, type TreeOptions } from './pathTree';
 import type { RunRound, SearchState } from './searchState';
-import type { Stem, StemPair } from './stems';
+import { RETRACE_COST_FACTOR, type Stem, type StemPair } from './stems';
 import { chooseTurningPoints } from './turningPoints';
 
 /** Lengths are shares of the length that remains once the stems are subtracted from the target. */
@@ -55,6 +55,13 @@ interface Side {
   turningTrees: PathTree[];
 }
 
+/** Costs for continuing from a turning point. Closing the last arc rules out a spur there. */
+function getOnwardCosts(edgeCosts: Float32Array, walkedArcs: number[]): Float32Array {
+  const onwardCosts = scaleCosts(edgeCosts, walkedArcs, RETRACE_COST_FACTOR);
+  onwardCosts[walkedArcs[walkedArcs.length - 1] >> 1] = Infinity;
+  return onwardCosts;
+}
+
 /**
  * Searches for paths between the tips of two stems. Each side has a tree from its tip and one from each
  * of its turning points; any outbound tree and any inbound tree join at every node that both reach.
@@ -100,12 +107,11 @@ export function createJoinSearch(context: GoalContext, state: SearchState, stems
     const trees: PathTree[] = [];
     for (const root of turningPoints) {
       const stem = tracePath(network, tree, root);
-      // Closing the path already walked rules out a spur at the turning point.
       trees.push(
         await growCountedTree({
           root,
           stem,
-          edgeCosts: scaleCosts(stems.edgeCosts, stem, Infinity),
+          edgeCosts: getOnwardCosts(stems.edgeCosts, stem),
           maxLengthM,
         }),
       );

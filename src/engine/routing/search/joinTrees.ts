@@ -1,7 +1,8 @@
 import FlatQueue from 'flatqueue';
 
 import { reverseArcs } from '../network/arcs';
-import type { Candidate, EvaluatePath } from '../ranking/candidate';
+import type { Candidate } from '../ranking/candidate';
+import type { EvaluatePath } from '../ranking/evaluatePath';
 import { getBasePenalty, getPassCount, getRoundness } from '../ranking/penalty';
 import type { GoalContext } from '../searchContext';
 import { tracePath, type PathTree } from './pathTree';

@@ -1,4 +1,5 @@
-import type { Candidate, EvaluatePath } from '../ranking/candidate';
+import type { Candidate } from '../ranking/candidate';
+import type { EvaluatePath } from '../ranking/evaluatePath';
 
 export interface SearchState {
   evaluatePath: EvaluatePath;

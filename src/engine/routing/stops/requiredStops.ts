@@ -13,7 +13,7 @@ import { findWaypointNode } from './waypoints';
 /** The gazetteer and the graph hold the same POI at positions no further apart than this. */
 const POI_MATCH_DISTANCE_M = 30;
 
-export interface RequiredStops {
+interface RequiredStops {
   itinerary: Itinerary;
   namedPoi: PoiCatchment | null;
 }
@@ -27,6 +27,12 @@ function getNamedPoiWaypoint(finishPoi: FinishPoi | null): Waypoint | null {
 /** The places that every route must pass. */
 export function listRequiredWaypoints({ via, destination, finishPoi }: RouteRequest): Waypoint[] {
   return [...via, destination, getNamedPoiWaypoint(finishPoi)].filter((waypoint) => waypoint !== null);
+}
+
+export function findFurthestWaypoint(request: RouteRequest): (Waypoint & { distanceKm: number }) | undefined {
+  return listRequiredWaypoints(request)
+    .map((waypoint) => ({ ...waypoint, distanceKm: getDistanceM(request.start, waypoint) / 1000 }))
+    .sort((a, b) => b.distanceKm - a.distanceKm)[0];
 }
 
 export function addPoiStop(context: SearchContext, itinerary: Itinerary, catchment: PoiCatchment): Itinerary {
