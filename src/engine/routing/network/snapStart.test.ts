@@ -38,7 +38,7 @@ describe('snapStart', () => {
 
   it('never starts on the far bank of a river', async () => {
     expect(
-      snapToOffset({ ways: [createThroughPath(40), createThroughPath(-300)], riverX: 20 }, [0, 100]),
+      await snapToOffset({ ways: [createThroughPath(40), createThroughPath(-300)], riverX: 20 }, [0, 100]),
     ).toEqual([-300, 100]);
   });
 

@@ -3,6 +3,7 @@ import type { LatLonTuple, NamedPoint } from '@/types/geo';
 import type { FeatureKind, GraphFeature } from '@/types/graph';
 
 import { indexLine } from '../network/indexLine';
+import { isStream } from '../network/nodeFeatures';
 import { getNodeDistanceM, projectPosition } from '../network/points';
 import type { SearchContext } from '../searchContext';
 
