@@ -5,7 +5,8 @@ import { loadCompiler } from './compiler/loadCompiler';
 import type { ProgressListener } from './compiler/messages';
 import { assertReplaceable, findIntactBundle, writeBundleDirectory } from './output/bundleDirectory';
 import { computeBundleId } from './output/computeBundleId';
-import { describeSources } from './output/describeSources';
+import { describeSources, SYNTHETIC_DESCRIPTION } from './output/describeSources';
+import { readOsmHeader } from './sources/readOsmHeader';
 import type { SourceFiles } from './sources/sourceFiles';
 
 export interface BundleOptions {
@@ -30,7 +31,8 @@ export async function ensureBundle(
   if (existingManifest) return { manifest: existingManifest, wasBuilt: false };
 
   assertReplaceable(outputDirectory);
-  const description = await describeSources(input);
+  const headers = await Promise.all(sourceFiles.osm.map(readOsmHeader));
+  const description = isSynthetic ? SYNTHETIC_DESCRIPTION : describeSources(sourceFiles, headers);
   const files = await compiler.run(input, onProgress);
   const manifest = {
     formatVersion: BUNDLE_FORMAT_VERSION,

@@ -1,8 +1,10 @@
-import { closeSync, openSync, readFileSync, readSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { BundleDataError } from '@/engine/bundle/BundleDataError';
 import type { BundleManifest, BundleReader } from '@/types/bundle';
+
+import { readFileRange } from './readFileRange';
 
 export const MANIFEST_FILE_NAME = 'manifest.json';
 
@@ -24,15 +26,7 @@ function readManifest(directory: string): BundleManifest {
 export function openBundleDirectory(directory: string): BundleReader {
   return {
     manifest: readManifest(directory),
-    // Synchronous I/O: for these small reads, thread pool round trips take longer than the reads.
-    async readRange(fileName, offset, length) {
-      const descriptor = openSync(path.join(directory, fileName), 'r');
-      try {
-        const bytes = new Uint8Array(length);
-        return bytes.subarray(0, readSync(descriptor, bytes, 0, length, offset));
-      } finally {
-        closeSync(descriptor);
-      }
-    },
+    readRange: async (fileName, offset, length) =>
+      readFileRange(path.join(directory, fileName), offset, length),
   };
 }

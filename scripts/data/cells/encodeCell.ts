@@ -17,9 +17,16 @@ import { getAccess, getFlags, getKind } from '../rules/edgeAttributes';
 import { encodeEdgeShape, roundElevation } from './encodeEdgeShape';
 import { getVertexCell, type CellContents } from './partitionNetwork';
 
-type Columns<Name extends CellColumnName> = Record<Name, ArrayLike<number>>;
+type Columns<Name extends CellColumnName> = Record<Name, number[] | Uint8Array>;
 
 const MAX_EDGES_PER_NODE = 2 ** (32 - NodeBits.EdgeCountShift) - 1;
+/** Zeros in the low bits compress well. */
+const LENGTH_STEP_CM = 16;
+
+/** Never zero, although two nodes can round to the same position. */
+function quantiseLengthCm(lengthM: number): number {
+  return Math.max(Math.round((lengthM * CENTIMETRES_PER_METRE) / LENGTH_STEP_CM), 1) * LENGTH_STEP_CM;
+}
 
 function getNodeColumns(
   cell: CellContents,
@@ -70,8 +77,7 @@ function getEdgeColumns(
   const summaries = cell.edges.map((edge) => encodeEdgeShape(edges, edge, elevationsM, writer));
   const attributes = cell.edges.map((edge) => edges.getAttributes(edge));
   return {
-    // Two nodes can round to the same position; a positive length keeps every division safe.
-    edgeLengthCm: summaries.map(({ lengthM }) => Math.max(Math.round(lengthM * CENTIMETRES_PER_METRE), 1)),
+    edgeLengthCm: summaries.map(({ lengthM }) => quantiseLengthCm(lengthM)),
     edgeUndulationM: summaries.map(({ undulationM }) => undulationM),
     edgeClass: attributes.map((value) => getKind(value) | (getAccess(value) << EdgeClassBits.AccessShift)),
     edgeFlags: attributes.map(getFlags),
@@ -85,15 +91,16 @@ function getFeatureColumns(
 ): Columns<'featureNodeIndex' | 'featureLat' | 'featureLon' | 'featureKind' | 'featureNames'> {
   return {
     featureNodeIndex: features.map(({ vertex }) => nodeIndexByVertex[vertex]),
-    featureLat: features.map(({ latUnits }) => latUnits - row * CELL_LAT_UNITS),
-    featureLon: features.map(({ lonUnits }) => lonUnits - column * CELL_LON_UNITS),
-    featureKind: features.map(({ kind }) => FEATURE_KINDS.indexOf(kind)),
-    featureNames: Buffer.from(features.map(({ name }) => name).join(NAME_SEPARATOR)),
+    featureLat: features.map(({ point }) => point.latUnits - row * CELL_LAT_UNITS),
+    featureLon: features.map(({ point }) => point.lonUnits - column * CELL_LON_UNITS),
+    featureKind: features.map(({ point }) => FEATURE_KINDS.indexOf(point.kind)),
+    featureNames: Buffer.from(features.map(({ point }) => point.name).join(NAME_SEPARATOR)),
   };
 }
 
 /** Throws if a value does not fit the column's type, which would otherwise wrap silently. */
-function encodeColumn(name: CellColumnName, values: ArrayLike<number>): Uint8Array {
+function encodeColumn(name: CellColumnName, values: number[] | Uint8Array): Uint8Array {
+  if (!Array.isArray(values)) return values;
   const column = new CELL_COLUMN_TYPES[name](values.length);
   column.set(values);
   for (let index = 0; index < values.length; index++) {

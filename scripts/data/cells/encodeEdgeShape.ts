@@ -4,8 +4,8 @@ import type { EdgeList } from '../network/EdgeList';
 import { VertexMark } from '../network/VertexList';
 import { simplifyLine } from '../spatial/simplifyLine';
 
-const HORIZONTAL_TOLERANCE_M = 1.5;
-const VERTICAL_TOLERANCE_M = 1.5;
+const HORIZONTAL_TOLERANCE_M = 2;
+const VERTICAL_TOLERANCE_M = 2;
 
 export interface ShapeSummary {
   lengthM: number;
@@ -23,8 +23,8 @@ function simplifyEdge(edges: EdgeList, edge: number, elevationsM: Float32Array):
   if (line.length === 2) return line;
   const distancesM = edges.listDistancesM(edge);
   const retainedIndexes = simplifyLine(line.length, (index, first, last) => {
-    const offsetM = edges.vertices.getDistanceToSegmentM(line[index], line[first], line[last]);
     if (edges.vertices.hasMark(line[index], VertexMark.ExcludedJunction)) return Infinity;
+    const offsetM = edges.vertices.getDistanceToSegmentM(line[index], line[first], line[last]);
     const fraction = (distancesM[index] - distancesM[first]) / (distancesM[last] - distancesM[first]);
     const chordElevationM = elevationsM[line[first]] * (1 - fraction) + elevationsM[line[last]] * fraction;
     const elevationErrorM = Math.abs(elevationsM[line[index]] - chordElevationM) || 0;

@@ -5,7 +5,7 @@ import type { Network } from '../network/compileNetwork';
 import { encodeCell } from './encodeCell';
 import { partitionNetwork } from './partitionNetwork';
 
-/** The contents of each path file, by name. Cells are stored raw, because inflating them is slow on a phone. */
+/** The contents of each path file, by name. Cells are stored raw: on Hermes, inflating takes five times as long as loading. */
 export function encodePathFiles(
   network: Network,
   onProgress?: (fraction: number) => void,

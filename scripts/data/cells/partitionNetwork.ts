@@ -28,7 +28,7 @@ export function partitionNetwork({ edges, features }: Network): Partition {
     const address = getVertexCell(edges.vertices, vertex);
     let contents = cellsByKey.get(getCellKey(address));
     if (!contents) {
-      contents = { ...address, nodeVertices: [], edges: [], features: [] };
+      contents = { row: address.row, column: address.column, nodeVertices: [], edges: [], features: [] };
       cellsByKey.set(getCellKey(address), contents);
     }
     return contents;
@@ -40,7 +40,9 @@ export function partitionNetwork({ edges, features }: Network): Partition {
     if (degrees[vertex] > 0) nodeIndexByVertex[vertex] = getContents(vertex).nodeVertices.push(vertex) - 1;
   }
   for (let edge = 0; edge < edges.count; edge++) getContents(edges.getStartVertex(edge)).edges.push(edge);
-  for (const feature of features) getContents(feature.vertex).features.push(feature);
+  for (const feature of features) {
+    if (degrees[feature.vertex] > 0) getContents(feature.vertex).features.push(feature);
+  }
 
   const cells = [...cellsByKey.values()];
   for (const cell of cells)

@@ -1,6 +1,6 @@
 type NumericArray = Float64Array | Int32Array | Uint8Array;
 
-const INITIAL_CAPACITY = 1024;
+const MIN_CAPACITY = 1024;
 
 /** A growable typed array. Its contents live outside the JavaScript heap, which a national build would exceed. */
 export class TypedList<Values extends NumericArray> {
@@ -8,21 +8,21 @@ export class TypedList<Values extends NumericArray> {
   values: Values;
   length = 0;
 
-  constructor(private readonly ArrayType: new (length: number) => Values) {
-    this.values = new ArrayType(INITIAL_CAPACITY);
+  constructor(
+    private readonly ArrayType: new (length: number) => Values,
+    initialCapacity = 0,
+  ) {
+    this.values = new ArrayType(initialCapacity);
   }
 
   push(value: number): void {
-    this.set(this.length, value);
+    if (this.length === this.values.length) this.grow(this.length);
+    this.values[this.length++] = value;
   }
 
   /** Extends the list with zeros if `index` is past its end. */
   set(index: number, value: number): void {
-    if (index >= this.values.length) {
-      const grown = new this.ArrayType(index * 2);
-      grown.set(this.toArray());
-      this.values = grown;
-    }
+    if (index >= this.values.length) this.grow(index);
     this.values[index] = value;
     if (index >= this.length) this.length = index + 1;
   }
@@ -30,5 +30,11 @@ export class TypedList<Values extends NumericArray> {
   /** A view of the contents, not a copy. */
   toArray(): Values {
     return this.values.subarray(0, this.length) as Values;
+  }
+
+  private grow(index: number): void {
+    const grown = new this.ArrayType(Math.max(index * 2, MIN_CAPACITY));
+    grown.set(this.toArray());
+    this.values = grown;
   }
 }

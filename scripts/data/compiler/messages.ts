@@ -6,6 +6,11 @@ export interface CompilerInput {
   isSynthetic: boolean;
 }
 
+export interface WorkerTask {
+  target: 'paths' | 'places';
+  input: CompilerInput;
+}
+
 export interface BuildProgress {
   stage: string;
   /** Of the whole build, from 0 to 1. */

@@ -45,7 +45,7 @@ async function saveResponse(
 /** A server can answer an unknown region with a web page and status 200. */
 async function assertFileStructure(fileName: string, filePath: string): Promise<void> {
   if (fileName.endsWith('.zip')) unzipSync(await readFile(filePath), { filter: () => false });
-  else await listBlobs(filePath);
+  else listBlobs(filePath);
 }
 
 async function downloadFile(download: Download, { directory, onProgress }: DownloadOptions): Promise<void> {

@@ -23,12 +23,13 @@ const DIRECTORY_BY_REGION = new Map([
 ]);
 const COUNTY_DIRECTORY = 'europe/united-kingdom/england';
 
-/** Accepts a region as people write it: "UK", "Wales", "North Yorkshire". */
+/** Accepts a region as people write it: "UK", "Wales", "North Yorkshire", "england/derbyshire". */
 export function getRegionDownload(region: string, origins: PublisherOrigins): Download {
   const slug = region
     .trim()
     .toLowerCase()
     .replace(/[\s_]+/g, '-')
+    .replace(/^([a-z-]+\/)+/, '')
     .replace(/^uk$/, 'united-kingdom');
   if (!/^[a-z]+(-[a-z]+)*$/.test(slug)) {
     throw new DataBuildError(

@@ -8,8 +8,8 @@ import type { HazardDetector } from './removeHazards';
 
 /** Promenades and sea walls lie up to this far outside the generalised coastline. */
 const COASTLINE_TOLERANCE_M = 150;
-/** Ground above this is dry land, whatever the coastline says. */
-const MAX_FORESHORE_ELEVATION_M = 2.5;
+/** Sandbanks and salt marsh reach this height. Higher ground is dry land, whatever the coastline says. */
+const MAX_FORESHORE_ELEVATION_M = 5;
 /** These kinds cross the sea only on embankments. */
 const EMBANKED_KINDS = new Set<number>([
   EdgeKind.Cycleway,

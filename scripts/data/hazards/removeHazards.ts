@@ -1,4 +1,4 @@
-import { EdgeList } from '../network/EdgeList';
+import type { EdgeList } from '../network/EdgeList';
 import { EdgeTrait } from '../rules/edgeAttributes';
 
 /** Lists the sequence indexes of the vertices of `edge` that are unsafe to walk through. */
@@ -6,7 +6,7 @@ export type HazardDetector = (edge: number) => number[];
 
 /** Removes the segments on both sides of every unsafe vertex, and marks what is left of those edges. */
 export function removeHazards(edges: EdgeList, detectors: HazardDetector[]): EdgeList {
-  const result = new EdgeList(edges.vertices, edges.sequence);
+  const result = edges.createEmpty();
   for (let edge = 0; edge < edges.count; edge++) {
     const unsafeIndexes: number[] = [];
     for (const detectHazards of detectors) unsafeIndexes.push(...detectHazards(edge));

@@ -6,14 +6,19 @@ import type { VertexList } from './VertexList';
  * that are derived by splitting or filtering share that sequence and copy no geometry.
  */
 export class EdgeList {
-  private readonly firstIndexes = new TypedList(Int32Array);
-  private readonly lastIndexes = new TypedList(Int32Array);
-  private readonly attributes = new TypedList(Int32Array);
+  private readonly firstIndexes: TypedList<Int32Array>;
+  private readonly lastIndexes: TypedList<Int32Array>;
+  private readonly attributes: TypedList<Int32Array>;
 
   constructor(
     readonly vertices: VertexList,
     readonly sequence = new TypedList(Int32Array),
-  ) {}
+    initialCapacity = 0,
+  ) {
+    this.firstIndexes = new TypedList(Int32Array, initialCapacity);
+    this.lastIndexes = new TypedList(Int32Array, initialCapacity);
+    this.attributes = new TypedList(Int32Array, initialCapacity);
+  }
 
   get count(): number {
     return this.attributes.length;
@@ -96,8 +101,13 @@ export class EdgeList {
     this.attributes.values[edge] |= bits;
   }
 
+  /** An empty list over the same vertices. Spare capacity is free, since untouched memory is never committed. */
+  createEmpty(sequence = this.sequence): EdgeList {
+    return new EdgeList(this.vertices, sequence, this.count * 2);
+  }
+
   filter(isRetained: (edge: number) => boolean): EdgeList {
-    const result = new EdgeList(this.vertices, this.sequence);
+    const result = this.createEmpty();
     for (let edge = 0; edge < this.count; edge++) {
       if (isRetained(edge))
         result.add(this.getFirstIndex(edge), this.getLastIndex(edge), this.getAttributes(edge));

@@ -1,4 +1,5 @@
-import { getCumulativeDistancesM, toLatLon } from '@/engine/geo/measure';
+import { getCumulativeDistancesM } from '@/engine/geo/measure';
+import { sampleLine } from '@/engine/geo/sampleLine';
 import type { LatLon, LatLonTuple } from '@/types/geo';
 import type { FeatureKind } from '@/types/graph';
 
@@ -19,10 +20,11 @@ export interface FeaturePoint {
 
 /** One point of `outline` for each 700 m of it. */
 function sampleOutline(outline: LatLonTuple[]): LatLon[] {
-  const intervals = getCumulativeDistancesM(outline).map((distanceM) =>
-    Math.round(distanceM / OUTLINE_SAMPLE_SPACING_M),
+  const sampleCount = Math.round(
+    getCumulativeDistancesM(outline)[outline.length - 1] / OUTLINE_SAMPLE_SPACING_M,
   );
-  return outline.filter((_, index) => index > 0 && intervals[index] > intervals[index - 1]).map(toLatLon);
+  const fractions = Array.from({ length: sampleCount }, (_, index) => (index + 0.5) / sampleCount);
+  return sampleLine(outline, fractions).map(({ position }) => position);
 }
 
 /** Reduces each feature to one point, or to several for a lake, river, wood or park. */

@@ -73,6 +73,8 @@ export class VertexList {
     const endX = this.getEastOffsetM(start, end);
     const endY = this.getNorthOffsetM(start, end);
     const fraction = Math.min(Math.max((x * endX + y * endY) / (endX * endX + endY * endY || 1), 0), 1);
-    return Math.sqrt((x - fraction * endX) ** 2 + (y - fraction * endY) ** 2);
+    const eastM = x - fraction * endX;
+    const northM = y - fraction * endY;
+    return Math.sqrt(eastM * eastM + northM * northM);
   }
 }

@@ -34,7 +34,7 @@ export class WayCollector implements OsmHandler {
 
   handleWay(way: OsmWay): void {
     const attributes = classifyWay(way.tags, {
-      lengthM: getCumulativeDistancesM(way.points)[way.points.length - 1],
+      getLengthM: () => getCumulativeDistancesM(way.points)[way.points.length - 1],
       isInScotland: isInScotland(toLatLon(way.points[way.points.length >> 1])),
     });
     if (attributes === null) {

@@ -10,7 +10,8 @@ import type { FeaturePoint } from './FeatureCollector';
 import { VertexMark, type VertexList } from './VertexList';
 import type { WaterwayIndex } from './WaterwayIndex';
 
-export interface AttachedFeature extends FeaturePoint {
+export interface AttachedFeature {
+  point: FeaturePoint;
   vertex: number;
 }
 
@@ -75,20 +76,29 @@ export function attachFeatures(
   const grid = indexGroundVertices(edges);
   const degrees = countDegrees(edges);
 
-  return points.flatMap((point) => {
+  /** Returns -1 if no vertex qualifies. */
+  function findNearestVertex(point: FeaturePoint, isEligible: (vertex: number) => boolean): number {
     const { maxOffsetM, splitPenaltyM } = RULE_BY_KIND[point.kind];
-    const candidates: { vertex: number; costM: number }[] = [];
+    const nearest = { vertex: -1, costM: Infinity };
     grid.forEachCandidate(point.latUnits, point.lonUnits, maxOffsetM, (vertex) => {
       const offsetM = vertices.getDistanceToPointM(vertex, point.latUnits, point.lonUnits);
-      if (offsetM > maxOffsetM) return;
+      if (offsetM > maxOffsetM || offsetM >= nearest.costM) return;
       const isNode = degrees[vertex] > 0 || vertices.hasMark(vertex, VertexMark.Pinned);
-      candidates.push({ vertex, costM: isNode ? offsetM : offsetM + splitPenaltyM });
+      const costM = isNode ? offsetM : offsetM + splitPenaltyM;
+      if (costM >= nearest.costM || !isEligible(vertex)) return;
+      nearest.vertex = vertex;
+      nearest.costM = costM;
     });
-    const nearest = candidates
-      .sort((first, second) => first.costM - second.costM)
-      .find(({ vertex }) => !isAcrossWater(point, vertex, vertices, waterways));
-    if (!nearest) return [];
-    vertices.addMark(nearest.vertex, VertexMark.Pinned);
-    return { ...point, vertex: nearest.vertex };
+    return nearest.vertex;
+  }
+
+  return points.flatMap((point) => {
+    const isOnSameBank = (vertex: number): boolean => !isAcrossWater(point, vertex, vertices, waterways);
+    // The water test is slow and rarely fails, so it is first applied to the nearest vertex alone.
+    let vertex = findNearestVertex(point, () => true);
+    if (vertex >= 0 && !isOnSameBank(vertex)) vertex = findNearestVertex(point, isOnSameBank);
+    if (vertex < 0) return [];
+    vertices.addMark(vertex, VertexMark.Pinned);
+    return { point, vertex };
   });
 }

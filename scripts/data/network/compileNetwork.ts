@@ -14,11 +14,10 @@ import { sampleElevations } from '../terrain/sampleElevations';
 import { smoothElevations } from '../terrain/smoothElevations';
 import { attachFeatures, type AttachedFeature } from './attachFeatures';
 import type { EdgeList } from './EdgeList';
-import type { FeaturePoint } from './FeatureCollector';
-import type { LandCoverCollector } from './LandCoverCollector';
 import { markShortLinks } from './markShortLinks';
 import { markEdgesInside, markFords, markSettlementRoads } from './markSurroundings';
 import { mergeEdges } from './mergeEdges';
+import type { OsmLayers } from './readOsmLayers';
 import { reclassifyPavements } from './reclassifyPavements';
 import { removeDeadEnds } from './removeDeadEnds';
 import { removeDuplicateEdges } from './removeDuplicateEdges';
@@ -29,10 +28,7 @@ import type { WaterwayIndex } from './WaterwayIndex';
 
 const COASTAL_DISTANCE_M = 200;
 
-export interface NetworkSources {
-  ways: EdgeList;
-  featurePoints: FeaturePoint[];
-  landCover: LandCoverCollector;
+export interface NetworkSources extends OsmLayers {
   terrain: Terrain;
   /** Empty for data that is not of a real place, which then has no sea. */
   landPolygons: LatLonTuple[][][];

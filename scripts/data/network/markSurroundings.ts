@@ -23,8 +23,10 @@ function isSampleInside(edges: EdgeList, edge: number, fraction: number, mask: A
   );
 }
 
-/** Whether at least two of three evenly spread samples are in `mask`. */
+/** Whether at least two of three evenly spread samples are in `mask`. One sample serves for a short edge. */
 export function isMostlyInside(edges: EdgeList, edge: number, mask: AreaMask): boolean {
+  const isShort = edges.getLastIndex(edge) - edges.getFirstIndex(edge) <= 2;
+  if (isShort) return isSampleInside(edges, edge, 1 / 2, mask);
   const isFirstInside = isSampleInside(edges, edge, 1 / 6, mask);
   return isFirstInside === isSampleInside(edges, edge, 5 / 6, mask)
     ? isFirstInside

@@ -1,5 +1,6 @@
+import { TypedList } from '../collections/TypedList';
 import { countDegrees } from './Adjacency';
-import { EdgeList } from './EdgeList';
+import type { EdgeList } from './EdgeList';
 import { VertexMark } from './VertexList';
 
 /** Returns the edge that continues `edge` through `vertex`, or -1 if the chain ends there. */
@@ -22,7 +23,7 @@ function createContinuationFinder(edges: EdgeList): ContinuationFinder {
 
 /** Joins chains of edges that have equal attributes and meet at unpinned vertices of degree two. */
 export function mergeEdges(edges: EdgeList): EdgeList {
-  const result = new EdgeList(edges.vertices);
+  const result = edges.createEmpty(new TypedList(Int32Array, edges.sequence.length + edges.count));
   const findContinuation = createContinuationFinder(edges);
   const isMerged = new Uint8Array(edges.count);
 

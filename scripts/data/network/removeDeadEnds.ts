@@ -9,7 +9,8 @@ import { VertexMark } from './VertexList';
 const MAX_STUB_LENGTH_M = 50;
 /** A longer service road may be the only way near a farm or campsite where a walk starts. */
 const MAX_SERVICE_ROAD_LENGTH_M = 250;
-const MAX_HAZARD_APPROACH_LENGTH_M = 1000;
+/** A longer approach, such as the path into Gordale Scar, is a walk in itself. */
+const MAX_HAZARD_APPROACH_LENGTH_M = 500;
 
 function getMaxRemovableLengthM(attributes: number): number {
   if (attributes & EdgeTrait.HazardApproach) return MAX_HAZARD_APPROACH_LENGTH_M;

@@ -1,4 +1,5 @@
-import { EdgeList } from './EdgeList';
+import type { EdgeList } from './EdgeList';
+import { MAX_SEGMENT_LENGTH_M } from './WayCollector';
 
 /** Gives starts and turning points a node nearby. A cut falls on a vertex, so an edge may be one segment longer. */
 const TARGET_EDGE_LENGTH_M = 400;
@@ -6,7 +7,7 @@ const TARGET_EDGE_LENGTH_M = 400;
 const MIN_LOOP_PIECE_COUNT = 3;
 
 export function splitAtVertices(edges: EdgeList, isSplitVertex: (vertex: number) => boolean): EdgeList {
-  const result = new EdgeList(edges.vertices, edges.sequence);
+  const result = edges.createEmpty();
   for (let edge = 0; edge < edges.count; edge++) {
     const lastIndex = edges.getLastIndex(edge);
     for (let start = edges.getFirstIndex(edge), index = start + 1; index <= lastIndex; index++) {
@@ -24,13 +25,21 @@ export function splitAtJunctions(ways: EdgeList): EdgeList {
   return splitAtVertices(ways, (vertex) => useCounts[vertex] > 1);
 }
 
+function getPieceCount(lengthM: number, isLoop: boolean): number {
+  const isTooLong = lengthM > TARGET_EDGE_LENGTH_M + MAX_SEGMENT_LENGTH_M;
+  return Math.max(
+    isTooLong ? Math.ceil(lengthM / TARGET_EDGE_LENGTH_M) : 1,
+    isLoop ? MIN_LOOP_PIECE_COUNT : 1,
+  );
+}
+
 /** Cuts long edges and self-loops into pieces of about equal length. */
 export function splitLongEdges(edges: EdgeList): EdgeList {
-  const result = new EdgeList(edges.vertices, edges.sequence);
+  const result = edges.createEmpty();
   for (let edge = 0; edge < edges.count; edge++) {
     const lengthM = edges.getLengthM(edge);
     const isLoop = edges.getStartVertex(edge) === edges.getEndVertex(edge);
-    const pieceCount = Math.max(Math.ceil(lengthM / TARGET_EDGE_LENGTH_M), isLoop ? MIN_LOOP_PIECE_COUNT : 1);
+    const pieceCount = getPieceCount(lengthM, isLoop);
     const lastIndex = edges.getLastIndex(edge);
     let distanceM = 0;
     for (let piece = 1, start = edges.getFirstIndex(edge), index = start + 1; index <= lastIndex; index++) {

@@ -13,8 +13,9 @@ const SIDEWALK_PATTERN = /^(yes|both|left|right|separate)$/;
 /** A longer tunnel on a main road is a traffic tunnel, not a passage under a railway. */
 const MAX_MAIN_ROAD_TUNNEL_M = 150;
 
-export interface WayContext {
-  lengthM: number;
+interface WayContext {
+  /** Lazy, because only fords and tunnels need it. */
+  getLengthM(): number;
   isInScotland: boolean;
 }
 
@@ -23,8 +24,8 @@ function hasSidewalk(tags: OsmTags): boolean {
   return values.some((value) => value !== undefined && SIDEWALK_PATTERN.test(value));
 }
 
-function isTrafficTunnel(tags: OsmTags, kind: number, lengthM: number): boolean {
-  return isMainRoad(kind) && isTunnel(tags) && lengthM > MAX_MAIN_ROAD_TUNNEL_M && !hasSidewalk(tags);
+function isTrafficTunnel(tags: OsmTags, kind: number, getLengthM: () => number): boolean {
+  return isMainRoad(kind) && isTunnel(tags) && getLengthM() > MAX_MAIN_ROAD_TUNNEL_M && !hasSidewalk(tags);
 }
 
 function getAlignmentTrait(tags: OsmTags, kind: number): number {
@@ -38,12 +39,12 @@ function getAlignmentTrait(tags: OsmTags, kind: number): number {
 }
 
 /** Returns the packed attributes of a walkable way, or null for a way that must stay out of the network. */
-export function classifyWay(tags: OsmTags, { lengthM, isInScotland }: WayContext): number | null {
+export function classifyWay(tags: OsmTags, { getLengthM, isInScotland }: WayContext): number | null {
   const kind = getWayKind(tags);
   if (kind === null) return null;
   const access = getWayAccess(tags, kind, isInScotland);
   if (access === null) return null;
-  if (isTaggedScramble(tags) || isTaggedTidal(tags, lengthM) || isTrafficTunnel(tags, kind, lengthM))
+  if (isTaggedScramble(tags) || isTaggedTidal(tags, getLengthM) || isTrafficTunnel(tags, kind, getLengthM))
     return null;
 
   let attributes = packAttributes(kind, access) | getAlignmentTrait(tags, kind);

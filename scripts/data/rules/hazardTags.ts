@@ -34,9 +34,9 @@ export function isTaggedScramble(tags: OsmTags): boolean {
   return tags.highway === 'path' && SCRAMBLE_NAME_PATTERN.test(tags.name ?? '');
 }
 
-export function isTaggedTidal(tags: OsmTags, lengthM: number): boolean {
+export function isTaggedTidal(tags: OsmTags, getLengthM: () => number): boolean {
   if (isSet(tags.tidal) || tags.ford === 'tidal' || tags.hazard === 'tide') return true;
-  if (isFord(tags) && lengthM > MAX_FORD_LENGTH_M) return true;
+  if (isFord(tags) && getLengthM() > MAX_FORD_LENGTH_M) return true;
   // A street's name is an address ("Tidal Basin Road"), but a path's is often a warning.
   const name = tags.highway === 'residential' ? undefined : tags.name;
   return [name, tags.designation, tags.hazard].some(

@@ -24,9 +24,9 @@ interface FileIndex {
   relations: Map<number, RawRelation>;
 }
 
-async function listDataBlobs(filePath: string): Promise<BlobLocation[]> {
+function listDataBlobs(filePath: string): BlobLocation[] {
   try {
-    return (await listBlobs(filePath)).filter((blob) => blob.type === 'OSMData');
+    return listBlobs(filePath).filter((blob) => blob.type === 'OSMData');
   } catch (cause) {
     throw createCorruptSourceError(filePath, cause);
   }
@@ -43,8 +43,12 @@ async function readPrimitiveBlock(blob: BlobLocation): Promise<PrimitiveBlock> {
 function createPassRunner(onProgress?: (fraction: number) => void): PassRunner {
   let completedPassCount = 0;
   return async (blobs, visitBlock) => {
-    for (const [index, blob] of blobs.entries()) {
-      visitBlock(await readPrimitiveBlock(blob), blob);
+    let pendingBlock = blobs.length > 0 ? readPrimitiveBlock(blobs[0]) : null;
+    for (let index = 0; pendingBlock; index++) {
+      const block = await pendingBlock;
+      // The next blob inflates on the thread pool while this one is visited.
+      pendingBlock = index + 1 < blobs.length ? readPrimitiveBlock(blobs[index + 1]) : null;
+      visitBlock(block, blobs[index]);
       onProgress?.((completedPassCount + (index + 1) / blobs.length) / PASS_COUNT);
     }
     completedPassCount++;
@@ -56,7 +60,7 @@ async function indexFiles(
   handlers: OsmHandler[],
   runPass: PassRunner,
 ): Promise<FileIndex> {
-  const blobs = (await Promise.all(filePaths.map(listDataBlobs))).flat();
+  const blobs = filePaths.flatMap(listDataBlobs);
   const index: FileIndex = { nodeBlobs: [], wayBlobs: [], relations: new Map() };
   await runPass(blobs, (block, blob) => {
     if (block.nodeGroups.length > 0) index.nodeBlobs.push(blob);

@@ -14,7 +14,7 @@ export interface OsmHeader {
 
 export async function readOsmHeader(filePath: string): Promise<OsmHeader> {
   try {
-    const [headerBlob] = await listBlobs(filePath);
+    const [headerBlob] = listBlobs(filePath);
     return new PbfReader(await readBlob(headerBlob)).readFields(
       (field, header, reader) => {
         if (field === HeaderField.WritingProgram) header.writingProgram = reader.readString();

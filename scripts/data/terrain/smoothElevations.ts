@@ -5,7 +5,14 @@ import { EdgeTrait } from '../rules/edgeAttributes';
 /** Longer than most cuttings and embankments, which the terrain grid does not resolve. */
 const LEVEL_WINDOW_M = 800;
 const LEVEL_PASS_COUNT = 2;
+/** A larger interquartile range within the window is a real hill, which must keep its climb. */
+const MAX_LEVEL_SPREAD_M = 25;
 const MAX_STRUCTURE_LENGTH_M = 5000;
+
+interface WeightedSample {
+  value: number;
+  weight: number;
+}
 
 /** Sets the interior vertices of `edge` to a constant gradient between its ends. */
 function interpolateEdge(edges: EdgeList, edge: number, elevationsM: Float32Array): void {
@@ -32,18 +39,17 @@ function smoothEdge(edges: EdgeList, edge: number, elevationsM: Float32Array): v
   }
 }
 
-function getWeightedMedian(samples: { value: number; weight: number }[]): number {
-  samples.sort((first, second) => first.value - second.value);
-  let remainingWeight = samples.reduce((sum, sample) => sum + sample.weight, 0) / 2;
+function getWeightedQuantile(sortedSamples: WeightedSample[], quantile: number): number {
+  let remainingWeight = sortedSamples.reduce((sum, sample) => sum + sample.weight, 0) * quantile;
   let index = 0;
-  while (remainingWeight > samples[index].weight) remainingWeight -= samples[index++].weight;
-  return samples[index].value;
+  while (remainingWeight > sortedSamples[index].weight) remainingWeight -= sortedSamples[index++].weight;
+  return sortedSamples[index].value;
 }
 
 /** A median filter along the line removes the hillsides that it cuts through, and keeps a steady incline. */
 function filterLevelNodes(edges: EdgeList, levelEdges: Adjacency, elevationsM: Float32Array): void {
   // A node stands for the length of line beside it, except where that is above or below the ground.
-  const samples = new Map<number, { value: number; weight: number }>();
+  const samples = new Map<number, WeightedSample>();
   for (let vertex = 0; vertex < elevationsM.length; vertex++) {
     if (!levelEdges.hasEdges(vertex) || Number.isNaN(elevationsM[vertex])) continue;
     const groundEdges = levelEdges
@@ -54,7 +60,11 @@ function filterLevelNodes(edges: EdgeList, levelEdges: Adjacency, elevationsM: F
   }
   for (const vertex of samples.keys()) {
     const neighbours = [...levelEdges.findShortestPaths(vertex, LEVEL_WINDOW_M).keys()];
-    elevationsM[vertex] = getWeightedMedian(neighbours.flatMap((neighbour) => samples.get(neighbour) ?? []));
+    const windowSamples = neighbours
+      .flatMap((neighbour) => samples.get(neighbour) ?? [])
+      .sort((first, second) => first.value - second.value);
+    const spreadM = getWeightedQuantile(windowSamples, 0.75) - getWeightedQuantile(windowSamples, 0.25);
+    if (spreadM <= MAX_LEVEL_SPREAD_M) elevationsM[vertex] = getWeightedQuantile(windowSamples, 0.5);
   }
 }
 

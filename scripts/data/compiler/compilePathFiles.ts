@@ -1,0 +1,33 @@
+import { encodePathFiles } from '../cells/encodePathFiles';
+import { DataBuildError } from '../DataBuildError';
+import { compileNetwork } from '../network/compileNetwork';
+import { readOsmLayers } from '../network/readOsmLayers';
+import { readCoastline } from '../sources/readCoastline';
+import { NO_TERRAIN, readTerrain } from '../sources/readTerrain';
+import type { BundleFiles, CompilerInput, ProgressListener } from './messages';
+
+/** Each stage's label, and the range of the whole build's progress that it covers. */
+const STAGES = {
+  osm: { label: 'Reading OpenStreetMap', start: 0, end: 0.3 },
+  network: { label: 'Compiling paths', start: 0.3, end: 0.85 },
+  cells: { label: 'Encoding cells', start: 0.85, end: 1 },
+};
+
+export async function compilePathFiles(
+  { sourceFiles, isSynthetic }: CompilerInput,
+  onProgress: ProgressListener,
+): Promise<BundleFiles> {
+  function startStage(name: keyof typeof STAGES): (stageFraction: number) => void {
+    const { label, start, end } = STAGES[name];
+    onProgress({ stage: label, fraction: start });
+    return (stageFraction) => onProgress({ stage: label, fraction: start + (end - start) * stageFraction });
+  }
+
+  const terrain = sourceFiles.terrain ? readTerrain(sourceFiles.terrain) : NO_TERRAIN;
+  const landPolygons = isSynthetic ? [] : readCoastline(['GBR']);
+  const layers = await readOsmLayers(sourceFiles.osm, startStage('osm'));
+  const network = compileNetwork({ ...layers, terrain, landPolygons }, startStage('network'));
+  if (network.edges.count === 0)
+    throw new DataBuildError(`No walkable UK ways in ${sourceFiles.osm.join(', ')}.`);
+  return encodePathFiles(network, startStage('cells'));
+}
