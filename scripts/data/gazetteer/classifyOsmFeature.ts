@@ -2,7 +2,7 @@ import type { StoredKind } from '@/engine/places/placeKinds';
 
 import type { OsmTags } from '../sources/osmTypes';
 
-export type OsmPlaceClass = StoredKind | 'locality';
+type OsmPlaceClass = StoredKind | 'locality';
 
 /** The first rule that matches wins. */
 const TAG_RULES: [placeClass: OsmPlaceClass, key: string, values: string[]][] = [

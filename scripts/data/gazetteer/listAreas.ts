@@ -9,7 +9,7 @@ import { AREA_NAMES } from './reference/counties';
 import { REGIONS } from './reference/regions';
 import { hasName, type SourcePlace } from './sourcePlace';
 
-export interface NamedArea {
+interface NamedArea {
   key: string;
   area: Area;
   /** Where a walk in the area starts; null if the name already belongs to a town in it. */

@@ -7,7 +7,7 @@ import { matchName, type NameMatches } from './matchName';
 import { countWordsBeforeSeparator } from './nameKeys';
 import { isObscure } from './namesakeRules';
 import type { Gazetteer, PlaceRecord } from './openGazetteer';
-import { BASE_PROMINENCE, isSettlement, isTownOrCity, isVenue, SETTLEMENT_KINDS } from './placeKinds';
+import { isSettlement, isTownOrCity, isVenue, SETTLEMENT_KINDS } from './placeKinds';
 import { type Candidate, getDistancePenalty } from './rankCandidates';
 import { CONNECTORS, type Relation, splitLeadingPhrase } from './vocabulary';
 
@@ -29,18 +29,24 @@ function isInArea(record: PlaceRecord, area: Area): boolean {
   );
 }
 
+/** The few candidates outside an area that are a class above every candidate inside it. */
+function selectBorderRivals(candidates: Candidate[], insideArea: Candidate[]): Candidate[] {
+  if (insideArea.some(({ place }) => isTownOrCity(place.kind))) return [];
+  const hasPlaceInside = !insideArea.every(isObscure);
+  return candidates
+    .filter((candidate) => (hasPlaceInside ? isTownOrCity(candidate.place.kind) : !isObscure(candidate)))
+    .sort((first, second) => second.prominence - first.prominence)
+    .slice(0, MAX_BORDER_CANDIDATES);
+}
+
 /** People put a border village in the county next door: Ilam is in Staffordshire, with a Derbyshire address. */
 async function filterByAreaBorder(
   gazetteer: Gazetteer,
   candidates: Candidate[],
   area: Area,
 ): Promise<Candidate[]> {
-  const bestKnown = candidates
-    .filter((candidate) => candidate.prominence >= BASE_PROMINENCE.hill)
-    .sort((first, second) => second.prominence - first.prominence)
-    .slice(0, MAX_BORDER_CANDIDATES);
   const borderCandidates: Candidate[] = [];
-  for (const candidate of bestKnown) {
+  for (const candidate of candidates) {
     const neighbours = await findNearestRecords(gazetteer, {
       position: candidate.place,
       kinds: SETTLEMENT_KINDS,
@@ -97,13 +103,9 @@ async function filterByQualifier(
   if (!area || nearAnchors.length > 0) return nearAnchors;
 
   const insideArea = candidates.filter((candidate) => isInArea(candidate, area));
-  const maxInsideProminence = Math.max(0, ...insideArea.map(({ prominence }) => prominence));
-  const hasPlaceInside = !insideArea.every(isObscure);
-  const outsideRivals = candidates.filter(
-    ({ place, prominence }) =>
-      prominence > maxInsideProminence && (!hasPlaceInside || isTownOrCity(place.kind)),
+  return insideArea.concat(
+    await filterByAreaBorder(gazetteer, selectBorderRivals(candidates, insideArea), area),
   );
-  return insideArea.concat(await filterByAreaBorder(gazetteer, outsideRivals, area));
 }
 
 /**

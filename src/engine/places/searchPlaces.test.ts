@@ -94,7 +94,7 @@ describe('qualifiers', () => {
     expect(await resolveText('Edale, Cornwall')).toBe('not_found');
   });
 
-  it.each(['Castleton via Mam Tor', 'Castleton, Hope', 'Bakewell pub'])(
+  it.each(['Castleton via Mam Tor', 'Castleton, Hope', 'Bakewell pub', 'Edale with Kerry'])(
     'does not read "%s" as one place',
     async (text) => {
       expect(await resolveText(text)).toBe('not_found');

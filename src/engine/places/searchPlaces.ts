@@ -9,6 +9,8 @@ import type { EditCounts } from './searchName';
 import { searchPhrase } from './searchPhrase';
 import { searchPosition } from './searchPosition';
 import { listResultPlaces, NOT_FOUND, OUTSIDE_UK, toSingleResult } from './searchResults';
+import { isOrdinaryEnglish } from './spelling';
+import { CONNECTORS, splitTrailingPhrase } from './vocabulary';
 
 /** Longer than any label. */
 const MAX_TEXT_LENGTH = 200;
@@ -40,8 +42,15 @@ async function searchTrailingPosition(
     maxCount: 1,
   });
   if (carPark && toNameKey(carPark.label) === toNameKey(text)) return toSingleResult(carPark);
-  // The words before the position are ignored, so they must be known to be part of the place.
+  // This ignores the words before the position, which is unsafe when they may not be an address.
   return query.exactOnly ? NOT_FOUND : result;
+}
+
+/** False for the start of a sentence that ends in a first name, such as "Edale with" before "Kerry". */
+async function mayBePlaceName(gazetteer: Gazetteer, words: string[]): Promise<boolean> {
+  const nameWords = splitTrailingPhrase(words, CONNECTORS)?.remainingWords ?? words;
+  if (await gazetteer.names.get(joinNameKey(nameWords))) return true;
+  return !(await isOrdinaryEnglish(gazetteer, nameWords.slice(-1)));
 }
 
 /** Recognises "Annecy, France" and "Sulby Isle of Man", whether or not the town is in the gazetteer. */
@@ -49,7 +58,7 @@ async function searchForeignQualifier(gazetteer: Gazetteer, words: string[]): Pr
   // Longest first, so that "Northern Ireland" is seen before "Ireland".
   for (let count = Math.min(MAX_FOREIGN_AREA_WORDS, words.length - 1); count > 0; count--) {
     const entry = await gazetteer.names.get(joinNameKey(words.slice(-count)));
-    if (entry?.isForeignArea) return OUTSIDE_UK;
+    if (entry?.isForeignArea && (await mayBePlaceName(gazetteer, words.slice(0, -count)))) return OUTSIDE_UK;
     if (entry?.area || entry?.rows) return NOT_FOUND;
   }
   return NOT_FOUND;

@@ -13,7 +13,7 @@ const HOMOPHONE_ENDINGS = ['borough', 'brough', 'burgh', 'boro'];
 /** Characters typed per edit that justify a correction to any place, and to a hamlet. */
 const LENGTH_PER_EDIT = { anyPlace: 6, hamlet: 5 };
 
-export interface Correction {
+interface Correction {
   key: string;
   /** The less evidence there is for a correction, the better known its place must be. */
   minProminence: number;

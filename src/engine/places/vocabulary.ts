@@ -4,9 +4,9 @@ import { SEPARATOR } from './nameKeys';
 import { SETTLEMENT_KINDS } from './placeKinds';
 
 /** Phrases are written as `splitWords` outputs them. */
-export type PhraseTable<Value> = Map<string, Value>;
+type PhraseTable<Value> = Map<string, Value>;
 
-export interface PhraseSplit<Value> {
+interface PhraseSplit<Value> {
   value: Value;
   remainingWords: string[];
 }

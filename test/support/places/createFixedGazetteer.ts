@@ -65,7 +65,7 @@ const WORLD_CITIES: [name: string, population: number][] = [
   ['Lyon', 522_000],
 ];
 
-const DICTIONARY = ['bishop', 'castle', 'home', 'hope', 'relax', 'rope', 'work'];
+const DICTIONARY = ['bishop', 'castle', 'home', 'hope', 'relax', 'rope', 'with', 'work'];
 
 /** A few dozen real places, chosen for their namesakes and spellings. */
 export function createFixedGazetteer(): BundleReader {

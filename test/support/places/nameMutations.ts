@@ -1,9 +1,9 @@
 /** Rewrites `name`. `salt` is any non-negative integer, and picks the position of a typo. */
 export type NameMutation = (name: string, salt: number) => string;
 
-/** Picks the first of two different lower-case letters. */
+/** Picks the first of two adjacent, different letters. */
 function pickTypoIndex(name: string, salt: number): number {
-  const indexes = Array.from(name.matchAll(/([a-z])(?!\1)(?=[a-z])/g), (match) => match.index);
+  const indexes = Array.from(name.matchAll(/(\p{L})(?!\1)(?=\p{L})/giu), (match) => match.index);
   return indexes[salt % indexes.length];
 }
 
