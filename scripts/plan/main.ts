@@ -10,23 +10,14 @@ import { formatTurn } from './formatTurn';
 import { parseCommandLine, parseJsonLine, USAGE } from './parseInput';
 import { runConversation } from './runConversation';
 
-function reportError(error: unknown): void {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-}
-
-/** An invalid line is reported on stderr, and the remaining lines still run. */
+/** Rejects at the first invalid line, so that output lines never fall out of step with input lines. */
 async function runJsonLines(data: PlannerData): Promise<void> {
   let lineNumber = 0;
   for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
     lineNumber += 1;
     if (line.trim() === '') continue;
-    try {
-      const { fields, ...conversation } = parseJsonLine(line.trim(), lineNumber);
-      console.log(JSON.stringify({ ...fields, turns: await runConversation(data, conversation) }));
-    } catch (error) {
-      reportError(error);
-    }
+    const { fields, ...conversation } = parseJsonLine(line.trim(), lineNumber);
+    console.log(JSON.stringify({ ...fields, turns: await runConversation(data, conversation) }));
   }
 }
 
@@ -42,4 +33,7 @@ async function main(): Promise<void> {
   turns.forEach((turn, index) => console.log(formatTurn(commandLine.messages[index], turn)));
 }
 
-main().catch(reportError);
+main().catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});

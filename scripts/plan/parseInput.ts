@@ -9,7 +9,7 @@ export interface Conversation {
   messages: string[];
 }
 
-export interface CommandLine extends Conversation {
+interface CommandLine extends Conversation {
   bundleDirectory: string | undefined;
   isJsonl: boolean;
   isHelp: boolean;

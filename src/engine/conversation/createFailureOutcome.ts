@@ -1,6 +1,6 @@
 import { BundleDataError } from '@/engine/bundle/BundleDataError';
 import type { Change } from '@/types/changes';
-import type { ConversationState } from '@/types/chat';
+import type { ConversationState, PendingChanges } from '@/types/chat';
 
 import { GeocoderTimeoutError } from './addGeocoderTimeout';
 import { TurnFailure, type TurnOutcome } from './turn';
@@ -23,6 +23,11 @@ function convertToFailure(error: unknown, attempt: Attempt): TurnFailure {
   throw error;
 }
 
+function trimPendingChanges({ question, changes }: PendingChanges): PendingChanges {
+  const wishes = changes.filter((change) => change.type !== 'unknown' && change.type !== 'question');
+  return { question, changes: wishes.slice(-MAX_PENDING_CHANGE_COUNT) };
+}
+
 /** Rethrows any error that is not an expected failure. */
 export function createFailureOutcome(
   error: unknown,
@@ -30,15 +35,11 @@ export function createFailureOutcome(
   attempt: Attempt,
 ): TurnOutcome {
   const { reply, chips, pending } = convertToFailure(error, attempt);
-  const attemptedChanges = 'changes' in attempt ? attempt.changes : (state.pending?.changes ?? []);
-  const changes = (pending?.changes ?? attemptedChanges)
-    .filter((change) => change.type !== 'unknown' && change.type !== 'question')
-    .slice(-MAX_PENDING_CHANGE_COUNT);
+  const outcome = { isFailure: true, reply, chips, stateUpdate: {}, newOptions: [] };
+  // A message that could not be read leaves an open question, and its chips, standing.
+  if ('text' in attempt) return { ...outcome, chips: chips.length > 0 ? chips : state.chipActions };
   return {
-    isFailure: true,
-    reply,
-    chips,
-    stateUpdate: { pending: { question: pending?.question ?? null, changes } },
-    newOptions: [],
+    ...outcome,
+    stateUpdate: { pending: trimPendingChanges(pending ?? { question: null, changes: attempt.changes }) },
   };
 }

@@ -116,6 +116,12 @@ describe('namesakes', () => {
     expect(summariseRequest(turn)).toBe('From Newton, Suffolk, 7 km');
   });
 
+  test('are still asked about after an emoji-only message', async () => {
+    expect(summariseRequest(await runMessages('6 km from Newton', '🤔', 'Suffolk'))).toBe(
+      'From Newton, Suffolk, 6 km',
+    );
+  });
+
   test('that were passed over are offered as chips', async () => {
     const planner = createTestPlanner();
     const [chip] = (await sendMessages(planner, '6 km from Newport')).state.chips;

@@ -98,6 +98,12 @@ describe('a refinement', () => {
     expect(turn.reply).toContain("I've dropped “Via Mam Tor”.");
   });
 
+  test('to a destination keeps a time limit', async () => {
+    expect(summariseRequest(await runMessages('3 hours max from here', 'up Mam Tor'))).toBe(
+      'Up to 3 h, To Mam Tor',
+    );
+  });
+
   test('keeps the selected walk as the selected result', async () => {
     const { state, reply } = await runMessages('8 km from here', 'the second one', 'a bit shorter');
     expect(state.options.map((option) => option.id)).toContain(state.selectedOptionId);

@@ -146,7 +146,7 @@ const STARTS = {
   "Robin Hood's Bay": ['6 km from Robin Hood’s Bay'],
   'Newport, Shropshire': ['from Newport, Shropshire, 6 km'],
   Lake: ['6 km from Lake'],
-  'Edale car park': ['6 km from the nearest car park'],
+  'Edale car park': ['6 km from the nearest car park', '6 km from the closest car park to Hope'],
   'Edale station': ["I'm near the station, 6 km"],
 };
 

@@ -24,7 +24,7 @@ export function isLengthChange(change: Change): change is LengthChange {
   return hasChange([change], 'length', 'size', 'scale', 'adjust', 'clear_bounds');
 }
 
-export function isRemark(change: Change): change is RemarkChange {
+function isRemark(change: Change): change is RemarkChange {
   return hasChange([change], 'question', 'caveat', 'small_talk', 'unknown');
 }
 

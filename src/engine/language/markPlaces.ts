@@ -52,13 +52,13 @@ function insertPlace(message: Message, terms: Term[], span: PlaceSpan | null): T
   ];
 }
 
-/** In "via X and Y", the conjunction introduces another via. */
-function getListCue(term: Term, previous: Term | undefined): PlaceCue | null {
+/** The previous term can change a cue: "via X and Y" has two vias, and "the nearest station to X" no destination. */
+function getCue(term: Term, previous: Term | undefined): PlaceCue | undefined {
   const previousChange = previous?.topic?.requested[0];
   const followsVia = previousChange?.type === 'place' && previousChange.role === 'via';
-  return followsVia && ['and', ',', 'then'].includes(term.text)
-    ? { role: 'via', strength: 'possible' }
-    : null;
+  if (followsVia && ['and', ',', 'then'].includes(term.text)) return { role: 'via', strength: 'possible' };
+  const followsNearest = /^(nearest|closest)/.test(previous?.text ?? '');
+  return followsNearest && term.text === 'to' ? { role: 'area', strength: 'likely' } : term.cue;
 }
 
 /**
@@ -79,7 +79,7 @@ export async function markPlaces(text: string, tokens: Token[], context: PlaceCo
     if (isUnfamiliar(term) && !previous?.isPlace && uncuedWordCount++ < MAX_UNCUED_WORD_COUNT) {
       terms = insertPlace(message, terms, await findUncuedSpan(message, terms, term));
     }
-    const cue = terms.includes(term) && (term.cue ?? getListCue(term, previous));
+    const cue = terms.includes(term) && getCue(term, previous);
     if (cue) terms = insertPlace(message, terms, await findCuedSpan(message, terms, term.endIndex, cue));
   }
   return terms;

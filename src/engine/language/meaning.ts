@@ -12,7 +12,7 @@ export interface PlaceCue {
   strength: 'certain' | 'likely' | 'possible';
 }
 
-export type BoundSide = 'min' | 'max';
+type BoundSide = 'min' | 'max';
 
 /** A phrase has every field that any vocabulary entry gives it; each rule reads the fields it needs. */
 export interface Meaning {

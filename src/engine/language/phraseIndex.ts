@@ -11,7 +11,7 @@ interface Phrase {
 }
 
 /** Maps every vocabulary word to the phrases that begin with it, which may be none. */
-export type PhraseIndex = Map<string, Phrase[]>;
+type PhraseIndex = Map<string, Phrase[]>;
 
 function parseSlot(source: string): Slot {
   const isOptional = source.endsWith('?');

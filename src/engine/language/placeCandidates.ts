@@ -96,27 +96,40 @@ function endsInWish(terms: Term[], label: string): boolean {
   return !last.isFeature || last.isDrawback === true;
 }
 
-/** The weaker the cue and the more ordinary the words, the more notable the matched place must be. */
-export function isConvincingMatch({ terms, article }: Candidate, cue: PlaceCue, match: PlaceMatch): boolean {
-  if (match.kind !== 'foreign' && endsInWish(terms, match.label)) return false;
-  const isMajorSettlement = MAJOR_SETTLEMENT_KINDS.includes(match.kind);
-  const isCertain = cue.strength === 'certain';
-  if (terms.some(isUnfamiliar)) {
-    if (isCertain) return true;
-    if (match.isSpellingCorrected)
-      return isMajorSettlement || match.kind === 'hill' || (terms.length > 1 && cue.strength === 'likely');
+function isConvincingUnfamiliarName(
+  { terms, article }: Candidate,
+  cue: PlaceCue,
+  match: PlaceMatch,
+): boolean {
+  if (cue.strength === 'certain') return true;
+  const isLikely = cue.strength === 'likely';
+  if (match.isSpellingCorrected) {
     return (
-      cue.strength === 'likely' ||
-      terms.length > 1 ||
-      article === 'definite' ||
-      !MINOR_KINDS.includes(match.kind)
+      MAJOR_SETTLEMENT_KINDS.includes(match.kind) || match.kind === 'hill' || (isLikely && terms.length > 1)
     );
   }
-  if (terms.length > 1) return isCertain || !MINOR_KINDS.includes(match.kind);
-  if (article === 'definite') return match.kind === 'pub';
-  if (!isCertain || terms[0].isFeature) return isMajorSettlement;
-  return (
-    match.kind === 'foreign' ||
-    (terms[0].topic || terms[0].cue ? isSettlement(match.kind) : isMajorSettlement)
-  );
+  return isLikely || terms.length > 1 || article === 'definite' || !MINOR_KINDS.includes(match.kind);
+}
+
+/** For a name made only of vocabulary: "Peak Forest", "the Bull", "Beer". */
+function isConvincingVocabularyName(
+  { terms, article }: Candidate,
+  cue: PlaceCue,
+  { kind }: PlaceMatch,
+): boolean {
+  const isCertain = cue.strength === 'certain';
+  if (terms.length > 1) return isCertain || !MINOR_KINDS.includes(kind);
+  if (article === 'definite') return kind === 'pub';
+  if (MAJOR_SETTLEMENT_KINDS.includes(kind)) return true;
+  const [term] = terms;
+  if (!isCertain || term.isFeature) return false;
+  return kind === 'foreign' || (isSettlement(kind) && Boolean(term.topic ?? term.cue));
+}
+
+/** The weaker the cue and the more ordinary the words, the more notable the matched place must be. */
+export function isConvincingMatch(candidate: Candidate, cue: PlaceCue, match: PlaceMatch): boolean {
+  if (match.kind !== 'foreign' && endsInWish(candidate.terms, match.label)) return false;
+  return candidate.terms.some(isUnfamiliar)
+    ? isConvincingUnfamiliarName(candidate, cue, match)
+    : isConvincingVocabularyName(candidate, cue, match);
 }

@@ -95,23 +95,20 @@ export async function findCuedSpan(
   return isRequired ? { ...unknownName, role: cue.role, isRequired } : null;
 }
 
+/** Finds a name that contains the unfamiliar `word`: "Keswick, 8 miles". */
 export async function findUncuedSpan(message: Message, terms: Term[], word: Term): Promise<PlaceSpan | null> {
-  for (
-    let startIndex = Math.max(0, word.startIndex - MAX_LEADING_WORD_COUNT);
-    startIndex < word.endIndex;
-    startIndex += 1
-  ) {
-    const candidates = listCandidates(message.tokens, terms, startIndex).filter((candidate) =>
-      word.match === 'corrected'
-        ? candidate.endIndex === word.endIndex
-        : candidate.endIndex > word.startIndex,
+  const hasOtherPlace = terms.some((term) => term.isPlace || term.text === 'here');
+  // A word that reads as a misspelt keyword is tried only as the last word of a name.
+  const maxEndIndex = word.match === 'corrected' ? word.endIndex : Infinity;
+  const firstStartIndex = Math.max(0, word.startIndex - MAX_LEADING_WORD_COUNT);
+
+  for (let startIndex = firstStartIndex; startIndex < word.endIndex; startIndex += 1) {
+    if (message.tokens[startIndex].type === 'symbol') continue;
+    const candidates = listCandidates(message.tokens, terms, startIndex).filter(
+      ({ endIndex }) => endIndex >= word.endIndex && endIndex <= maxEndIndex,
     );
-    const allowsTypos =
-      startIndex === word.startIndex && !terms.some((term) => term.isPlace || term.text === 'here');
-    const name =
-      message.tokens[startIndex].type === 'symbol'
-        ? null
-        : await findLongestName(message, candidates, NO_CUE, allowsTypos);
+    const allowsTypos = startIndex === word.startIndex && !hasOtherPlace;
+    const name = await findLongestName(message, candidates, NO_CUE, allowsTypos);
     if (name) return { ...name, role: 'area', isRequired: false };
   }
   return null;

@@ -4,7 +4,7 @@ import type { RouteOption, RoutePreference, RouteRequest } from '@/types/route';
 import { joinList } from './sentences';
 
 /** A wish that some or all of the options do not meet. */
-export interface Shortfall {
+interface Shortfall {
   /** The key of its Constraint. */
   key: string;
   sentence: string;

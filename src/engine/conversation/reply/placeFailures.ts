@@ -101,7 +101,7 @@ export function createDistantPlaceFailure(
   request: RouteRequest,
 ): TurnFailure {
   return new TurnFailure(
-    `I don't know of “${change.text}” within walking reach of ${request.startLabel}. The one I know is too far to get there and back.`,
+    `I know of no “${change.text}” within walking reach of ${request.startLabel}, counting the way back.`,
     [`Start from ${change.text}`],
     createPendingCorrection(context, change),
   );

@@ -75,8 +75,10 @@ function completeLength(context: TurnContext, request: RouteRequest): Partial<Ro
   const { state, changes, settings } = context;
   const { destination, via, targetMinutes, targetDistanceKm } = request;
   const hasNewDestination = destination !== null && destination.name !== state.request?.destination?.name;
-  if (hasNewDestination && !changes.some(isLengthChange))
-    return { targetDistanceKm: null, targetMinutes: null, bounds: {} };
+  if (hasNewDestination && !changes.some(isLengthChange)) {
+    const { maxKm, maxMinutes } = request.bounds;
+    return { targetDistanceKm: null, targetMinutes: null, bounds: { maxKm, maxMinutes } };
+  }
   // The activity may have changed the pace since the duration was stated.
   if (targetMinutes !== null)
     return createDurationTarget(targetMinutes, getPaceKmh(settings, request.activity));

@@ -1,9 +1,10 @@
 import type { Change } from '@/types/changes';
 
 import { filterChanges, hasChange, isLengthChange, isStartChange } from '../changeKinds';
-import { getTopicType, type Term } from '../meaning';
+import type { Term } from '../meaning';
 import { readQuantities } from './readQuantities';
 import { readTopics } from './readTopics';
+import { removeIncidentalTerms } from './removeIncidentalTerms';
 
 /** A message states one length: an amount outranks a size ("short"), which outranks a step ("shorter"). */
 function chooseVagueLength(topicChanges: Change[], quantityChanges: Change[]): Change[] {
@@ -19,13 +20,13 @@ function chooseVagueLength(topicChanges: Change[], quantityChanges: Change[]): C
   return size ? [size] : filterChanges(topicChanges, 'scale').slice(-1);
 }
 
-/** "Walk" sets the activity in a full request or on its own, but not in "a shorter walk". */
+/** "Walk" sets the activity beside a start or a length, or on its own, but not in "a shorter walk". */
 function readGenericNouns(terms: Term[], changes: Change[]): Change[] {
-  const isFullRequest = changes.some(isStartChange) || hasChange(changes, 'length');
+  const hasStartOrLength = changes.some(isStartChange) || hasChange(changes, 'length');
   const isOnlyRequest = changes.every(
     (change) => change.type === 'small_talk' && ['greeting', 'help'].includes(change.kind),
   );
-  if (!isFullRequest && !isOnlyRequest) return [];
+  if (!hasStartOrLength && !isOnlyRequest) return [];
   return terms.flatMap((term, index) =>
     term.isGenericNoun && terms[index - 1]?.grammar !== 'definite' ? (term.topic?.requested ?? []) : [],
   );
@@ -65,31 +66,6 @@ function convertSelection(change: Change): Change[] {
   return change.selector === 'hilliest' ? [{ type: 'climb', preference: 'more' }] : [];
 }
 
-/** Removes each "on the way" or "at the end" but the one nearest the pub or café, since the others time other things. */
-function removeUnrelatedTimings(terms: Term[]): Term[] {
-  const timings = terms.filter((term) => getTopicType(term) === 'poi_timing');
-  const stopIndex = terms.findLastIndex((term) => getTopicType(term) === 'poi');
-  const hasOtherSubject = terms.some((term) => term.topic && !term.isModifier && !term.isGenericNoun);
-  const getDistance = (term: Term): number => Math.abs(terms.indexOf(term) - stopIndex);
-  const [nearest] =
-    stopIndex < 0 && hasOtherSubject
-      ? []
-      : [...timings].reverse().sort((first, second) => getDistance(first) - getDistance(second));
-  return terms.filter((term) => term === nearest || !timings.includes(term));
-}
-
-/** "And back" sets the shape only when there is somewhere to come back from, and no other shape is stated. */
-function removeIncidentalReturn(terms: Term[]): Term[] {
-  const hasOtherShape = terms.some((term) => !term.isReturnLeg && getTopicType(term) === 'shape');
-  const hasTurningPoint =
-    terms.some((term) => term.cue?.role === 'destination' || term.cue?.role === 'summit') ||
-    terms.filter((term) => term.isPlace).length > 1;
-  const isLastTerm = terms[terms.length - 1].isReturnLeg;
-  return hasOtherShape || !(hasTurningPoint || isLastTerm)
-    ? terms.filter((term) => !term.isReturnLeg)
-    : terms;
-}
-
 export function readChanges(terms: Term[], hasOptions: boolean): Change[] {
   const quantityChanges = readQuantities(terms);
   const isNewSearch = terms.some((term) =>
@@ -99,10 +75,9 @@ export function readChanges(terms: Term[], hasOptions: boolean): Change[] {
   );
   const asksForWalk = !hasOptions && terms.some((term) => term.isGenericNoun);
   const allowsQuestions = !asksForWalk && !isNewSearch && quantityChanges.length === 0;
-  const topicChanges = readTopics(
-    removeUnrelatedTimings(removeIncidentalReturn(terms)),
-    allowsQuestions,
-  ).flatMap((change) => (isNewSearch ? convertSelection(change) : [change]));
+  const topicChanges = readTopics(removeIncidentalTerms(terms), allowsQuestions).flatMap((change) =>
+    isNewSearch ? convertSelection(change) : [change],
+  );
   // Length comes last, because a duration converts at the pace of the message's activity.
   const changes = [
     ...topicChanges.filter((change) => change.type !== 'size' && change.type !== 'scale'),

@@ -3,8 +3,8 @@ import type { Change } from '@/types/changes';
 import { getTopicType, type Stance, type Term } from '../meaning';
 
 const SCALE_FACTORS = { small: { shorter: 0.85, longer: 1.15 }, large: { shorter: 0.5, longer: 1.6 } };
-/** How many terms may lie between "a bit" or "much" and the word that it grades. */
-const DEGREE_REACH = 3;
+/** The most terms from "a bit" or "much" to the word that it grades. */
+const MAX_DEGREE_DISTANCE = 3;
 
 function isClauseEnd(term: Term): boolean {
   return term.grammar === 'boundary' || term.grammar === 'comma';
@@ -42,24 +42,20 @@ function findTrailingStance(terms: Term[], index: number): Stance | undefined {
   return listStance === 'accepted' ? listStance : undefined;
 }
 
-function applyDegree(change: Change, terms: Term[], index: number): Change {
+/** True if the degree word at `degreeIndex` grades the step at `stepIndex`, unlike "a lot" in "longer, a lot flatter". */
+function isGrading(terms: Term[], degreeIndex: number, stepIndex: number): boolean {
+  if (Math.abs(degreeIndex - stepIndex) > MAX_DEGREE_DISTANCE) return false;
+  const next = terms[degreeIndex + 1];
+  if (degreeIndex > stepIndex && (next?.topic || next?.trailingSign || next?.text === 'of')) return false;
+  const between = terms.slice(Math.min(stepIndex, degreeIndex) + 1, Math.max(stepIndex, degreeIndex));
+  return !between.some((term) => isClauseEnd(term) || isSubject(term) || term.grammar === 'and');
+}
+
+function applyDegree(change: Change, terms: Term[], stepIndex: number): Change {
   if (change.type !== 'scale') return change;
-  const isGrading = (term: Term, termIndex: number): boolean => {
-    if (!term.degree || Math.abs(termIndex - index) > DEGREE_REACH) return false;
-    const between = terms.slice(Math.min(index, termIndex) + 1, Math.max(index, termIndex));
-    const gradesOther =
-      termIndex > index &&
-      terms[termIndex + 1] !== undefined &&
-      (terms[termIndex + 1].topic || terms[termIndex + 1].trailingSign || terms[termIndex + 1].text === 'of');
-    return (
-      !gradesOther &&
-      !between.some((other) => isClauseEnd(other) || isSubject(other) || other.grammar === 'and')
-    );
-  };
-  const degree = terms.find(isGrading)?.degree;
-  return degree
-    ? { type: 'scale', factor: SCALE_FACTORS[degree][change.factor < 1 ? 'shorter' : 'longer'] }
-    : change;
+  const degree = terms.find((term, index) => term.degree && isGrading(terms, index, stepIndex))?.degree;
+  if (!degree) return change;
+  return { type: 'scale', factor: SCALE_FACTORS[degree][change.factor < 1 ? 'shorter' : 'longer'] };
 }
 
 /** True where a stance that has found no topic yet lapses: "we don't drive so a pub is fine". */

@@ -206,11 +206,11 @@ export const STANDALONE_VOCABULARY: VocabularyEntry[] = [
   defineCommand({ type: 'reset' }, 'clear', 'new walk|route', 'forget it', 'plan a? new|another walk'),
   defineCommand(
     { type: 'different' },
-    'another|next|no|nope|nah|meh|boring|retry|refresh',
+    'another|next|meh|boring|retry|refresh',
     'try|show|give|find|got me|us? some|any? another|more|again',
     'any|one more',
     'anymore',
-    'no good|thanks',
+    'no good',
     'not that|this|these|those one|ones?',
     'i dont like it|that|this one?',
     'dont like it|that|this one?',
@@ -218,6 +218,7 @@ export const STANDALONE_VOCABULARY: VocabularyEntry[] = [
   ),
   defineCommand(SHORTER, 'less', 'too much', 'thats too much'),
   defineCommand(LONGER, 'more miles|km|kilometres', 'a bit|little more'),
+  defineCommand({ type: 'small_talk', kind: 'acknowledgement' }, 'no|nope|nah thanks?'),
   defineCommand({ type: 'repeat' }, 'again|more', 'and|same again', 'even|once more'),
   defineSelection(
     0,

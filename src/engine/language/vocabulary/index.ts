@@ -7,11 +7,13 @@ import { LENGTH_VOCABULARY } from './length';
 import { NUMBER_VOCABULARY } from './numbers';
 import { PLACE_VOCABULARY } from './places';
 import { PREFERENCE_VOCABULARY } from './preferences';
+import { STOP_VOCABULARY } from './stops';
 import { WISH_VOCABULARY } from './wishes';
 
 export const VOCABULARY: VocabularyEntry[] = [
   ...PLACE_VOCABULARY,
   ...WISH_VOCABULARY,
+  ...STOP_VOCABULARY,
   ...LENGTH_VOCABULARY,
   ...NUMBER_VOCABULARY,
   ...PREFERENCE_VOCABULARY,

@@ -1,12 +1,9 @@
 import type { Change } from '@/types/changes';
-import type { Activity, ClimbPreference, PoiKind, RouteShape } from '@/types/route';
+import type { Activity, ClimbPreference, RouteShape } from '@/types/route';
 
 import { createFixedTopic, createTopic, definePhrases, type Topic, type VocabularyEntry } from '../meaning';
-import { FINISH_CUE_PATTERN, STOP_CUE_PATTERN } from './places';
 
 const RETURN = 'back|return|returning|returns|home';
-const PUB = 'pub|pubs|inn|boozer|tavern|bar|alehouse|hostelry|gastropub';
-const CAFE = 'cafe|cafes|caff|tearoom|tearooms|teashop|coffeeshop|bakery';
 const ANY_CLIMB: Change = { type: 'climb', preference: 'any' };
 const LESS_CLIMB: Change = { type: 'climb', preference: 'less' };
 const MORE_CLIMB: Change = { type: 'climb', preference: 'more' };
@@ -36,13 +33,6 @@ function createClimbTopic(
     withdrawn: [ANY_CLIMB],
     asked: [{ type: 'question', subject: 'climb' }],
   };
-}
-
-function createPoiTopic(kind: PoiKind): Topic {
-  return createTopic([{ type: 'poi', kind }], {
-    rejected: [{ type: 'remove_poi', kind }],
-    asked: [{ type: 'question', subject: kind }],
-  });
 }
 
 export const WISH_VOCABULARY: VocabularyEntry[] = [
@@ -165,82 +155,5 @@ export const WISH_VOCABULARY: VocabularyEntry[] = [
     'any terrain|gradient',
     'flat or hilly',
     'hilly or flat|not',
-  ),
-
-  definePhrases(
-    { topic: createPoiTopic('pub'), isFeature: true },
-    PUB,
-    `nearest|closest|local|village|country|good|nice|decent|cosy|proper ${PUB}`,
-    'public house',
-    'watering hole',
-    'beer garden',
-  ),
-  definePhrases(
-    { topic: createPoiTopic('pub') },
-    'pint|pints|beer|beers|ale|ales|cider|lager|shandy|wine|bevvy',
-    'swift half',
-    'quick pint|beer|half|drink',
-    'cold one',
-    'sunday roast',
-  ),
-  definePhrases(
-    { topic: createPoiTopic('cafe'), isFeature: true },
-    CAFE,
-    `nearest|closest|local|village|good|nice|decent|cosy|little ${CAFE}`,
-    'tea|coffee room|rooms|shop|shops|house',
-  ),
-  definePhrases(
-    { topic: createPoiTopic('cafe') },
-    'coffee|coffees|tea|cuppa|brew|cake|cakes|scone|scones|latte|cappuccino|brunch|icecream',
-    'ice cream|creams',
-    'cream tea',
-    'quick coffee|brew|cuppa',
-    'flat white',
-    'hot chocolate|drink',
-    'bacon butty|sarnie|roll|sandwich',
-    'fry up',
-  ),
-  definePhrases(
-    {
-      topic: createTopic([{ type: 'poi', kind: null }], {
-        rejected: [{ type: 'remove_poi', kind: null }],
-        asked: [{ type: 'question', subject: 'pub' }],
-      }),
-    },
-    'food|refreshments|refreshment|meal|drink|drinks|eat|bite|snack|grub|restaurant',
-    'somewhere|stop|stopping|place off? for lunch|dinner|breakfast',
-    'with|and|then|have|get|grab lunch|dinner|breakfast',
-    'lunch stop',
-  ),
-  definePhrases(
-    { topic: createTopic([{ type: 'poi', kind: null }]), cue: { role: 'stop', strength: 'likely' } },
-    'lunch|dinner|breakfast at|in',
-  ),
-  definePhrases(
-    { topic: createFixedTopic({ type: 'remove_poi', kind: null }, { type: 'poi', kind: 'pub' }) },
-    'any old? pub will|is do|fine',
-  ),
-  definePhrases(
-    { topic: createFixedTopic({ type: 'remove_poi', kind: null }) },
-    'no|without stops|stop|stopping',
-    `take|leave|cut|miss the ${PUB}|${CAFE} out|off`,
-  ),
-  definePhrases(
-    { topic: createTopic([{ type: 'poi_timing', timing: 'end' }]), isModifier: true },
-    FINISH_CUE_PATTERN,
-    'finish|finishes|finishing|end|ends|ending with?',
-    'afterwards',
-    'at|near|towards the end|finish',
-  ),
-  definePhrases(
-    { topic: createTopic([{ type: 'poi_timing', timing: 'midway' }]), isModifier: true },
-    STOP_CUE_PATTERN,
-    'stop|stopping|break|halfway|midway|partway|enroute|pitstop',
-    'half|mid|part way round|through|along?',
-    'on|along the way round?',
-    'en|on route',
-    'in the middle',
-    'mid walk',
-    'quick|short|long stop|break',
   ),
 ];
