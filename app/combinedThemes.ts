@@ -1,4 +1,4 @@
-import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
+import type { Theme as NavigationTheme } from '@react-navigation/native';
 import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 
 import { DARK_COLORS, LIGHT_COLORS, type ThemeColors } from '@/constants/theme';
@@ -7,9 +7,16 @@ import { DARK_COLORS, LIGHT_COLORS, type ThemeColors } from '@/constants/theme';
 type CombinedTheme = MD3Theme & NavigationTheme;
 
 function combineThemes(baseTheme: MD3Theme, colors: ThemeColors): CombinedTheme {
+  const { fontFamily } = baseTheme.fonts.default;
   return {
     ...baseTheme,
-    fonts: { ...baseTheme.fonts, ...DefaultTheme.fonts },
+    fonts: {
+      ...baseTheme.fonts,
+      regular: { fontFamily, fontWeight: '400' },
+      medium: { fontFamily, fontWeight: '500' },
+      bold: { fontFamily, fontWeight: '600' },
+      heavy: { fontFamily, fontWeight: '700' },
+    },
     colors: {
       ...baseTheme.colors,
       primary: colors.primary,

@@ -49,7 +49,7 @@ describe('figures', () => {
   test('with no terrain data the time is approximate', async () => {
     await renderRouteDetail({ climbM: null, elevation: null });
 
-    expect(screen.getByText('approx. 53 min')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Time (approx.): 53 min')).toBeOnTheScreen();
     expect(screen.getByText(/no height data/)).toBeOnTheScreen();
   });
 

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -26,6 +26,10 @@ export function Dialog({ title, message, icon, tone, onDismiss, children }: Dial
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   useDialogRegistration();
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
   return (
     <Portal>
       <Modal
@@ -33,9 +37,9 @@ export function Dialog({ title, message, icon, tone, onDismiss, children }: Dial
         dismissable={false}
         dismissableBackButton
         onDismiss={onDismiss}
-        contentContainerStyle={styles.fill}
+        contentContainerStyle={styles.surface}
       >
-        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={insets.top} style={styles.fill}>
+        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={insets.top} style={styles.viewport}>
           <ScrollView
             keyboardShouldPersistTaps="handled"
             bounces={false}
@@ -63,7 +67,9 @@ export function Dialog({ title, message, icon, tone, onDismiss, children }: Dial
 }
 
 const useStyles = createStylesHook((colors) => ({
-  fill: { flex: 1 },
+  // On iOS, Paper's modal surface passes `height` to its inner layer, but not `flex`.
+  surface: { height: '100%' },
+  viewport: { flex: 1 },
   scrollContent: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xl },
   dialog: {
     width: '100%',

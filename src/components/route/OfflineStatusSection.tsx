@@ -32,5 +32,5 @@ export function OfflineStatusSection({ routeId, onOpenDownload }: OfflineStatusS
 
 const styles = StyleSheet.create({
   content: { paddingVertical: SPACING.xs },
-  action: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
+  action: { marginHorizontal: SPACING.lg, marginTop: SPACING.xs, marginBottom: SPACING.md },
 });

@@ -31,7 +31,7 @@ export function RouteActionsSection({ route, onDeleted }: RouteActionsSectionPro
         <ListRow
           icon="share-outline"
           title="Share GPX file"
-          description="For a friend, a watch or another app"
+          description="For a watch or another app"
           onPress={shareGpxFile}
         />
         <ListRow icon="trash-outline" tone="error" title="Delete walk" onPress={() => setIsDeleting(true)} />

@@ -11,6 +11,8 @@ import { DeleteRouteDialog } from './DeleteRouteDialog';
 import { RouteRow } from './RouteRow';
 
 const SWIPE_OPEN_WIDTH = 88;
+/** The library's default of 2 turns an unsteady tap into a swipe. */
+const SWIPE_START_DISTANCE = 10;
 
 interface RouteListProps {
   summaries: RouteSummary[];
@@ -21,14 +23,13 @@ interface RouteListProps {
 export function RouteList({ summaries, onOpen }: RouteListProps): ReactElement {
   const styles = useStyles();
   const listRef = useRef<SwipeListView<RouteSummary>>(null);
-  const isSwipingRef = useRef(false);
+  const isEndingSwipeRef = useRef(false);
   const [routeIdToDelete, setRouteIdToDelete] = useState<string | null>(null);
   const routeToDelete = summaries.find((summary) => summary.id === routeIdToDelete);
 
-  // With a mouse or trackpad, the release that ends a swipe also presses the row.
   const openRoute = useCallback(
     (routeId: string) => {
-      if (!isSwipingRef.current) onOpen(routeId);
+      if (!isEndingSwipeRef.current) onOpen(routeId);
     },
     [onOpen],
   );
@@ -38,8 +39,12 @@ export function RouteList({ summaries, onOpen }: RouteListProps): ReactElement {
     listRef.current?.closeAllOpenRows();
   }
 
-  function endSwipe(): void {
-    isSwipingRef.current = false;
+  // With a mouse or trackpad, the release that ends a swipe also presses the row.
+  function ignoreReleasePress(): void {
+    isEndingSwipeRef.current = true;
+    setTimeout(() => {
+      isEndingSwipeRef.current = false;
+    });
   }
 
   return (
@@ -61,12 +66,10 @@ export function RouteList({ summaries, onOpen }: RouteListProps): ReactElement {
         disableRightSwipe
         disableHiddenLayoutCalculation
         closeOnRowPress={false}
-        swipeGestureBegan={() => {
-          isSwipingRef.current = true;
-        }}
+        directionalDistanceChangeThreshold={SWIPE_START_DISTANCE}
+        useNativeDriver={false}
+        swipeGestureEnded={ignoreReleasePress}
         onRowOpen={(routeId) => setRouteIdToDelete(routeId)}
-        onRowDidOpen={endSwipe}
-        onRowDidClose={endSwipe}
         windowSize={7}
         contentContainerStyle={styles.content}
       />

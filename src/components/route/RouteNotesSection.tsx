@@ -15,6 +15,7 @@ const NOTE_ICONS: Record<RouteNote['kind'], IconName> = {
   high_ground: 'triangle-outline',
   repeated_path: 'repeat-outline',
   off_target: 'resize-outline',
+  distant_start: 'flag-outline',
 };
 
 export function RouteNotesSection({ route }: { route: Route }): ReactElement | null {

@@ -8,15 +8,17 @@ import { IconButton } from '@/components/layout/IconButton';
 import { TextFieldDialog } from '@/components/layout/TextFieldDialog';
 import { SPACING } from '@/constants/theme';
 import { SHAPE_LABELS } from '@/engine/format/routeText';
-import { formatDistance, formatHeight } from '@/engine/format/units';
+import { formatDistance, formatDuration, formatHeight } from '@/engine/format/units';
+import { estimateMinutes, getPaceKmh } from '@/engine/routing/estimateMinutes';
 import { MAX_ROUTE_NAME_LENGTH, routeNameSchema } from '@/engine/savedRoutes/routeName';
 import { useSettings, useStoreState } from '@/hooks/useAppContext';
-import { useEstimatedTime } from '@/hooks/useEstimatedTime';
 import type { Route } from '@/types/route';
 
 export function RouteOverview({ route }: { route: Route }): ReactElement {
-  const { units } = useSettings();
-  const estimatedTime = useEstimatedTime(route);
+  const settings = useSettings();
+  const { units } = settings;
+  // `route.estMinutes` reflects the pace when the route was planned, which may have changed.
+  const minutes = estimateMinutes(route.distanceKm, route.climbM, getPaceKmh(settings, route.activity));
   const renameRoute = useStoreState('routes', (state) => state.renameRoute);
   const [isRenaming, setIsRenaming] = useState(false);
 
@@ -43,7 +45,7 @@ export function RouteOverview({ route }: { route: Route }): ReactElement {
           figures={[
             { label: 'Distance', value: formatDistance(route.distanceKm, units) },
             { label: 'Climb', value: route.climbM === null ? 'Unknown' : formatHeight(route.climbM, units) },
-            { label: 'Est. time', value: estimatedTime },
+            { label: route.climbM === null ? 'Time (approx.)' : 'Est. time', value: formatDuration(minutes) },
           ]}
         />
       </Card>

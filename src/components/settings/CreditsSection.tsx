@@ -7,7 +7,7 @@ import { useServices } from '@/hooks/useAppContext';
 
 export function CreditsSection(): ReactElement {
   const { bundle, tileSource } = useServices();
-  const credits = [{ title: 'Map', text: tileSource.attribution }, ...bundle.manifest.credits];
+  const credits = [{ title: 'Map images', text: tileSource.attribution }, ...bundle.manifest.credits];
   return (
     <Section title="Licences and credits">
       <SectionBody>
