@@ -53,9 +53,9 @@ export const VIEWPOINTS = [
 ];
 
 export const NAMED_WOODS = [
-  { name: 'Foxglove Wood', x: -1900, y: 1050, radiusM: 430 },
-  { name: 'Charcoal Wood', x: 1500, y: -1300, radiusM: 560 },
-  { name: 'Dormouse Wood', x: -6200, y: -1150, radiusM: 520 },
+  { name: 'Foxglove Wood', x: -1900, y: 1050, radiusM: 900 },
+  { name: 'Charcoal Wood', x: 1500, y: -1300, radiusM: 800 },
+  { name: 'Dormouse Wood', x: -6200, y: -1150, radiusM: 800 },
   { name: 'Wendle Forest', x: 7800, y: -3000, radiusM: 950 },
 ];
 
