@@ -46,15 +46,20 @@ export interface OfflinePack {
 export type PackVerification =
   { status: 'none' } | { status: 'intact' } | { status: 'incomplete'; missingTileCount: number };
 
+export interface FileEntry {
+  path: string;
+  bytes: number;
+}
+
 /** Paths are relative to the app's document directory, whose absolute path changes between releases. */
 export interface FileStore {
   readFile(path: string): Promise<Uint8Array>;
   /** Creates parent directories. Not atomic: an interrupted write can leave a partial file. */
   writeFile(path: string, bytes: Uint8Array): Promise<void>;
-  /** Creates parent directories and replaces `destinationPath`. */
+  /** Replaces `destinationPath`, whose directory must exist. */
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Recursive; each `path` includes `directory`. Empty when the directory does not exist. */
-  listFiles(directory: string): Promise<{ path: string; bytes: number }[]>;
+  listFiles(directory: string): Promise<FileEntry[]>;
   /** Names of the direct children of `directory`. Empty when the directory does not exist. */
   listChildNames(directory: string): Promise<string[]>;
   /** Deletes a file or a directory tree; a missing path is not an error. */

@@ -1,58 +1,47 @@
 import { Directory, File, Paths } from 'expo-file-system';
+// `Directory` lists and deletes synchronously and parses a URL per entry, which blocks for seconds on a large pack.
+import { deleteAsync, getInfoAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 
-import { createTimeSlicer } from '@/engine/scheduling/createTimeSlicer';
-import type { FileStore } from '@/types/offline';
+import type { FileEntry, FileStore } from '@/types/offline';
 
+/** Ends with a slash. */
 const documentUri = Paths.document.uri;
 
-function listEntries(directoryPath: string): (Directory | File)[] {
-  const directory = new Directory(documentUri, directoryPath);
-  return directory.exists ? directory.list() : [];
+function getUri(path: string): string {
+  return documentUri + encodeURI(path);
+}
+
+async function listFiles(path: string): Promise<FileEntry[]> {
+  const uri = getUri(path);
+  const info = await getInfoAsync(uri);
+  if (!info.exists) return [];
+  if (!info.isDirectory) return [{ path, bytes: info.size }];
+  const childNames = await readDirectoryAsync(uri);
+  return (await Promise.all(childNames.map((name) => listFiles(`${path}/${name}`)))).flat();
 }
 
 export const deviceFiles: FileStore = {
-  readFile: async (path) => new File(documentUri, path).bytes(),
+  listFiles,
+  readFile: async (path) => new File(getUri(path)).bytes(),
+  deletePath: (path) => deleteAsync(getUri(path), { idempotent: true }),
+  getFreeBytes: async () => Paths.availableDiskSpace,
+
+  async listChildNames(directory) {
+    const uri = getUri(directory);
+    return new Directory(uri).exists ? readDirectoryAsync(uri) : [];
+  },
 
   async writeFile(path, bytes) {
-    const file = new File(documentUri, path);
+    const file = new File(getUri(path));
     file.create({ intermediates: true, overwrite: true });
     file.write(bytes);
     // Android does not report a short write on a nearly full disk.
-    if (file.size !== bytes.length)
+    if (file.size !== bytes.length) {
       throw new Error(`Wrote ${file.size} of ${bytes.length} bytes to ${path}.`);
+    }
   },
 
   async moveFile(sourcePath, destinationPath) {
-    const destination = new File(documentUri, destinationPath);
-    destination.parentDirectory.create({ intermediates: true, idempotent: true });
-    await new File(documentUri, sourcePath).move(destination, { overwrite: true });
+    await new File(getUri(sourcePath)).move(new File(getUri(destinationPath)), { overwrite: true });
   },
-
-  async listFiles(directory) {
-    // Listing and sizes are synchronous native calls, and a pack has thousands of files.
-    const slicer = createTimeSlicer();
-    const files: { path: string; bytes: number }[] = [];
-
-    async function visitDirectory(directoryPath: string): Promise<void> {
-      if (slicer.isExpired()) await slicer.yieldMacrotask();
-      const entries = listEntries(directoryPath);
-      for (const entry of entries) {
-        const path = `${directoryPath}/${entry.name}`;
-        if (entry instanceof File) files.push({ path, bytes: entry.size });
-        else await visitDirectory(path);
-      }
-    }
-
-    await visitDirectory(directory);
-    return files;
-  },
-
-  listChildNames: async (directory) => listEntries(directory).map((entry) => entry.name),
-
-  async deletePath(path) {
-    const candidates = [new File(documentUri, path), new Directory(documentUri, path)];
-    candidates.find((entry) => entry.exists)?.delete();
-  },
-
-  getFreeBytes: async () => Paths.availableDiskSpace,
 };
