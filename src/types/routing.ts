@@ -19,6 +19,7 @@ export interface RoutingQuery {
 export type RoutingFailure =
   | { reason: 'no_path_near_start' }
   | { reason: 'waypoint_unreachable'; name: string }
+  /** `minimumKm` is a whole target length that reaches the waypoint. It can exceed the 40 km limit. */
   | { reason: 'waypoint_too_far'; name: string; minimumKm: number }
   /** Each alternative is known to succeed when requested with `acceptClosest`. */
   | { reason: 'no_matching_route'; alternatives: { shape: RouteShape; distanceKm: number }[] };

@@ -17,13 +17,13 @@ const BASE_FACTORS: Record<number, [number, number, number]> = {
   [EdgeKind.ResidentialStreet]: [1.5, 2.4, 2.6],
   [EdgeKind.Lane]: [1.4, 2.4, 2.6],
   [EdgeKind.TertiaryRoad]: [3.4, 3.4, 3.4],
-  [EdgeKind.BRoad]: [12, 12, 12],
-  [EdgeKind.ARoad]: [20, 20, 20],
+  [EdgeKind.BRoad]: [14, 14, 14],
+  [EdgeKind.ARoad]: [18, 18, 18],
 };
 
 const SHORT_LINK_FACTOR = 0.52;
 /** A main road in a built-up area nearly always has a pavement. */
-const BUILT_UP_MAIN_ROAD_FACTOR = 0.42;
+const BUILT_UP_MAIN_ROAD_FACTOR = 0.34;
 const BUILT_UP_FACTOR = 1.3;
 const SCENIC_FACTOR = 0.82;
 const STEEP_FACTORS: Record<Activity, number> = { walk: 1.5, hike: 1, run: 1.8 };

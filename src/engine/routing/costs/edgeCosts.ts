@@ -83,5 +83,7 @@ export function scaleCosts(costs: Float32Array, arcs: number[], factor: number):
 
 /** Costs that favour short paths over pleasant ones. Closed edges stay closed. */
 export function computeDirectCosts({ edgeLengthM }: PathGraph, costs: Float32Array): Float32Array {
-  return costs.map((cost, edge) => edgeLengthM[edge] * (cost / edgeLengthM[edge]) ** DIRECT_COST_EXPONENT);
+  return costs.map((cost, edge) =>
+    cost === 0 ? 0 : edgeLengthM[edge] * (cost / edgeLengthM[edge]) ** DIRECT_COST_EXPONENT,
+  );
 }

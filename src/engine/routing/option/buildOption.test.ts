@@ -78,6 +78,20 @@ describe('the name of an option', () => {
     expect((await planSquare({ features })).name.split(' and ').sort()).toEqual(['High Tor', 'Old Cross']);
   });
 
+  it('prefers a village and a wood to a stream', async () => {
+    const features = [
+      { at: [1000, 1000], kind: 'water', name: 'Mill Beck' },
+      { at: [1000, 0], kind: 'settlement', name: 'Upton' },
+      { at: [0, 1000], kind: 'wood', name: 'Oak Wood' },
+    ];
+    expect((await planSquare({ features })).name).not.toContain('Mill Beck');
+  });
+
+  it('uses one name for a place that has two', async () => {
+    const features = [summit, { ...summit, kind: 'viewpoint', name: 'The Beacon' }];
+    expect((await planSquare({ features })).name).toBe('High Tor loop');
+  });
+
   it('leaves out the start', async () => {
     const features = [summit, { at: [0, 0], kind: 'settlement', name: 'Thornbeck' }];
     expect((await planSquare({ features })).name).toBe('High Tor loop');

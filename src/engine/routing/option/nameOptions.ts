@@ -20,9 +20,13 @@ interface NameChoice {
   key: string;
 }
 
+function canPairNames(first: string, second: string): boolean {
+  return !first.includes(second) && !second.includes(first) && !/ (and|&) /.test(`${first} ${second}`);
+}
+
 function listPairNames(place: PassedPlace, others: PassedPlace[]): NameChoice[] {
   return others
-    .filter((other) => !other.name.includes(place.name) && !place.name.includes(other.name))
+    .filter((other) => canPairNames(place.name, other.name))
     .map((other) => ({ name: formatPair(place, other), key: [place.name, other.name].sort().join('\n') }));
 }
 

@@ -12,11 +12,11 @@ const NAMING_RULES: Partial<
   Record<FeatureKind, { prominence: number; radiusM: number; maxOffsetM: number }>
 > = {
   summit: { prominence: 8, radiusM: 60, maxOffsetM: 150 },
-  water: { prominence: 6, radiusM: 100, maxOffsetM: 250 },
+  water: { prominence: 4.5, radiusM: 100, maxOffsetM: 250 },
   viewpoint: { prominence: 6, radiusM: 60, maxOffsetM: 100 },
-  landmark: { prominence: 5, radiusM: 60, maxOffsetM: 100 },
+  landmark: { prominence: 4.5, radiusM: 60, maxOffsetM: 100 },
   park: { prominence: 5, radiusM: 120, maxOffsetM: 300 },
-  settlement: { prominence: 5, radiusM: 250, maxOffsetM: 200 },
+  settlement: { prominence: 5.5, radiusM: 250, maxOffsetM: 200 },
   wood: { prominence: 4.5, radiusM: 100, maxOffsetM: 250 },
   pub: { prominence: 1, radiusM: 30, maxOffsetM: 50 },
 };
@@ -28,10 +28,10 @@ const BOUNDING_BOX_MARGIN_M = 600;
 const REMOTENESS_PROMINENCE = 2;
 const SUMMIT_PROMINENCE_PER_M = 0.01;
 /** A lake, river or wood has a feature wherever a path passes it, so a route that follows it passes many. */
-const PROMINENCE_PER_DOUBLING_OF_PASSES = 0.8;
+const PROMINENCE_PER_DOUBLING_OF_PASSES = 0.9;
 /** Relative to a lake. */
-const STREAM_PROMINENCE = -4.5;
-const RIVER_PROMINENCE = -2;
+const STREAM_PROMINENCE = -3;
+const RIVER_PROMINENCE = -0.5;
 const RIVER_NAME_PATTERN = /\b(afon|canal|river)\b/i;
 /** Named points closer than this are one place under two names, such as Snowdon and Yr Wyddfa. */
 const SAME_PLACE_DISTANCE_M = 100;

@@ -6,6 +6,7 @@ import { findPoiVisit } from '../stops/poiVisit';
 import { BEARING_WEIGHT, getBearingDeviation } from './bearing';
 import type { Candidate, Path } from './candidate';
 import { createPathMeasurer, type MeasurePath, type PathMeasures } from './measurePath';
+import { measureLongestSideLoopM } from './measureSideLoop';
 import { getBasePenalty, getPassCount, getRoundness, getTurningPointReward } from './penalty';
 import { getPreferenceFulfilment } from './preferences';
 
@@ -18,6 +19,7 @@ const CENTROID_DISTANCE_SHARE = 0.12;
 
 const REPEATED_SHARE_WEIGHT = 3;
 const MAIN_ROAD_SHARE_WEIGHT = 4;
+const SIDE_LOOP_SHARE_WEIGHT = 0.8;
 const CROSSING_PENALTY = 0.04;
 const POI_TIMING_WEIGHT = 2.5;
 const UNMET_PREFERENCE_PENALTY = 0.4;
@@ -44,7 +46,7 @@ function getExactBasePenalty(context: GoalContext, path: Path, measures: PathMea
 }
 
 /** The part of the penalty that is known only once a path is traced; Infinity if it breaks a hard rule. */
-function getTracedPenalty(context: GoalContext, measures: PathMeasures): number {
+function getTracedPenalty(context: GoalContext, arcs: number[], measures: PathMeasures): number {
   const { lengthM, repeatedM, mainRoadM, featureBits } = measures;
   const bearingDeviation = getBearingDeviation(context, measures.centroid, lengthM * CENTROID_DISTANCE_SHARE);
   if (repeatedM > lengthM * context.goal.maxRepeatedShare) return Infinity;
@@ -52,6 +54,7 @@ function getTracedPenalty(context: GoalContext, measures: PathMeasures): number 
   if (bearingDeviation > MAX_BEARING_DEVIATION) return Infinity;
   return (
     (REPEATED_SHARE_WEIGHT * repeatedM + MAIN_ROAD_SHARE_WEIGHT * mainRoadM) / lengthM +
+    (SIDE_LOOP_SHARE_WEIGHT * measureLongestSideLoopM(context.network, arcs, lengthM)) / lengthM +
     CROSSING_PENALTY * measures.crossingCount +
     BEARING_WEIGHT * bearingDeviation -
     (featureBits & NodeFeature.View ? VIEW_REWARDS[context.request.activity] : 0) -
@@ -83,7 +86,8 @@ function assessPreferences(
 function evaluatePath(context: GoalContext, measurePath: MeasurePath, path: Path): Candidate | null {
   const { arcs, trimM } = path;
   const measures = measurePath(arcs);
-  const groundPenalty = getExactBasePenalty(context, path, measures) + getTracedPenalty(context, measures);
+  const groundPenalty =
+    getExactBasePenalty(context, path, measures) + getTracedPenalty(context, arcs, measures);
   if (groundPenalty === Infinity) return null;
 
   const pathLengthM = measures.lengthM - trimM;

@@ -3,8 +3,9 @@ import { createPathEvaluator } from '../ranking/evaluatePath';
 import { selectCandidates, type SelectionRules } from '../ranking/selectCandidates';
 import type { GoalContext } from '../searchContext';
 import type { Itinerary } from '../stops/itineraries';
-import { createJoinSearch, ROUND_COUNT } from './joinSearch';
+import { createJoinSearch } from './joinSearch';
 import { createOutAndBackSearch } from './outAndBackSearch';
+import { ROUNDS } from './rounds';
 import type { RunRound, SearchState } from './searchState';
 import { buildStems } from './stems';
 
@@ -36,10 +37,10 @@ async function searchTier(
 ): Promise<Candidate[]> {
   const searches: RunRound[] = [];
   let selected: Candidate[] = [];
-  for (let roundIndex = 0; roundIndex < ROUND_COUNT; roundIndex++) {
+  for (const round of ROUNDS) {
     for (let index = 0; index < itineraries.length; index++) {
       searches[index] ??= await createSearch(context, state, itineraries[index]);
-      await searches[index](roundIndex);
+      await searches[index](round);
       selected = selectCandidates(context.network.graph, state.candidates, rules);
       if (state.settledNodeCount >= getNodeBudget(selected, rules)) return selected;
     }

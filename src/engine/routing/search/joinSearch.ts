@@ -4,49 +4,10 @@ import { getPassCount } from '../ranking/penalty';
 import type { GoalContext } from '../searchContext';
 import { joinTrees } from './joinTrees';
 import { growTree, tracePath, type PathTree, type TreeOptions } from './pathTree';
+import type { Round } from './rounds';
 import type { RunRound, SearchState } from './searchState';
-import { RETRACE_COST_FACTOR, type Stem, type StemPair } from './stems';
+import type { Stem, StemPair } from './stems';
 import { chooseTurningPoints } from './turningPoints';
-
-/** Lengths are shares of the length that remains once the stems are subtracted from the target. */
-interface Round {
-  /** Extent of the tree from the tip of a stem. */
-  stemTreeReach: number;
-  minLeg: number;
-  maxLeg: number;
-  /** Extent of the tree from a turning point, including the leg to that point. */
-  turningTreeReach: number;
-  maxTurningPointCount: number;
-  nodeBudget: number;
-}
-
-const ROUNDS: Round[] = [
-  {
-    stemTreeReach: 0.3,
-    minLeg: 0.18,
-    maxLeg: 0.3,
-    turningTreeReach: 0.55,
-    maxTurningPointCount: 8,
-    nodeBudget: 20_000,
-  },
-  {
-    stemTreeReach: 0.55,
-    minLeg: 0.1,
-    maxLeg: 0.42,
-    turningTreeReach: 0.7,
-    maxTurningPointCount: 8,
-    nodeBudget: 40_000,
-  },
-  {
-    stemTreeReach: 0.7,
-    minLeg: 0.03,
-    maxLeg: 0.55,
-    turningTreeReach: 0.95,
-    maxTurningPointCount: 16,
-    nodeBudget: 80_000,
-  },
-];
-export const ROUND_COUNT = ROUNDS.length;
 
 const MIN_TURNING_POINT_COUNT = 4;
 
@@ -56,8 +17,8 @@ interface Side {
 }
 
 /** Costs for continuing from a turning point. Closing the last arc rules out a spur there. */
-function getOnwardCosts(edgeCosts: Float32Array, walkedArcs: number[]): Float32Array {
-  const onwardCosts = scaleCosts(edgeCosts, walkedArcs, RETRACE_COST_FACTOR);
+function getOnwardCosts(edgeCosts: Float32Array, walkedArcs: number[], round: Round): Float32Array {
+  const onwardCosts = scaleCosts(edgeCosts, walkedArcs, round.retraceCostFactor);
   onwardCosts[walkedArcs[walkedArcs.length - 1] >> 1] = Infinity;
   return onwardCosts;
 }
@@ -111,7 +72,7 @@ export function createJoinSearch(context: GoalContext, state: SearchState, stems
         await growCountedTree({
           root,
           stem,
-          edgeCosts: getOnwardCosts(stems.edgeCosts, stem),
+          edgeCosts: getOnwardCosts(stems.edgeCosts, stem, round),
           maxLengthM,
         }),
       );
@@ -128,9 +89,8 @@ export function createJoinSearch(context: GoalContext, state: SearchState, stems
     }
   }
 
-  return async (roundIndex) => {
+  return async (round) => {
     if (remainingM <= 0) return;
-    const round = ROUNDS[roundIndex];
     const outboundTree = await growStemTree(outbound.stem, round);
     const inboundTree = isSymmetric ? outboundTree : await growStemTree(inbound.stem, round);
     for (const tree of await growTurningTrees(outbound, outboundTree, inboundTree, round)) {

@@ -8,7 +8,7 @@ import type { GoalContext } from '../searchContext';
 import { tracePath, type PathTree } from './pathTree';
 
 const MAX_TRACED_JOINS = 8;
-const MAX_CANDIDATES_PER_JOIN = 2;
+const MAX_CANDIDATES_PER_JOIN = 3;
 
 /** Queues each node that both trees reach, by the estimated penalty of the path through it. */
 function queueJoinNodes(context: GoalContext, outbound: PathTree, inbound: PathTree): FlatQueue<number> {

@@ -14,6 +14,22 @@ describe('an out-and-back route', () => {
     expect(option.distanceKm).toBeCloseTo(4);
   });
 
+  it.each([
+    ['walk', 0],
+    ['hike', 400],
+  ])('climbs on a %s %d m, given a level path and a mountain', async (activity, expected) => {
+    const graph = buildTestGraph({
+      ways: [createWay('0,-2000 0,-1000 0,0 0,1000 0,2000')],
+      features: [
+        { at: [0, 2000], kind: 'summit' },
+        { at: [0, -2000], kind: 'water' },
+      ],
+      getElevationM: (_x, y) => Math.max(0, y / 5),
+    });
+    const [option] = await planTestOptions(graph, { shape: 'out_and_back', activity });
+    expect(option.climbM).toBe(expected);
+  });
+
   it('turns at a viewpoint that is near halfway', async () => {
     const graph = buildTestGraph({
       ways: [createWay(NORTHWARD_PATH)],

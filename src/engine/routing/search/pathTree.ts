@@ -106,13 +106,15 @@ export async function growTree(context: SearchContext, options: TreeOptions): Pr
   return tree;
 }
 
-/** The arcs from the start of the tree's stem to `lastNode`, which the tree must reach. */
+/** The arcs from the start of the tree's stem to `lastNode`. */
 export function tracePath(
   { arcTarget }: Network,
-  { stem, nodes, parentArc }: PathTree,
+  { stem, nodes, parentArc, cost }: PathTree,
   lastNode: number,
 ): number[] {
   const root = nodes[0];
+  if (cost[lastNode] === Infinity)
+    throw new Error(`The tree from node ${root} does not reach node ${lastNode}.`);
   const arcs: number[] = [];
   for (let node = lastNode; node !== root; node = arcTarget[parentArc[node] ^ 1]) arcs.push(parentArc[node]);
   return stem.concat(arcs.reverse());

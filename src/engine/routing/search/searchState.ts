@@ -1,5 +1,6 @@
 import type { Candidate } from '../ranking/candidate';
 import type { EvaluatePath } from '../ranking/evaluatePath';
+import type { Round } from './rounds';
 
 export interface SearchState {
   evaluatePath: EvaluatePath;
@@ -9,4 +10,4 @@ export interface SearchState {
 }
 
 /** Runs one round of the search for one itinerary, adding to the SearchState. */
-export type RunRound = (roundIndex: number) => Promise<void>;
+export type RunRound = (round: Round) => Promise<void>;

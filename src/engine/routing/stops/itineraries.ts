@@ -9,7 +9,7 @@ export interface Itinerary {
   inboundStops: number[];
   /** The start for a loop, the destination for an out-and-back route, or null to turn anywhere. */
   endNode: number | null;
-  /** Which path leads to the outbound stops. */
+  /** `alternative` keeps off the best path to the outbound stops; `direct` favours short paths throughout. */
   approach: 'best' | 'alternative' | 'direct';
 }
 

@@ -37,14 +37,24 @@ function getStopRangeM({ request }: SearchContext): number {
   return hasOptionalStops ? (request.targetDistanceKm * 1000 * STRICT_TOLERANCE.maxRatio) / 2 : 0;
 }
 
+/** Adds two more ways of reaching the stops of the first itinerary that has any. */
 function addApproaches(itineraries: Itinerary[]): Itinerary[] {
-  const withStops = itineraries.filter(({ outboundStops }) => outboundStops.length > 0);
-  return [
-    ...itineraries,
-    ...withStops.slice(0, 1).map((itinerary): Itinerary => ({ ...itinerary, approach: 'alternative' })),
-  ];
+  const first = itineraries.find(({ outboundStops }) => outboundStops.length > 0);
+  return first
+    ? [...itineraries, { ...first, approach: 'direct' }, { ...first, approach: 'alternative' }]
+    : itineraries;
 }
 
+/** One itinerary for each way of taking a node from every list in `stopChoices`. */
+function combineStops(context: SearchContext, base: Itinerary, stopChoices: number[][]): Itinerary[] {
+  return stopChoices.reduce(
+    (itineraries, nodes) =>
+      nodes.flatMap((node) => itineraries.map((itinerary) => insertStop(context, itinerary, node))),
+    [base],
+  );
+}
+
+/** A summit or toilets are given up before the pub or café is. */
 function listItineraryTiers(
   context: SearchContext,
   reach: Reach,
@@ -52,18 +62,19 @@ function listItineraryTiers(
   optionalPois: PoiCatchment[],
 ): Itinerary[][] {
   const preferenceStops = choosePreferenceStops(context, reach);
-  const addPreferenceStops = (base: Itinerary): Itinerary[] =>
-    preferenceStops.reduce(
-      (itineraries, nodes) =>
-        nodes.flatMap((node) => itineraries.map((itinerary) => insertStop(context, itinerary, node))),
-      [base],
-    );
   const withPoi = [...new Set(optionalPois.map((catchment) => addPoiStop(context, required, catchment)))];
-  const baseTiers = withPoi.includes(required) ? [withPoi] : [withPoi, [required]];
-  const tiers = baseTiers
-    .filter((tier) => tier.length > 0)
-    .flatMap((tier) => (preferenceStops.length > 0 ? [addPreferenceStops(tier[0]), tier] : [tier]));
-  return [...tiers.map(addApproaches), [{ ...required, approach: 'direct' }]];
+  // A POI beside the start needs no stop, so `withPoi` may hold the required itinerary itself.
+  const withoutPoi = withPoi.includes(required) ? [] : [required];
+
+  const tiers: Itinerary[][] = [];
+  for (const itineraries of [withPoi, withoutPoi]) {
+    if (itineraries.length === 0) continue;
+    if (preferenceStops.length > 0)
+      tiers.push(addApproaches(combineStops(context, itineraries[0], preferenceStops)));
+    tiers.push(addApproaches(itineraries));
+  }
+  if (required.outboundStops.length === 0) tiers.push([{ ...required, approach: 'direct' }]);
+  return tiers;
 }
 
 export async function planStops(context: SearchContext): Promise<StopPlan | RoutingFailure> {

@@ -1,6 +1,7 @@
 import type { GraphFeature } from '@/types/graph';
 
 import { NO_ARC, type Network } from '../network/network';
+import type { SearchContext } from '../searchContext';
 
 export const MAX_POI_DISTANCE_M = 200;
 
@@ -30,10 +31,13 @@ export function findPoiCatchment(
 
 /** The POI's own node or, up a short dead end, the junction at its mouth, which spares the route a spur. */
 export function getPoiStopNode(
-  { deadEndExitArc, arcTarget }: Network,
+  { network, edgeCosts }: SearchContext,
   { feature, distanceByNode }: PoiCatchment,
 ): number {
+  const { deadEndExitArc, arcTarget } = network;
   let node = feature.nodeIndex;
-  while (deadEndExitArc[node] !== NO_ARC) node = arcTarget[deadEndExitArc[node]];
+  while (deadEndExitArc[node] !== NO_ARC && Number.isFinite(edgeCosts[deadEndExitArc[node] >> 1])) {
+    node = arcTarget[deadEndExitArc[node]];
+  }
   return distanceByNode.has(node) ? node : feature.nodeIndex;
 }

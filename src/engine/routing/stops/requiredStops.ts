@@ -36,9 +36,9 @@ export function findFurthestWaypoint(request: RouteRequest): (Waypoint & { dista
 }
 
 export function addPoiStop(context: SearchContext, itinerary: Itinerary, catchment: PoiCatchment): Itinerary {
-  const { network, request, startNode } = context;
+  const { request, startNode } = context;
   if (catchment.distanceByNode.has(startNode)) return itinerary;
-  const node = getPoiStopNode(network, catchment);
+  const node = getPoiStopNode(context, catchment);
   const isLastStop = request.shape === 'circular' && request.finishPoi?.timing === 'end';
   return isLastStop ? { ...itinerary, inboundStops: [node] } : insertStop(context, itinerary, node);
 }
