@@ -9,7 +9,7 @@ import { describeSources, SYNTHETIC_DESCRIPTION } from './output/describeSources
 import { readOsmHeader } from './sources/readOsmHeader';
 import type { SourceFiles } from './sources/sourceFiles';
 
-export interface BundleOptions {
+interface BundleOptions {
   sourceFiles: SourceFiles;
   outputDirectory: string;
   isSynthetic?: boolean;
@@ -24,16 +24,15 @@ export async function ensureBundle(
   options: BundleOptions,
 ): Promise<{ manifest: BundleManifest; wasBuilt: boolean }> {
   const { sourceFiles, outputDirectory, isSynthetic = false, onProgress } = options;
-  const input = { sourceFiles, isSynthetic };
+  const headers = await Promise.all(sourceFiles.osm.map(readOsmHeader));
+  const description = isSynthetic ? SYNTHETIC_DESCRIPTION : describeSources(sourceFiles, headers);
   const compiler = await loadCompiler();
-  const bundleId = await computeBundleId(input, compiler.code);
+  const bundleId = await computeBundleId(sourceFiles, [compiler.code, JSON.stringify(description)]);
   const existingManifest = await findIntactBundle(outputDirectory, bundleId);
   if (existingManifest) return { manifest: existingManifest, wasBuilt: false };
 
   assertReplaceable(outputDirectory);
-  const headers = await Promise.all(sourceFiles.osm.map(readOsmHeader));
-  const description = isSynthetic ? SYNTHETIC_DESCRIPTION : describeSources(sourceFiles, headers);
-  const files = await compiler.run(input, onProgress);
+  const files = await compiler.run({ sourceFiles, isSynthetic }, onProgress);
   const manifest = {
     formatVersion: BUNDLE_FORMAT_VERSION,
     bundleId,

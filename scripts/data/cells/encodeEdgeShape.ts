@@ -7,7 +7,7 @@ import { simplifyLine } from '../spatial/simplifyLine';
 const HORIZONTAL_TOLERANCE_M = 2;
 const VERTICAL_TOLERANCE_M = 2;
 
-export interface ShapeSummary {
+interface ShapeSummary {
   lengthM: number;
   /** The smaller of ascent and descent. */
   undulationM: number;

@@ -12,7 +12,7 @@ export interface CellContents extends CellAddress {
   features: AttachedFeature[];
 }
 
-export interface Partition {
+interface Partition {
   cells: CellContents[];
   /** For each vertex that is a node, its index within its cell. */
   nodeIndexByVertex: Uint16Array;

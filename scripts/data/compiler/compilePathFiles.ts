@@ -24,7 +24,8 @@ export async function compilePathFiles(
   }
 
   const terrain = sourceFiles.terrain ? readTerrain(sourceFiles.terrain) : NO_TERRAIN;
-  const landPolygons = isSynthetic ? [] : readCoastline(['GBR']);
+  // Ireland is included so that the land border is not taken for a coast.
+  const landPolygons = isSynthetic ? [] : readCoastline(['GBR', 'IRL']);
   const layers = await readOsmLayers(sourceFiles.osm, startStage('osm'));
   const network = compileNetwork({ ...layers, terrain, landPolygons }, startStage('network'));
   if (network.edges.count === 0)

@@ -9,7 +9,7 @@ import type { BundleFiles, CompilerInput, ProgressListener, WorkerMessage, Worke
 const WORKER_PATH = path.join(__dirname, 'worker.ts');
 const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 4096, maxYoungGenerationSizeMb: 96 };
 
-export interface Compiler {
+interface Compiler {
   /** Without comments or formatting, so it changes only when the compiler's behaviour can. */
   code: string;
   run(input: CompilerInput, onProgress?: ProgressListener): Promise<BundleFiles>;

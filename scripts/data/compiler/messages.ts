@@ -11,7 +11,7 @@ export interface WorkerTask {
   input: CompilerInput;
 }
 
-export interface BuildProgress {
+interface BuildProgress {
   stage: string;
   /** Of the whole build, from 0 to 1. */
   fraction: number;

@@ -19,7 +19,7 @@ import {
 
 const USER_AGENT = 'Fingerpost data build';
 
-export interface DownloadOptions {
+interface DownloadOptions {
   regions: string[];
   directory: string;
   origins: PublisherOrigins;

@@ -2,7 +2,7 @@ import FlatQueue from 'flatqueue';
 
 import type { EdgeList } from './EdgeList';
 
-export interface ReachedVertex {
+interface ReachedVertex {
   distanceM: number;
   /** The last edge of the shortest path; -1 at the source. */
   edge: number;

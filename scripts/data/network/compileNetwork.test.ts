@@ -174,6 +174,11 @@ describe('surroundings', () => {
     expect([...graph.edgeFlags]).toEqual([EdgeFlag.Coastal | EdgeFlag.Waterside]);
   });
 
+  it('a way along a land border is not coastal', async () => {
+    const countries = [createRectangle(-2000, -50, 2000, 2000), createRectangle(-2000, -2000, 2000, -50)];
+    expect([...(await compileTestGraph({ ways: [LANE], islands: countries })).edgeFlags]).toEqual([0]);
+  });
+
   it('a ford node flags one edge', async () => {
     const graph = await compileTestGraph({
       ways: [createWay(PATH, [0, 0], [100, 0], [2000, 0])],

@@ -7,12 +7,12 @@ import { createZoneDetector } from '../hazards/createZoneDetector';
 import { removeHazards } from '../hazards/removeHazards';
 import { clearTraits } from '../rules/edgeAttributes';
 import type { Terrain } from '../sources/readTerrain';
-import { AreaMaskBuilder } from '../spatial/AreaMask';
 import { markSteepEdges } from '../terrain/gradient';
 import { markFormerRailways, markTowpaths } from '../terrain/markLevelEdges';
 import { sampleElevations } from '../terrain/sampleElevations';
 import { smoothElevations } from '../terrain/smoothElevations';
 import { attachFeatures, type AttachedFeature } from './attachFeatures';
+import { createCoastMask } from './createCoastMask';
 import type { EdgeList } from './EdgeList';
 import { markShortLinks } from './markShortLinks';
 import { markEdgesInside, markFords, markSettlementRoads } from './markSurroundings';
@@ -26,9 +26,7 @@ import { splitAtJunctions, splitAtVertices, splitLongEdges } from './splitEdges'
 import { VertexMark } from './VertexList';
 import type { WaterwayIndex } from './WaterwayIndex';
 
-const COASTAL_DISTANCE_M = 200;
-
-export interface NetworkSources extends OsmLayers {
+interface NetworkSources extends OsmLayers {
   terrain: Terrain;
   /** Empty for data that is not of a real place, which then has no sea. */
   landPolygons: LatLonTuple[][][];
@@ -54,9 +52,7 @@ function removeUnsafeSections(
 
 /** The order matters: pavements depend on the land cover, and former railways on the pavements. */
 function annotateEdges(edges: EdgeList, { landCover: { masks }, landPolygons }: NetworkSources): void {
-  const coast = new AreaMaskBuilder();
-  for (const [outerRing] of landPolygons) coast.addLine(outerRing, COASTAL_DISTANCE_M);
-  markEdgesInside(edges, coast.build(), EdgeFlag.Coastal | EdgeFlag.Waterside);
+  markEdgesInside(edges, createCoastMask(landPolygons), EdgeFlag.Coastal | EdgeFlag.Waterside);
   markEdgesInside(edges, masks.water.build(), EdgeFlag.Waterside);
   markEdgesInside(edges, masks.wood.build(), EdgeFlag.Woodland);
   markEdgesInside(edges, masks.park.build(), EdgeFlag.Park);

@@ -15,10 +15,15 @@ const POSTCODE_CREDIT: Credit = {
   text: 'Contains OS data © Crown copyright and database right; Royal Mail data © Royal Mail copyright and database right; Office for National Statistics (all under the Open Government Licence).',
 };
 
-export const SYNTHETIC_CREDIT: Credit = {
-  title: 'Paths and places',
-  text: 'Everything on this map is made up. It shows no real place.',
+const DICTIONARY_CREDIT: Credit = {
+  title: 'English words',
+  text: 'SCOWL, Copyright 2000-2016 by Kevin Atkinson. Permission to use, copy, modify, distribute and sell these word lists, the associated scripts, the output created from the scripts, and its documentation for any purpose is hereby granted without fee, provided that the above copyright notice appears in all copies and that both that copyright notice and this permission notice appear in supporting documentation. Kevin Atkinson makes no representations about the suitability of this array for any purpose. It is provided "as is" without express or implied warranty.',
 };
+
+export const SYNTHETIC_CREDITS: Credit[] = [
+  { title: 'Paths and places', text: 'Everything on this map is made up. It shows no real place.' },
+  DICTIONARY_CREDIT,
+];
 
 /** The licence requires this statement word for word. */
 function createCouncilCredit(council: string, day: string, year: number): Credit {
@@ -48,5 +53,6 @@ export function listCredits(sourceFiles: SourceFiles, includesSnapshot: boolean)
     ...(sourceFiles.postcodes ? [POSTCODE_CREDIT] : []),
     ...(sourceFiles.geonames || sourceFiles.worldCities ? [GEONAMES_CREDIT] : []),
     ...(includesSnapshot ? SNAPSHOT_CREDITS : []),
+    DICTIONARY_CREDIT,
   ];
 }

@@ -43,9 +43,9 @@ it('refuses to combine the snapshot with another extract', () => {
 });
 
 describe('the credits', () => {
-  it('name only OpenStreetMap when it is the only source', () => {
+  it('omit the sources that are absent', () => {
     const { credits } = describeSources({ osm: ALL_FILES.osm }, [createGeofabrikHeader('united-kingdom')]);
-    expect(credits).toMatchObject([{ text: expect.stringContaining('OpenStreetMap') }]);
+    expect(credits.map(({ title }) => title)).toEqual(['Paths and places', 'English words']);
   });
 
   it('name the councils only for the snapshot', () => {

@@ -3,7 +3,7 @@ import type { BundleManifest } from '@/types/bundle';
 import { DataBuildError } from '../DataBuildError';
 import type { OsmHeader } from '../sources/readOsmHeader';
 import { listMissingFileNames, type SourceFiles } from '../sources/sourceFiles';
-import { listCredits, SYNTHETIC_CREDIT } from './credits';
+import { listCredits, SYNTHETIC_CREDITS } from './credits';
 
 const SNAPSHOT_WRITING_PROGRAM = 'tiles-to-osm';
 /** Geofabrik writes each extract's update feed into its header, so this identifies the file under any name. */
@@ -13,7 +13,7 @@ type SourceDescription = Pick<BundleManifest, 'coverage' | 'credits'>;
 
 export const SYNTHETIC_DESCRIPTION: SourceDescription = {
   coverage: 'synthetic',
-  credits: [SYNTHETIC_CREDIT],
+  credits: SYNTHETIC_CREDITS,
 };
 
 /** `headers` are those of the files in `sourceFiles.osm`. */

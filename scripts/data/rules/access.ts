@@ -10,6 +10,9 @@ const RIGHT_OF_WAY_PATTERN =
   /(^|;)\s*((public[_ ])?(footpath|bridleway|byway|right_of_way)|restricted_byway|byway_open_to_all_traffic)\s*(;|$)/i;
 const OPEN_DESIGNATION_PATTERN =
   /permissive|core_path|access_land|(unclassified|public)_(highway|county_road)/i;
+/** Mappers sometimes put a restriction in the name, which is all that some sources keep. */
+const RESTRICTED_NAME_PATTERN =
+  /\b(private|mtb|mountain bike|downhill (track|trail|course))\b|\b(closed|downhill)\)?$/i;
 
 const GRANTED_VALUES: TagValues = new Set(['yes', 'designated', 'official', 'permissive', 'public']);
 const DENIED_VALUES: TagValues = new Set([
@@ -68,6 +71,7 @@ export function getWayAccess(tags: OsmTags, kind: number, isInScotland: boolean)
   if (GRANTED_VALUES.has(tags.access) || OPEN_DESIGNATION_PATTERN.test(tags.designation ?? '')) {
     return EdgeAccess.Open;
   }
+  if (RESTRICTED_NAME_PATTERN.test(tags.name ?? '')) return null;
   // Scottish access rights exclude the ground around a house.
   return isInScotland && !isDriveway(tags) ? EdgeAccess.Open : EdgeAccess.Unconfirmed;
 }

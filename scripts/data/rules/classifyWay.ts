@@ -3,7 +3,15 @@ import { EdgeFlag, EdgeKind } from '@/engine/graph/edgeCodes';
 import type { OsmTags } from '../sources/osmTypes';
 import { getWayAccess, isDriveway } from './access';
 import { EdgeTrait, isMainRoad, isOffRoad, isPublicRoad, packAttributes } from './edgeAttributes';
-import { isBridge, isFord, isGradedAsWalk, isTaggedScramble, isTaggedTidal, isTunnel } from './hazardTags';
+import {
+  hasWarningName,
+  isBridge,
+  isFord,
+  isGradedAsWalk,
+  isTaggedScramble,
+  isTaggedTidal,
+  isTunnel,
+} from './hazardTags';
 import { getWayKind } from './wayKind';
 
 const LEVEL_NAME_PATTERN = /\b(tow(ing)? ?path|railway (path|walk|line|trail)|(old|disused) railway)\b/i;
@@ -46,6 +54,7 @@ export function classifyWay(tags: OsmTags, { getLengthM, isInScotland }: WayCont
   if (access === null) return null;
   if (isTaggedScramble(tags) || isTaggedTidal(tags, getLengthM) || isTrafficTunnel(tags, kind, getLengthM))
     return null;
+  if (isOffRoad(kind) && hasWarningName(tags)) return null;
 
   let attributes = packAttributes(kind, access) | getAlignmentTrait(tags, kind);
   if (isFord(tags)) attributes |= EdgeFlag.Ford;

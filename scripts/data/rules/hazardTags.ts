@@ -5,6 +5,7 @@ const SCRAMBLE_GRADE_PATTERN = /demanding|alpine|^T[3-6]/;
 const WALK_GRADE_PATTERN = /^(strolling|hiking|mountain_hiking)$/;
 const SCRAMBLE_NAME_PATTERN = /\bscrambl|via ferrata/i;
 const TIDAL_TEXT_PATTERN = /\b(tidal|low tide|tide times|quicksand)\b/i;
+const WARNING_NAME_PATTERN = /\b(warning|dangerous)\b/i;
 /** A longer ford crosses an estuary or sands, not a stream. */
 const MAX_FORD_LENGTH_M = 250;
 
@@ -32,6 +33,10 @@ export function isTaggedScramble(tags: OsmTags): boolean {
   if (isSet(tags.scramble) || isSet(tags.via_ferrata_scale) || isSet(tags.climbing)) return true;
   if (tags.sac_scale !== undefined) return SCRAMBLE_GRADE_PATTERN.test(tags.sac_scale);
   return tags.highway === 'path' && SCRAMBLE_NAME_PATTERN.test(tags.name ?? '');
+}
+
+export function hasWarningName(tags: OsmTags): boolean {
+  return tags.name !== undefined && WARNING_NAME_PATTERN.test(tags.name);
 }
 
 export function isTaggedTidal(tags: OsmTags, getLengthM: () => number): boolean {

@@ -1,7 +1,7 @@
 import type { OsmTags } from '../sources/osmTypes';
 import { isTunnel } from './hazardTags';
 
-export type AreaCover = 'water' | 'wood' | 'park' | 'builtUp';
+type AreaCover = 'water' | 'wood' | 'park' | 'builtUp';
 export type Waterway = 'river' | 'canal' | 'stream';
 
 const COVER_BY_LANDUSE = new Map<string | undefined, AreaCover>([

@@ -7,7 +7,7 @@ const MIN_LON = -9;
 const ROW_COUNT = 226;
 const COLUMN_COUNT = 222;
 
-export interface GridPosition {
+interface GridPosition {
   easting: number;
   northing: number;
 }

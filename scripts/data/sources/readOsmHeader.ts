@@ -1,6 +1,8 @@
+import { statSync } from 'node:fs';
+
 import { PbfReader } from 'pbf';
 
-import { createCorruptSourceError } from '../DataBuildError';
+import { createCorruptSourceError, DataBuildError } from '../DataBuildError';
 import { listBlobs, readBlob } from './pbfBlobs';
 
 /** Field numbers from the OSM PBF schema, osmformat.proto. */
@@ -13,6 +15,9 @@ export interface OsmHeader {
 }
 
 export async function readOsmHeader(filePath: string): Promise<OsmHeader> {
+  if (!statSync(filePath, { throwIfNoEntry: false })?.isFile()) {
+    throw new DataBuildError(`${filePath} does not exist or is not a file.`);
+  }
   try {
     const [headerBlob] = listBlobs(filePath);
     return new PbfReader(await readBlob(headerBlob)).readFields(

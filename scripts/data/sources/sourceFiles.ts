@@ -43,10 +43,6 @@ export function findSourceFiles(directories = DEFAULT_SOURCE_DIRECTORIES): Sourc
   };
 }
 
-export function hasUkSources(): boolean {
-  return findSourceFiles().osm.length > 0;
-}
-
 export function listMissingFileNames(sourceFiles: SourceFiles): string[] {
   const sources = Object.keys(SOURCE_FILE_NAMES) as (keyof typeof SOURCE_FILE_NAMES)[];
   return sources.filter((source) => !sourceFiles[source]).map((source) => SOURCE_FILE_NAMES[source]);

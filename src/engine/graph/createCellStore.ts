@@ -12,7 +12,7 @@ const MAX_CACHED_BYTES = 16 * 1024 * 1024;
 const CACHE_ENTRY_OVERHEAD_BYTES = 2048;
 const MAX_OPEN_FILE_COUNT = 32;
 
-export interface CellStore {
+interface CellStore {
   /** Resolves to the cells at `addresses` that have paths, in the same order. */
   loadCells(addresses: CellAddress[], slicer: TimeSlicer): Promise<Cell[]>;
 }

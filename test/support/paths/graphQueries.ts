@@ -24,7 +24,7 @@ export function getReturnClimbM(graph: PathGraph, edges = listEdges(graph)): num
   return edges.reduce((sum, edge) => sum + graph.edgeAscentM[edge] + graph.edgeDescentM[edge], 0);
 }
 
-export function findNearestNode(graph: PathGraph, [x, y]: Point): { node: number; distanceM: number } {
+function findNearestNode(graph: PathGraph, [x, y]: Point): { node: number; distanceM: number } {
   const distancesM = Array.from(graph.nodeX, (nodeX, node) => Math.hypot(nodeX - x, graph.nodeY[node] - y));
   const distanceM = Math.min(...distancesM);
   return { node: distancesM.indexOf(distanceM), distanceM };
