@@ -15,6 +15,7 @@ describe('a failed message', () => {
   test.each([
     ['from Zzyzxton', /^I couldn't find that place/],
     ['12 km via Zzyzxton', /^I couldn't find that place/],
+    ['from BT44 0QR', /no postcodes for Northern Ireland/],
     ['via Penzance', /within walking reach of Edale/],
     ['a walk from Paris', /^Routes are available in the UK only\.$/],
     ['from Nice', /^Routes are available in the UK only\.$/],
@@ -67,6 +68,13 @@ describe('a missing start', () => {
     const { reply, state } = await runMessages('8 km loop');
     expect([reply, state.chips[0]]).toEqual(['Where would you like to start?', 'From here']);
   });
+
+  test.each(['Beer', 'Six Mile Bottom', 'Stop For Tea, Devon'])(
+    'is answered by "%s", though it is made of vocabulary',
+    async (label) => {
+      expect(summariseRequest(await runMessages('6 km', label))).toBe(`From ${label}, 6 km`);
+    },
+  );
 
   test('survives an answer that is not found', async () => {
     const planner = createTestPlanner();

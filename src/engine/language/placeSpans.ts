@@ -67,12 +67,31 @@ async function findLongestName(
   return null;
 }
 
+/** Tries the rest of the message as one address, however much vocabulary it holds: "Deer Park Cafe, Devon". */
+async function findAddressSpan(
+  message: Message,
+  terms: Term[],
+  startIndex: number,
+  role: PlaceRole,
+): Promise<PlaceSpan | null> {
+  const following = terms.filter((term) => term.startIndex >= startIndex);
+  const lastWord = following.findLast((term) => !term.grammar);
+  if (!lastWord || !isUnfamiliar(lastWord) || !following.some(({ text }) => text === ',' || text === '('))
+    return null;
+  const span = { startIndex, endIndex: lastWord.endIndex, role, isRequired: true };
+  const match = await message.matchPlace(getSourceText(message, span), role, true);
+  // The geocoder calls any text that ends in a country foreign, so that says nothing of where the name begins.
+  return match && match.kind !== 'foreign' ? span : null;
+}
+
 export async function findCuedSpan(
   message: Message,
   terms: Term[],
   startIndex: number,
   cue: PlaceCue,
 ): Promise<PlaceSpan | null> {
+  const address = cue.role === 'start' && (await findAddressSpan(message, terms, startIndex, cue.role));
+  if (address) return address;
   const candidates = listCandidates(message.tokens, terms, startIndex);
   const name = await findLongestName(message, candidates, cue, true);
   if (name)
@@ -116,6 +135,8 @@ export async function findUncuedSpan(message: Message, terms: Term[], word: Term
 
 /** A whole message that answers "Where would you like to start?" may be any name, even "Beer". */
 export async function findAnswerSpan(message: Message, terms: Term[]): Promise<PlaceSpan | null> {
+  const address = await findAddressSpan(message, terms, 0, message.isStartExpected ? 'start' : 'area');
+  if (address) return address;
   const [candidate] = listCandidates(message.tokens, terms, 0);
   if (!message.isStartExpected || !candidate || candidate.terms.length > MAX_LEADING_WORD_COUNT + 1)
     return null;

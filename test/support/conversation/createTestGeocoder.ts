@@ -27,6 +27,7 @@ const PLACE_ROWS: [string, PlaceKind, Offset][] = [
   ['Newton, Suffolk', 'village', [1000, -2000]],
   ['Newport, Gwent', 'city', [1000, 2000]],
   ['Newport, Shropshire', 'town', [-1000, -3000]],
+  ['Stop For Tea, Devon', 'cafe', [-3000, 1500]],
   ['Lake', 'village', [-3000, -3000]],
   ['Penzance', 'town', [-250_000, -300_000]],
   ['Mam Tor', 'hill', [500, -1500]],

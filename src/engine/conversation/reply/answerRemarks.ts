@@ -25,7 +25,10 @@ function quoteText(text: string): string {
 }
 
 export function describeMissingPlace(text: string): string {
-  return `I couldn't find that place (${quoteText(text)}). Check the spelling, or try a nearby village or a postcode.`;
+  const advice = /^bt\d/i.test(text)
+    ? 'I have no postcodes for Northern Ireland, so try a place name.'
+    : 'Check the spelling, or try a nearby village or a postcode.';
+  return `I couldn't find that place (${quoteText(text)}). ${advice}`;
 }
 
 export function describeUnknownWords(changes: Change[]): string | null {

@@ -1,3 +1,4 @@
+import { isSettlement } from '@/engine/places/placeKinds';
 import { listResultPlaces } from '@/engine/places/searchResults';
 import { MAX_TARGET_KM } from '@/engine/routing/ranking/lengthGoal';
 import type { NamedPlaceChange } from '@/types/changes';
@@ -29,8 +30,9 @@ export async function lookUpStart(context: TurnContext, change: NamedPlaceChange
   if (result.status === 'ambiguous') throw createNamesakeQuestion(context, change, result.candidates);
 
   if (result.isSpellingCorrected) context.notes.push(describeCorrection(change.text, result.place));
-  if (/car ?park/i.test(change.text) && result.place.kind !== 'car_park')
-    context.notes.push("I don't know of a car park there.");
+  // The geocoder falls back to the settlement when it has no such facility.
+  const facility = /car ?park|station/.exec(change.text.toLowerCase())?.[0];
+  if (facility && isSettlement(result.place.kind)) context.notes.push(`I don't know of a ${facility} there.`);
   for (const { label } of result.alternatives.slice(0, MAX_ALTERNATIVE_CHIP_COUNT)) {
     context.extraChips.push({
       label,
