@@ -8,7 +8,7 @@ import { planStops, type StopPlan } from './stops/planStops';
 /** With no target length, alternatives may be this much shorter or longer than the least-cost route. */
 const OPEN_LENGTH_RATIOS = { minRatio: 0.6, maxRatio: 1.4 };
 
-export interface SearchOutcome extends ChosenOptions {
+interface SearchOutcome extends ChosenOptions {
   stops: StopPlan;
 }
 

@@ -31,6 +31,8 @@ const RUN_STEPS_FACTOR = 12;
 const NO_STEPS_FACTOR = 200;
 /** Applies to each preference that an edge does not meet. */
 const UNMET_PREFERENCE_FACTOR = 2.2;
+/** With rights of way requested, a public road is better than a path that may be private. */
+const UNCONFIRMED_ACCESS_FACTOR = 4.5;
 
 function getSurroundingsFactor({ kind, flags }: EdgeAttributes): number {
   const isBuiltUp = (flags & EdgeFlag.BuiltUp) !== 0;
@@ -44,11 +46,12 @@ function getActivityFactor({ kind, flags }: EdgeAttributes, activity: Activity):
   return activity === 'run' && kind === EdgeKind.Steps ? steepFactor * RUN_STEPS_FACTOR : steepFactor;
 }
 
-function getPreferenceFactor(attributes: EdgeAttributes, { preferences }: CostProfile): number {
-  return preferences.reduce((factor, preference) => {
-    if (EDGE_PREFERENCE_TESTS[preference]?.(attributes) !== false) return factor;
-    return factor * (preference === 'no_steps' ? NO_STEPS_FACTOR : UNMET_PREFERENCE_FACTOR);
-  }, 1);
+function getPreferenceFactor(attributes: EdgeAttributes, preference: RoutePreference): number {
+  const meetsPreference = EDGE_PREFERENCE_TESTS[preference];
+  if (!meetsPreference || meetsPreference(attributes)) return 1;
+  if (preference === 'no_steps') return NO_STEPS_FACTOR;
+  const mayBePrivate = preference === 'rights_of_way' && attributes.access === EdgeAccess.Unconfirmed;
+  return mayBePrivate ? UNCONFIRMED_ACCESS_FACTOR : UNMET_PREFERENCE_FACTOR;
 }
 
 /** Cost per metre on level ground; a public footpath in open country is 1. */
@@ -60,6 +63,9 @@ export function getCostFactor(attributes: EdgeAttributes, profile: CostProfile):
     (isShortLink ? SHORT_LINK_FACTOR : 1) *
     getSurroundingsFactor(attributes) *
     getActivityFactor(attributes, profile.activity) *
-    getPreferenceFactor(attributes, profile)
+    profile.preferences.reduce(
+      (factor, preference) => factor * getPreferenceFactor(attributes, preference),
+      1,
+    )
   );
 }

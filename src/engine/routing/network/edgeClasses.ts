@@ -8,7 +8,7 @@ export interface EdgeAttributes {
   flags: number;
 }
 
-export type PathType = 'footpath' | 'bridleway' | 'track' | 'road';
+type PathType = 'footpath' | 'bridleway' | 'track' | 'road';
 
 const PATH_TYPE_BY_KIND: Record<number, PathType | undefined> = {
   [EdgeKind.Footpath]: 'footpath',
@@ -43,7 +43,7 @@ export const EDGE_PREFERENCE_TESTS: Partial<Record<RoutePreference, (edge: EdgeA
   woods: ({ flags }) => (flags & EdgeFlag.Woodland) !== 0,
   green: isGreen,
   fewer_roads: ({ kind }) => getPathType(kind) !== 'road',
-  rights_of_way: ({ access }) => access !== EdgeAccess.Unconfirmed,
+  rights_of_way: ({ access }) => access === EdgeAccess.RightOfWay,
   paved: ({ kind }) => getPathType(kind) === 'road' || kind === EdgeKind.Cycleway,
   no_steps: ({ kind }) => kind !== EdgeKind.Steps,
 };

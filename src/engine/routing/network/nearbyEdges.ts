@@ -4,7 +4,7 @@ import { createProjection } from '@/engine/geo/projection';
 import type { LatLon } from '@/types/geo';
 import type { PathGraph } from '@/types/graph';
 
-export interface NearbyEdge {
+interface NearbyEdge {
   edge: number;
   /** Bounds on the distance to the edge, known without decoding its shape. */
   minDistanceM: number;

@@ -23,7 +23,7 @@ describe('a preference', () => {
       { access: EdgeAccess.Unconfirmed, flags: EdgeFlag.Park },
     ],
     ['fewer_roads', { ...publicFootpath, kind: EdgeKind.ServiceRoad }, {}],
-    ['rights_of_way', { access: EdgeAccess.Unconfirmed }, { kind: EdgeKind.Lane }],
+    ['rights_of_way', { flags: EdgeFlag.Park }, { ...publicFootpath, kind: EdgeKind.Lane }],
     ['paved', {}, { kind: EdgeKind.Pavement }],
     ['no_steps', { kind: EdgeKind.Steps }, { kind: EdgeKind.Lane }],
   ])('for %s changes the route and is reported as satisfied', async (preference, west, east) => {
@@ -43,7 +43,7 @@ describe('a preference', () => {
 
   it('is not reported as satisfied where the area cannot meet it', async () => {
     const [option] = await planTestOptions(buildSplitGraph({}, {}), {
-      preferences: ['water', 'views', 'fewer_roads'],
+      preferences: ['water', 'views', 'rights_of_way', 'fewer_roads'],
     });
     expect(option.satisfiedPreferences).toEqual(['fewer_roads']);
   });

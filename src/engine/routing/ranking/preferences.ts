@@ -12,7 +12,7 @@ const REQUIREMENTS: Record<RoutePreference, { share: number } | { featureBit: nu
   woods: { share: 0.15 },
   green: { share: 0.35 },
   fewer_roads: { share: 0.75 },
-  rights_of_way: { share: 0.95 },
+  rights_of_way: { share: 0.5 },
   paved: { share: 0.8 },
   no_steps: { share: 1 },
   views: { featureBit: NodeFeature.View },

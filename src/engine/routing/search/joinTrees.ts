@@ -19,12 +19,11 @@ function queueJoinNodes(context: GoalContext, outbound: PathTree, inbound: PathT
   const { nodes, lengthM: outboundLengthM, parentArc: outboundParentArc } = outbound;
   const { cost: inboundCost, lengthM: inboundLengthM, parentArc: inboundParentArc } = inbound;
   const inboundRoot = inbound.nodes[0];
-  const unreachedCost = Infinity;
   const queue = new FlatQueue<number>();
 
   for (let index = 0, count = nodes.length; index < count; index++) {
     const node = nodes[index];
-    if (inboundCost[node] === unreachedCost) continue;
+    if (inboundCost[node] === Infinity) continue;
     const lengthM = outboundLengthM[node] + inboundLengthM[node];
     if (lengthM < minLengthM || lengthM > maxLengthM) continue;
 

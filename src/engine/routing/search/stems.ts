@@ -4,7 +4,7 @@ import type { Itinerary } from '../stops/itineraries';
 import { growTree, tracePath } from './pathTree';
 
 /** Retracing stays possible, since a summit or a pub may be up a dead end. */
-export const RETRACE_COST_FACTOR = 6;
+const RETRACE_COST_FACTOR = 6;
 const ALTERNATIVE_COST_FACTOR = 1.8;
 
 /** The fixed part of a route: a path from one of its ends through a list of stops. */

@@ -14,7 +14,7 @@ const CROWDING_WEIGHT = 1.5;
 const CELL_SIZE_SHARE = 0.1;
 const SPACING_SHARE = 0.8;
 
-export interface TurningPointQuery {
+interface TurningPointQuery {
   tree: PathTree;
   /** The tree from the other end of the route, whose root must stay within reach. */
   oppositeTree: PathTree;
