@@ -47,7 +47,7 @@ async function runCommand(args: string[]): Promise<void> {
     (sum, name) => sum + statSync(path.join(outputDirectory, name)).size,
     0,
   );
-  const summary = `${manifest.fileNames.length} files, ${(byteCount / BYTES_PER_MEGABYTE).toFixed(1)} MB, ${manifest.coverage} coverage`;
+  const summary = `${manifest.fileNames.length} files, ${(byteCount / BYTES_PER_MEGABYTE).toFixed(1)} MB before compression, ${manifest.coverage} coverage`;
   console.log(`${wasBuilt ? 'Built' : 'Already up to date:'} ${outputDirectory} (${summary})`);
 }
 

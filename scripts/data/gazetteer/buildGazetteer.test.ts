@@ -7,7 +7,7 @@ import { strToU8, zipSync } from 'fflate';
 import { formatGridReference } from '@/engine/geo/gridReference';
 import { createGeocoder } from '@/engine/places/createGeocoder';
 
-import { createGazetteerBundle } from '../../../test/support/places/createTestGazetteer';
+import { createMemoryBundle } from '../../../test/support/paths/createMemoryBundle';
 import { buildGazetteer } from './buildGazetteer';
 
 const NO_SOURCES = { osmFeatures: [], geoNamesFile: null, worldCitiesFile: null, postcodesFile: null };
@@ -51,7 +51,7 @@ describe('buildGazetteer', () => {
         'Data/CSV/sw.csv': '"SW1A1AA",10,529050,179645,"E92000001"',
       }),
     });
-    geocoder = createGeocoder(createGazetteerBundle(files));
+    geocoder = createGeocoder(createMemoryBundle(files));
   });
 
   it('reads settlements and councils from a GeoNames dump', async () => {

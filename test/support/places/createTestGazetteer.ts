@@ -1,4 +1,3 @@
-import { BUNDLE_FORMAT_VERSION } from '@/engine/bundle/blockFormat';
 import type { BundleReader } from '@/types/bundle';
 
 import { compileGazetteer, type GazetteerSources } from '../../../scripts/data/gazetteer/compileGazetteer';
@@ -6,6 +5,7 @@ import type { OsmPlaceFeature } from '../../../scripts/data/gazetteer/gazetteerI
 import type { GeoNamesRow } from '../../../scripts/data/gazetteer/readGeoNames';
 import type { Ring } from '../../../scripts/data/gazetteer/tables/outlineTable';
 import type { OsmTags } from '../../../scripts/data/sources/osmTypes';
+import { createMemoryBundle } from '../paths/createMemoryBundle';
 
 const GREAT_BRITAIN_BOX: Ring = [
   [-6, 50],
@@ -53,23 +53,9 @@ export function createCouncilRow(name: string, nationCode = 'ENG'): GeoNamesRow 
   return createGeoNamesRow(name, 0, 0, { featureCode: 'ADM2', councilCode: name, nationCode });
 }
 
-export function createGazetteerBundle(files: Map<string, Uint8Array>): BundleReader {
-  return {
-    manifest: {
-      formatVersion: BUNDLE_FORMAT_VERSION,
-      bundleId: 'test',
-      coverage: 'synthetic',
-      credits: [],
-      fileNames: [...files.keys()],
-    },
-    readRange: async (fileName, offset, length) =>
-      files.get(fileName)?.slice(offset, offset + length) ?? new Uint8Array(),
-  };
-}
-
 /** Compiles `sources` in memory. A source that is not given is absent. */
 export function createTestGazetteer(sources: Partial<GazetteerSources>): BundleReader {
-  return createGazetteerBundle(
+  return createMemoryBundle(
     compileGazetteer({
       osmFeatures: [],
       geoNamesRows: [],
