@@ -16,5 +16,6 @@ function DevApp(): ReactElement {
 }
 
 window.simulatorStore = simulatorStore;
+window.appServices = browserServices;
 startGpsSimulation();
 registerRootComponent(DevApp);

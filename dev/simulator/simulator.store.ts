@@ -60,10 +60,3 @@ export const simulatorStore = createStore<SimulatorState>()(
 export function useSimulator<Value>(selector: (state: SimulatorState) => Value): Value {
   return useStore(simulatorStore, selector);
 }
-
-declare global {
-  interface Window {
-    /** The end-to-end tests' handle on the simulator. */
-    simulatorStore: typeof simulatorStore;
-  }
-}
