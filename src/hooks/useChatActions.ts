@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import { showToast } from '@/components/layout/toast';
+import { describeWriteFailure } from '@/constants/text';
 import type { PlannerInput, RequestChip } from '@/types/chat';
 import type { LatLon } from '@/types/geo';
 
@@ -21,7 +22,7 @@ function truncateText(text: string): string {
 }
 
 function reportWriteFailure(): void {
-  showToast('error', 'This chat couldn’t be saved. Check that the phone has free space.');
+  showToast('error', describeWriteFailure('save this chat'));
 }
 
 /** The chat store's actions as event handlers that report a failed write. */

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { describeWriteFailure } from '@/constants/text';
 import { useStoreState } from '@/hooks/useAppContext';
 
 import { ConfirmationDialog } from '../layout/ConfirmationDialog';
@@ -12,7 +13,7 @@ export function NewChatButton(): ReactElement {
 
   function confirmNewChat(): void {
     setIsConfirming(false);
-    startNewChat().catch(() => showToast('error', 'The chat couldn’t be cleared. Try again.'));
+    startNewChat().catch(() => showToast('error', describeWriteFailure('clear the chat')));
   }
 
   return (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SAFETY_NOTICE } from '@/constants/text';
+import { describeWriteFailure, SAFETY_NOTICE } from '@/constants/text';
 import { SIZES, SPACING } from '@/constants/theme';
 import { useStoreState } from '@/hooks/useAppContext';
 
@@ -14,7 +14,7 @@ export function SafetyNotice(): ReactElement {
 
   function acknowledgeNotice(): void {
     updateSettings({ safetyAcknowledged: true }).catch(() =>
-      showToast('error', 'That couldn’t be saved. Try again.'),
+      showToast('error', describeWriteFailure('dismiss the notice')),
     );
   }
 

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { describeWriteFailure } from '@/constants/text';
 import { FLOATING_SHADOW } from '@/constants/theme';
 import { useStoreState } from '@/hooks/useAppContext';
 import type { RouteOption, RouteRequest } from '@/types/route';
@@ -23,7 +24,7 @@ export function SaveOptionButton({ option, request, onSaved }: SaveOptionButtonP
     try {
       onSaved(await saveRoute(option, request));
     } catch {
-      showToast('error', 'This walk couldn’t be saved. Check that the phone has free space, then try again.');
+      showToast('error', describeWriteFailure('save the walk'));
     } finally {
       setIsSaving(false);
     }
