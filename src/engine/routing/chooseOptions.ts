@@ -20,6 +20,8 @@ import type { GoalContext } from './searchContext';
 
 const ANCHOR_COST_FACTOR = 0.2;
 const MIN_ANCHOR_OVERLAP = 0.5;
+/** Without this, a search for different routes would pick the same turning points again. */
+const EXCLUDED_COST_FACTOR = 1.5;
 
 export interface ChosenOptions {
   /** In display order. */
@@ -69,11 +71,19 @@ export async function chooseOptions(context: GoalContext, query: RoutingQuery): 
     isValid: (candidate) => meetsBounds(context, candidate),
   };
   const anchored = anchorOption ? await findAnchoredCandidates(context, anchorOption, rules) : [];
-  const others = await findCandidates(context, {
-    ...rules,
-    count: MAX_OPTION_COUNT - anchored.length,
-    excludedEdgeSets: [...rules.excludedEdgeSets, ...anchored.map(({ arcs }) => createEdgeSet(graph, arcs))],
-  });
+  const excludedArcs = rules.excludedEdgeSets.flatMap(({ arcs }) => arcs);
+  const edgeCosts = scaleCosts(context.edgeCosts, excludedArcs, EXCLUDED_COST_FACTOR);
+  const others = await findCandidates(
+    { ...context, edgeCosts },
+    {
+      ...rules,
+      count: MAX_OPTION_COUNT - anchored.length,
+      excludedEdgeSets: [
+        ...rules.excludedEdgeSets,
+        ...anchored.map(({ arcs }) => createEdgeSet(graph, arcs)),
+      ],
+    },
+  );
 
   const candidates = [...anchored, ...others];
   let options = candidates.map((candidate) => buildOption(context, candidate));
