@@ -24,7 +24,7 @@ export interface ProgressHypothesis {
   /** Distance along the route from the lap's origin; negative against the route's direction. */
   signedProgressM: number;
   travelledM: number;
-  /** Penalty relative to the best hypothesis, in metres of backtracking. */
+  /** Cost relative to the best hypothesis, in metres of backtracking. */
   cost: number;
 }
 

@@ -22,6 +22,7 @@ interface ReplayResult {
   falseAlertCount: number;
   /** Fixes between the third qualifying fix of the stray and its first alert. */
   alertDelay: number;
+  /** Measured at each progress step. */
   maxRemainingErrorM: number;
   /** Relative to the true distance. */
   walkedError: number;
@@ -72,7 +73,7 @@ function replayWalk(option: RouteOption, scenario: WalkScenario): ReplayResult {
     const update = trackFix(route, tracker, fix);
     tracker = update.tracker;
     if (update.shouldAlert) alertIndexes.push(index);
-    if (!tracker.progress) return;
+    if (tracker.progress?.anchor !== fix) return;
     const expectedM = scenario.samples[index].remainingM;
     maxRemainingErrorM = Math.max(
       maxRemainingErrorM,

@@ -11,7 +11,7 @@ const NOISE_CORRELATION_SECONDS = 60;
 const JITTER_SIGMA_M = 1;
 
 /** Metres east and north of a fixed origin. */
-export type PlanePoint = [x: number, y: number];
+type PlanePoint = [x: number, y: number];
 
 const projection = createProjection({ lat: 53.37, lon: -1.816 });
 

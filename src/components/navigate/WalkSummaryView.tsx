@@ -7,6 +7,7 @@ import { Card } from '@/components/layout/Card';
 import { FigureStrip } from '@/components/layout/FigureStrip';
 import { IconTile } from '@/components/layout/IconTile';
 import { Screen } from '@/components/layout/Screen';
+import { SPACING } from '@/constants/theme';
 import { formatDistance, formatDuration } from '@/engine/format/units';
 import { useSettings } from '@/hooks/useAppContext';
 import type { WalkSummary } from '@/types/navigation';

@@ -5,13 +5,12 @@ import { advanceHypotheses, MAX_OVERRUN_M } from './hypotheses';
 import { ON_ROUTE_DISTANCE_M } from './offRoute';
 import type { RouteIndex } from './routeIndex';
 import { findMatches } from './routeMatches';
-import { getPointAt } from './routeSections';
 import { isStepComplete, measureStep } from './steps';
 
 /** A route joined within this distance of its start, along the line, also finishes at its start. */
 const START_SECTION_M = 250;
-const FINISH_RADIUS_M = 20;
-const ARRIVAL_REMAINING_M = 40;
+const FINISH_SECTION_M = 250;
+const ARRIVAL_REMAINING_M = 30;
 /** Reaching the route's start after less than this begins the lap again instead of finishing it. */
 const MIN_LAP_M = 1000;
 
@@ -63,13 +62,9 @@ function applyStep(
 }
 
 /** The last step of a walk is usually short, so reaching the finish completes it. */
-function isEnteringFinish(route: RouteIndex, progress: ProgressState, fix: UsableFix): boolean {
-  const finish = toLatLon(getPointAt(route, progress.originM));
-  return (
-    getRemainingM(route, progress) < route.lengthM / 2 &&
-    getDistanceM(fix, finish) <= FINISH_RADIUS_M &&
-    getDistanceM(progress.anchor, finish) > FINISH_RADIUS_M
-  );
+function isReachingFinish(route: RouteIndex, progress: ProgressState, fix: UsableFix): boolean {
+  if (progress.hasArrived || getRemainingM(route, progress) > FINISH_SECTION_M) return false;
+  return getRemainingM(route, applyStep(route, progress, fix, 0)) <= ARRIVAL_REMAINING_M;
 }
 
 /** True for a user who followed part of the route to reach its start, or returned just after leaving. */
@@ -88,9 +83,10 @@ export function updateProgress(
   fix: UsableFix,
   intervalMs: number,
 ): ProgressState {
-  if (!isStepComplete(progress.anchor, fix) && !isEnteringFinish(route, progress, fix)) return progress;
+  if (!isStepComplete(progress.anchor, fix) && !isReachingFinish(route, progress, fix)) return progress;
   const next = applyStep(route, progress, fix, intervalMs);
-  if (shouldRestartLap(route, next)) return startLap(route, fix, next.hypotheses[0].travelledM) ?? next;
+  const newLap = shouldRestartLap(route, next) ? startLap(route, fix, next.hypotheses[0].travelledM) : null;
+  if (newLap) return newLap;
   const arrivalThresholdM = progress.hasArrived ? MAX_OVERRUN_M : ARRIVAL_REMAINING_M;
   return { ...next, hasArrived: getRemainingM(route, next) <= arrivalThresholdM };
 }

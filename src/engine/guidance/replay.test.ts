@@ -3,7 +3,7 @@ import { describeWithUkData, openSyntheticBundle, openUkBundle } from '../../../
 import { replayPlannedWalks } from '../../../test/support/replayPlannedWalks';
 
 const SEED = 1;
-/** Progress can lag by 200 m during weak fixes; a jump to another leg is larger. */
+/** Allows for a weak fix, and for a stray that runs alongside the route. */
 const MAX_REMAINING_ERROR_M = 250;
 const UK_PLACES = [
   { name: 'Edale', lat: 53.368, lon: -1.816 },

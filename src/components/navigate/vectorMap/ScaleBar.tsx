@@ -5,6 +5,8 @@ import { LIGHT_COLORS, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { formatShortDistance } from '@/engine/format/units';
 import { useSettings } from '@/hooks/useAppContext';
 
+import { MAP_COLORS } from '../map/mapColors';
+
 const BAR_WIDTH = 70;
 
 export function ScaleBar({ metresPerPoint }: { metresPerPoint: number }): ReactElement {
@@ -28,5 +30,10 @@ const styles = StyleSheet.create({
     borderColor: LIGHT_COLORS.text,
     pointerEvents: 'none',
   },
-  label: { ...TYPOGRAPHY.caption, textAlign: 'center', color: LIGHT_COLORS.text },
+  label: {
+    ...TYPOGRAPHY.caption,
+    textAlign: 'center',
+    color: LIGHT_COLORS.text,
+    backgroundColor: MAP_COLORS.ground,
+  },
 });
