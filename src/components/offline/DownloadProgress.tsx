@@ -1,24 +1,23 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
 
 import { AppText } from '@/components/layout/AppText';
 import { RADII, SPACING } from '@/constants/theme';
 import { formatMegabytes } from '@/engine/format/formatMegabytes';
 import { estimateFinalBytes, isPackUsable } from '@/engine/tiles/packRules';
-import { createStylesHook, useColors } from '@/hooks/useTheme';
+import { createStylesHook } from '@/hooks/useTheme';
 import type { OfflinePack } from '@/types/offline';
 
 function describeSize(pack: OfflinePack): string {
   const savedSize = formatMegabytes(pack.bytes);
-  return isPackUsable(pack)
-    ? `${savedSize} on this phone`
-    : `${savedSize} of about ${formatMegabytes(estimateFinalBytes(pack))}`;
+  if (isPackUsable(pack)) return `${savedSize} on this phone`;
+  // The estimate has already proved too low for this pack.
+  if (pack.errorCode === 'too_large') return `${savedSize} so far`;
+  return `${savedSize} of about ${formatMegabytes(estimateFinalBytes(pack))}`;
 }
 
 export function DownloadProgress({ pack }: { pack: OfflinePack }): ReactElement {
   const styles = useStyles();
-  const colors = useColors();
   const percent = Math.floor(pack.progress * 100);
   return (
     <View
@@ -30,12 +29,8 @@ export function DownloadProgress({ pack }: { pack: OfflinePack }): ReactElement 
       aria-valuenow={percent}
       style={styles.container}
     >
-      <View aria-hidden>
-        <ProgressBar
-          progress={pack.progress}
-          color={isPackUsable(pack) ? colors.teal : colors.primary}
-          style={styles.bar}
-        />
+      <View style={styles.track}>
+        <View style={[styles.fill, isPackUsable(pack) && styles.completeFill, { width: `${percent}%` }]} />
       </View>
       <View style={styles.figures}>
         <AppText color="textSecondary" style={styles.figure}>
@@ -51,7 +46,9 @@ export function DownloadProgress({ pack }: { pack: OfflinePack }): ReactElement 
 
 const useStyles = createStylesHook((colors) => ({
   container: { gap: SPACING.sm },
-  bar: { height: 8, borderRadius: RADII.round, backgroundColor: colors.border },
+  track: { height: 8, overflow: 'hidden', borderRadius: RADII.round, backgroundColor: colors.border },
+  fill: { flex: 1, backgroundColor: colors.primary },
+  completeFill: { backgroundColor: colors.teal },
   figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.md },
   figure: { fontVariant: ['tabular-nums'] },
 }));

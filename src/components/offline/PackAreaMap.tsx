@@ -1,4 +1,5 @@
-import { memo, type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { createRouteLines, createStartMarker } from '@/components/map/routeOverlays';
 import { TopoMap } from '@/components/map/TopoMap';
@@ -7,7 +8,7 @@ import { toLatLon } from '@/engine/geo/measure';
 import { getPackDirectory } from '@/engine/tiles/packRules';
 import { useIsOnline } from '@/hooks/useAppContext';
 import type { BoundingBox, LatLonTuple } from '@/types/geo';
-import type { MapLine, MapTiles, MapViewProps } from '@/types/map';
+import type { MapCamera, MapLine, MapTiles, MapViewProps } from '@/types/map';
 
 interface PackAreaMapProps {
   geometry: LatLonTuple[];
@@ -17,6 +18,10 @@ interface PackAreaMapProps {
 }
 
 const CAMERA_PADDING = { top: SPACING.lg, right: SPACING.lg, bottom: SPACING.xxl, left: SPACING.lg };
+
+function createCamera(bbox: BoundingBox): MapCamera {
+  return { kind: 'bounds', bbox, padding: CAMERA_PADDING };
+}
 
 function createOutline([minLon, minLat, maxLon, maxLat]: BoundingBox): MapLine {
   const points: LatLonTuple[] = [
@@ -36,13 +41,13 @@ export const PackAreaMap = memo(function PackAreaMap({
   packId,
 }: PackAreaMapProps): ReactElement {
   const isOnline = useIsOnline();
+  const [camera, setCamera] = useState(() => createCamera(bbox));
   const tiles = useMemo<MapTiles | undefined>(
     () => (packId && !isOnline ? { kind: 'pack', directory: getPackDirectory(packId) } : undefined),
     [packId, isOnline],
   );
-  const content = useMemo<Pick<MapViewProps, 'camera' | 'lines' | 'markers'>>(
+  const overlays = useMemo<Pick<MapViewProps, 'lines' | 'markers'>>(
     () => ({
-      camera: { kind: 'bounds', bbox, padding: CAMERA_PADDING },
       lines: [
         createOutline(bbox),
         ...createRouteLines({ id: 'route', points: geometry, color: ROUTE_COLORS[0] }),
@@ -51,5 +56,14 @@ export const PackAreaMap = memo(function PackAreaMap({
     }),
     [geometry, bbox],
   );
-  return <TopoMap {...content} tiles={tiles} />;
+  // The panel below changes height with its message, so the box is fitted again after each layout.
+  return (
+    <View style={styles.container} onLayout={() => setCamera(createCamera(bbox))}>
+      <TopoMap {...overlays} camera={camera} tiles={tiles} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
 });
