@@ -1,5 +1,5 @@
 import { EdgeAccess, EdgeFlag, EdgeKind } from '@/engine/graph/edgeCodes';
-import type { Activity, RouteRequest } from '@/types/route';
+import type { Activity, RoutePreference, RouteRequest } from '@/types/route';
 
 import { EDGE_PREFERENCE_TESTS, isMainRoad, type EdgeAttributes } from '../network/edgeClasses';
 
