@@ -43,9 +43,6 @@ export interface OfflinePack {
   updatedAt: string;
 }
 
-export type PackVerification =
-  { status: 'none' } | { status: 'intact' } | { status: 'incomplete'; missingTileCount: number };
-
 export interface FileEntry {
   path: string;
   bytes: number;

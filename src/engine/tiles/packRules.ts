@@ -25,13 +25,10 @@ export function estimateTileBytes(tileCount: number): number {
   return tileCount * ESTIMATED_TILE_BYTES;
 }
 
-export function countMissingTiles(pack: OfflinePack): number {
-  return Math.round(pack.tileCount * (1 - pack.progress));
-}
-
 /** Converges on the real size as the download proceeds. */
 export function estimateFinalBytes(pack: OfflinePack): number {
-  return pack.bytes + estimateTileBytes(countMissingTiles(pack));
+  const missingTileCount = Math.round(pack.tileCount * (1 - pack.progress));
+  return pack.bytes + estimateTileBytes(missingTileCount);
 }
 
 /** The FileStore directory that holds the pack's `{z}/{x}/{y}` files. */

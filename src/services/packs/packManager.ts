@@ -1,18 +1,12 @@
 import pLimit from 'p-limit';
 
-import {
-  countMissingTiles,
-  getPackDirectory,
-  isPackInProgress,
-  isPackUsable,
-  PACKS_DIRECTORY,
-} from '@/engine/tiles/packRules';
+import { getPackDirectory, isPackInProgress, isPackUsable, PACKS_DIRECTORY } from '@/engine/tiles/packRules';
 import { type PlannedTile, planTiles } from '@/engine/tiles/planTiles';
 import { listTiles } from '@/engine/tiles/tileGrid';
 import type { PacksRepository } from '@/services/database/packs.repository';
 import type { LatLonTuple } from '@/types/geo';
 import type { PathSource } from '@/types/graph';
-import type { OfflinePack, PackErrorCode, PackVerification } from '@/types/offline';
+import type { OfflinePack, PackErrorCode } from '@/types/offline';
 import type { AppServices } from '@/types/services';
 
 import { createQueuedPack } from './createQueuedPack';
@@ -39,7 +33,7 @@ export interface PackManager {
   /** Deletes an unfinished download. A pack under refresh or repair keeps its tiles. */
   cancelDownload(routeId: string): Promise<void>;
   /** Makes no network request. A damaged pack becomes `failed`, and `startDownload` repairs it. */
-  verifyPack(routeId: string): Promise<PackVerification>;
+  verifyPack(routeId: string): Promise<void>;
   deletePack(routeId: string): Promise<void>;
   deleteAllPacks(): Promise<void>;
 }
@@ -146,11 +140,9 @@ export function createPackManager(
     if (!isPackUsable(listRoutePacks(routeId).at(-1))) await catalog.markFailed(pack.id, 'damaged');
   }
 
-  async function verifyPack(routeId: string): Promise<PackVerification> {
+  async function verifyPack(routeId: string): Promise<void> {
     const pack = listRoutePacks(routeId).at(0);
-    if (!pack || pack.bytes === 0) return { status: 'none' };
-    if (isPackUsable(pack)) return verifyPackFiles(files, catalog, pack, await planPackTiles(pack));
-    return { status: 'incomplete', missingTileCount: countMissingTiles(pack) };
+    if (pack && isPackUsable(pack)) await verifyPackFiles(files, catalog, pack, await planPackTiles(pack));
   }
 
   return {

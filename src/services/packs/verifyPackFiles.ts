@@ -1,5 +1,5 @@
 import type { PlannedTile } from '@/engine/tiles/planTiles';
-import type { FileStore, OfflinePack, PackVerification } from '@/types/offline';
+import type { FileStore, OfflinePack } from '@/types/offline';
 
 import type { PackCatalog } from './packCatalog';
 import { reconcilePackFiles } from './packFiles';
@@ -13,13 +13,11 @@ export async function verifyPackFiles(
   catalog: PackCatalog,
   pack: OfflinePack,
   tiles: PlannedTile[],
-): Promise<PackVerification> {
+): Promise<void> {
   const quickScan = await reconcilePackFiles(files, pack.id, tiles, (tile) => tile.proximity === 'on_route');
-  if (quickScan.missingTiles.length === 0 && quickScan.bytes === pack.bytes) return { status: 'intact' };
+  if (quickScan.missingTiles.length === 0 && quickScan.bytes === pack.bytes) return;
 
   const fullScan = await reconcilePackFiles(files, pack.id, tiles, () => true);
   catalog.setProgress(pack.id, fullScan);
-  if (fullScan.missingTiles.length === 0) return { status: 'intact' };
-  await catalog.markFailed(pack.id, 'damaged');
-  return { status: 'incomplete', missingTileCount: fullScan.missingTiles.length };
+  if (fullScan.missingTiles.length > 0) await catalog.markFailed(pack.id, 'damaged');
 }
