@@ -150,7 +150,7 @@ test('deleting the route returns to the list', async () => {
 test('a route whose row is corrupt gets an explanation', async () => {
   await saveTestRoute(context);
   const connection = await context.services.openDatabase();
-  await connection.execAsync(`UPDATE routes SET geometry = '[[53.3'`);
+  await connection.execAsync(`UPDATE route_tracks SET geometry = '[[53.3'`);
   context = await createTestContext(context.services);
 
   await openSavedRoute();

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { SwipeListView } from 'react-native-swipe-list-view';
 
 import { rejectWrites } from '../../test/support/createTestDatabase';
 import { pressButton, renderAppOnTab } from '../../test/support/renderAppOnTab';
@@ -60,6 +61,14 @@ test('a long list renders only its first rows', async () => {
   await renderAppOnTab('Routes', context);
 
   expect(listRowNames().length).toBeLessThan(20);
+});
+
+test('the list has no gap between cells, where virtualisation would stall', async () => {
+  await saveTestRoute(context);
+
+  await renderAppOnTab('Routes', context);
+
+  expect(screen.UNSAFE_getByType(SwipeListView).props.contentContainerStyle).not.toHaveProperty('gap');
 });
 
 test('deleting a route also deletes its tiles', async () => {

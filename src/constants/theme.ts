@@ -55,7 +55,7 @@ export const ROUTE_COLORS = ['#C2187A', '#4338CA', '#C2500A'] as const;
 /** The casing of a route line, and text on a route colour. */
 export const ON_ROUTE_COLOR = '#FFFFFF';
 
-export const RADII = { tile: 11, control: 14, card: 16, dialog: 22, sheet: 28, round: 999 } as const;
+export const RADII = { tile: 11, control: 14, card: 16, dialog: 22, round: 999 } as const;
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 } as const;
 export const SIZES = { touchTarget: 44, mapButton: 46, button: 48, header: 56, tabBar: 58, row: 58 } as const;
 

@@ -1,17 +1,12 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { FLOATING_SHADOW, RADII, SPACING } from '@/constants/theme';
+import { RADII, SPACING } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/useTheme';
 
-interface CardProps extends ViewProps {
-  /** Adds a shadow, for a card over the map. */
-  isFloating?: boolean;
-}
-
-export function Card({ isFloating = false, style, ...viewProps }: CardProps): ReactElement {
+export function Card({ style, ...viewProps }: ViewProps): ReactElement {
   const styles = useStyles();
-  return <View {...viewProps} style={[styles.card, isFloating && styles.floating, style]} />;
+  return <View {...viewProps} style={[styles.card, style]} />;
 }
 
 const useStyles = createStylesHook((colors) => ({
@@ -23,5 +18,4 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  floating: { boxShadow: FLOATING_SHADOW },
 }));

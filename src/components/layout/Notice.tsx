@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { FLOATING_SHADOW, RADII, SPACING, type Tone, TONES } from '@/constants/theme';
+import { RADII, SPACING, type Tone, TONES } from '@/constants/theme';
 import { useColors } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -19,8 +19,6 @@ interface NoticeProps {
   title?: string;
   tone?: Tone;
   icon?: IconName;
-  /** Adds a shadow, for a banner over the map. */
-  isFloating?: boolean;
   style?: StyleProp<ViewStyle>;
   /** Actions, shown under the message. */
   children?: ReactNode;
@@ -31,16 +29,13 @@ export function Notice({
   title,
   tone = 'info',
   icon = DEFAULT_ICONS[tone],
-  isFloating = false,
   style,
   children,
 }: NoticeProps): ReactElement {
   const colors = useColors();
   const { foreground, background } = TONES[tone];
   return (
-    <View
-      style={[styles.notice, { backgroundColor: colors[background] }, isFloating && styles.floating, style]}
-    >
+    <View style={[styles.notice, { backgroundColor: colors[background] }, style]}>
       <Icon name={icon} color={foreground} />
       <View style={styles.content}>
         {title !== undefined && <AppText variant="bodyStrong">{title}</AppText>}
@@ -53,7 +48,6 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: SPACING.sm, padding: SPACING.md, borderRadius: RADII.control },
-  floating: { boxShadow: FLOATING_SHADOW },
   content: { flexGrow: 1, flexShrink: 1, gap: 2 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.xs },
 });

@@ -71,6 +71,7 @@ export function RouteList({ summaries, onOpen }: RouteListProps): ReactElement {
         swipeGestureEnded={ignoreReleasePress}
         onRowOpen={(routeId) => setRouteIdToDelete(routeId)}
         windowSize={7}
+        swipeRowStyle={styles.row}
         contentContainerStyle={styles.content}
       />
       {routeToDelete && <DeleteRouteDialog route={routeToDelete} onClose={closeDialog} />}
@@ -79,7 +80,9 @@ export function RouteList({ summaries, onOpen }: RouteListProps): ReactElement {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  content: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.sm },
+  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  // Not `gap`: FlatList stops rendering rows while its scroll offset lies between two cells.
+  row: { marginTop: SPACING.sm },
   swipeAction: {
     flex: 1,
     alignItems: 'flex-end',

@@ -10,7 +10,7 @@ const MIN_HEIGHT_RANGE_M = 60;
 const HEIGHT_TICK_COUNT = 3;
 const DISTANCE_TICK_COUNT = 3;
 
-export interface AxisTick {
+interface AxisTick {
   label: string;
   position: number;
 }

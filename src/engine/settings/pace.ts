@@ -13,7 +13,7 @@ const TIME_PER_DISTANCE_PATTERN = new RegExp(
   `^${DECIMAL}(?::([0-5][0-9]))?(?:min(?:ute)?s?)?(?:${PER}${DISTANCE_UNIT})?$`,
 );
 
-function normalisePaceText(text: string): string {
+function normalizePaceText(text: string): string {
   return text
     .toLowerCase()
     .replace(/[,·]/, '.')
@@ -30,15 +30,15 @@ function resolveUnits(unitText: string | undefined, defaultUnits: Units): Units 
 
 /** Reads a speed or a time per distance, in `defaultUnits` unless `text` names a unit. Null if it is neither. */
 export function parsePaceKmh(text: string, defaultUnits: Units): number | null {
-  const normalisedText = normalisePaceText(text);
+  const normalizedText = normalizePaceText(text);
 
-  const speedMatch = SPEED_PATTERN.exec(normalisedText);
+  const speedMatch = SPEED_PATTERN.exec(normalizedText);
   if (speedMatch) {
     const [, speed, unitText] = speedMatch;
     return convertToKm(Number(speed), resolveUnits(unitText, defaultUnits));
   }
 
-  const timeMatch = TIME_PER_DISTANCE_PATTERN.exec(normalisedText);
+  const timeMatch = TIME_PER_DISTANCE_PATTERN.exec(normalizedText);
   if (timeMatch) {
     const [, minutes, seconds = '0', unitText] = timeMatch;
     return convertToKm(60 / (Number(minutes) + Number(seconds) / 60), resolveUnits(unitText, defaultUnits));

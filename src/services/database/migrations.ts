@@ -4,7 +4,6 @@ const CREATE_TABLES = `
     value TEXT NOT NULL
   );
 
-  -- The large columns come last, so that listing routes does not read their overflow pages.
   CREATE TABLE routes (
     id TEXT PRIMARY KEY NOT NULL,
     name TEXT NOT NULL,
@@ -17,7 +16,12 @@ const CREATE_TABLES = `
     est_minutes REAL NOT NULL,
     created_at TEXT NOT NULL,
     last_opened_at TEXT NOT NULL,
-    outline TEXT NOT NULL,
+    outline TEXT NOT NULL
+  );
+
+  -- A route's large values have their own table, so that listing routes reads few pages.
+  CREATE TABLE route_tracks (
+    route_id TEXT PRIMARY KEY NOT NULL REFERENCES routes ON DELETE CASCADE,
     details TEXT NOT NULL,
     geometry TEXT NOT NULL,
     elevation TEXT NOT NULL

@@ -13,7 +13,7 @@ export interface RoutesRepository {
   insertRoute(route: Route): Promise<RouteSummary>;
   updateName(routeId: string, name: string): Promise<void>;
   updateLastOpenedAt(routeId: string, lastOpenedAt: string): Promise<void>;
-  /** Cascades to the rows of the route's offline pack and navigation session. */
+  /** Cascades to the rows of the route's track, offline pack and navigation session. */
   deleteRoute(routeId: string): Promise<void>;
 }
 
@@ -34,23 +34,26 @@ const SELECT_ROUTE = `
   SELECT ${SHARED_COLUMNS}, source_option_id AS sourceOptionId, est_minutes AS estMinutes,
     created_at AS createdAt, last_opened_at AS lastOpenedAt, details AS detailsJson,
     geometry AS geometryJson, elevation AS elevationJson
-  FROM routes WHERE id = ?`;
+  FROM routes JOIN route_tracks ON route_id = id
+  WHERE id = ?`;
 
 const INSERT_ROUTE = `
   INSERT INTO routes (id, name, source_option_id, start_label, shape, activity, distance_km, climb_m,
-    est_minutes, created_at, last_opened_at, outline, details, geometry, elevation)
-  VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`;
+    est_minutes, created_at, last_opened_at, outline)
+  VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`;
+
+const INSERT_TRACK = 'INSERT INTO route_tracks (route_id, details, geometry, elevation) VALUES (?, ?, ?, ?)';
 
 function parseRouteRow({ detailsJson, geometryJson, elevationJson, ...columns }: RouteRow): Route {
   const details: RouteDetails = JSON.parse(detailsJson);
   return { ...columns, ...details, geometry: JSON.parse(geometryJson), elevation: JSON.parse(elevationJson) };
 }
 
-function serialiseDetails({ pathMix, accessMix, pois, notes, nearestCarPark }: Route): string {
+function serializeDetails({ pathMix, accessMix, pois, notes, nearestCarPark }: Route): string {
   return JSON.stringify({ pathMix, accessMix, pois, notes, nearestCarPark } satisfies RouteDetails);
 }
 
-function summariseRoute({
+function summarizeRoute({
   id,
   name,
   startLabel,
@@ -74,31 +77,36 @@ export function createRoutesRepository(database: Database): RoutesRepository {
 
     async findDuplicateId(route) {
       const row = await database.getFirst<{ id: string }>(
-        'SELECT id FROM routes WHERE source_option_id = ? AND geometry = ?',
+        'SELECT id FROM routes JOIN route_tracks ON route_id = id WHERE source_option_id = ? AND geometry = ?',
         [route.sourceOptionId, JSON.stringify(route.geometry)],
       );
       return row && row.id;
     },
 
     async insertRoute(route) {
-      const summary = summariseRoute(route);
-      await database.runStatement(INSERT_ROUTE, [
-        route.id,
-        route.name,
-        route.sourceOptionId,
-        route.startLabel,
-        route.shape,
-        route.activity,
-        route.distanceKm,
-        route.climbM,
-        route.estMinutes,
-        route.createdAt,
-        route.lastOpenedAt,
-        summary.outline,
-        serialiseDetails(route),
-        JSON.stringify(route.geometry),
-        JSON.stringify(route.elevation),
-      ]);
+      const summary = summarizeRoute(route);
+      await database.runTransaction(async (connection) => {
+        await connection.runAsync(INSERT_ROUTE, [
+          route.id,
+          route.name,
+          route.sourceOptionId,
+          route.startLabel,
+          route.shape,
+          route.activity,
+          route.distanceKm,
+          route.climbM,
+          route.estMinutes,
+          route.createdAt,
+          route.lastOpenedAt,
+          summary.outline,
+        ]);
+        await connection.runAsync(INSERT_TRACK, [
+          route.id,
+          serializeDetails(route),
+          JSON.stringify(route.geometry),
+          JSON.stringify(route.elevation),
+        ]);
+      });
       return summary;
     },
 
