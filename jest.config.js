@@ -37,6 +37,8 @@ module.exports = {
     {
       ...sharedConfig,
       displayName: 'node',
+      // Global look-ups are slow in Jest's sandbox, and the engine calls Math in its hot loops.
+      sandboxInjectedGlobals: ['Math'],
       testRegex: '\\.test\\.ts$',
       testPathIgnorePatterns: ['/node_modules/', ...NATIVE_TEST_PATTERNS],
       transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
