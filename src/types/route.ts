@@ -1,4 +1,5 @@
 import type { LatLon, LatLonTuple, NamedPoint } from './geo';
+import type { PlaceKind } from './places';
 
 export type RouteShape = 'circular' | 'out_and_back';
 export type Activity = 'walk' | 'hike' | 'run';
@@ -37,6 +38,9 @@ export interface LengthBounds {
 export interface Waypoint extends NamedPoint {
   /** Approximate extent of the named feature: small for a summit, large for a lake or town. */
   radiusM: number;
+  kind?: PlaceKind;
+  /** For a lake in `via`: a loop goes right round it if such a circuit fits the length, and otherwise past it. */
+  isEncircled?: boolean;
 }
 
 export interface RouteRequest {

@@ -14,6 +14,11 @@ export interface RoutingQuery {
   climbBaselineOptions?: RouteOption[];
   /** Accepts the closest loop when none is within ±15% and 10% reuse; its `notes` mark it. */
   acceptClosest?: boolean;
+  /**
+   * The user stated no shape. With no target length either, every result is out-and-back if a loop through
+   * the waypoints would be much longer, or there is none.
+   */
+  acceptOutAndBack?: boolean;
 }
 
 export type RoutingFailure =
