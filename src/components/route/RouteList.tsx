@@ -81,7 +81,6 @@ export function RouteList({ summaries, onOpen }: RouteListProps): ReactElement {
 
 const useStyles = createStylesHook((colors) => ({
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
-  // Not `gap`: FlatList stops rendering rows while its scroll offset lies between two cells.
   row: { marginTop: SPACING.sm },
   swipeAction: {
     flex: 1,
