@@ -55,3 +55,15 @@ test('a database that fails to open can be retried', async () => {
 
   expect(await screen.findByRole('button', { name: 'Plan' })).toBeOnTheScreen();
 });
+
+test('a remounted app reuses its stores', async () => {
+  const openDatabase = jest.fn(async () => createTestConnection());
+  const services = createFakeServices({ openDatabase });
+  await renderAsync(<App services={services} />);
+  await screen.unmountAsync();
+
+  await renderAsync(<App services={services} />);
+
+  expect(await screen.findByRole('button', { name: 'Plan' })).toBeOnTheScreen();
+  expect(openDatabase).toHaveBeenCalledTimes(1);
+});

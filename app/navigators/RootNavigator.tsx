@@ -18,7 +18,12 @@ export function RootNavigator(): ReactElement {
   return (
     <>
       <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? 'fade' : 'default',
+          // From iOS 26 the default lets a rightward drag anywhere go back, which competes with panning a map.
+          fullScreenGestureEnabled: false,
+        }}
         screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -48,7 +48,13 @@ test('a tile request names the app, sends no cookies and can be aborted', async 
 test('the database keeps the file name that installed apps use', async () => {
   await services.openDatabase();
 
-  expect(openDatabaseAsync).toHaveBeenCalledWith('fingerpost.db');
+  expect(openDatabaseAsync).toHaveBeenCalledWith('fingerpost.db', expect.anything());
+});
+
+test('the database does not share a connection with a failed start-up', async () => {
+  await services.openDatabase();
+
+  expect(openDatabaseAsync).toHaveBeenCalledWith(expect.anything(), { useNewConnection: true });
 });
 
 test('the haptic pulse is the warning pattern', () => {

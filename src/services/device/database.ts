@@ -5,5 +5,6 @@ import type { SqlConnection } from '@/types/services';
 const DATABASE_NAME = 'fingerpost.db';
 
 export function openDeviceDatabase(): Promise<SqlConnection> {
-  return openDatabaseAsync(DATABASE_NAME);
+  // On Android a second open shares the cached connection, which closes when either object is garbage-collected.
+  return openDatabaseAsync(DATABASE_NAME, { useNewConnection: true });
 }

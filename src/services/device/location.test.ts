@@ -22,7 +22,7 @@ function createLocation(accuracy: number | null = 8) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
+  jest.useFakeTimers({ now: 1234 });
   jest.clearAllMocks();
   library.hasServicesEnabledAsync.mockResolvedValue(true);
   library.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
@@ -102,6 +102,16 @@ describe('watchPosition', () => {
     const [, emitLocation] = library.watchPositionAsync.mock.calls[0];
     emitLocation(createLocation(accuracy));
     expect(onFix).toHaveBeenCalledWith({ ...POSITION, accuracyM: expectedAccuracyM, ts: 1234 });
+  });
+
+  test('drops an outdated first position, but no later one', () => {
+    const onFix = jest.fn();
+    deviceLocation.watchPosition(onFix);
+    const [, emitLocation] = library.watchPositionAsync.mock.calls[0];
+    jest.advanceTimersByTime(60_000);
+    emitLocation(createLocation(8));
+    emitLocation(createLocation(9));
+    expect(onFix.mock.calls).toEqual([[expect.objectContaining({ accuracyM: 9 })]]);
   });
 
   test('replaces the subscription after a stream error', async () => {

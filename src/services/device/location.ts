@@ -11,8 +11,12 @@ import type {
 } from '@/types/location';
 
 const POSITION_TIMEOUT_MS = 15_000;
+const MAX_CACHED_POSITION_AGE_MS = 15_000;
 /** A cached position this good plans a walk without waiting for the GPS. */
-const RECENT_POSITION: Location.LocationLastKnownOptions = { maxAge: 15_000, requiredAccuracy: 50 };
+const RECENT_POSITION: Location.LocationLastKnownOptions = {
+  maxAge: MAX_CACHED_POSITION_AGE_MS,
+  requiredAccuracy: 50,
+};
 const RESUBSCRIBE_DELAY_MS = 3000;
 /** The compass reports up to 20 times a second, and each report redraws the position marker. */
 const MIN_HEADING_CHANGE_DEG = 10;
@@ -106,6 +110,19 @@ function subscribeWithRetry(
   };
 }
 
+function watchPosition(onFix: (fix: LocationFix) => void): Unsubscribe {
+  let isFirstLocation = true;
+
+  // A watch can begin with a cached position of any age. Only that one is checked, since the clock may be wrong.
+  function handleLocation(location: Location.LocationObject): void {
+    const isOutdated = isFirstLocation && Date.now() - location.timestamp > MAX_CACHED_POSITION_AGE_MS;
+    isFirstLocation = false;
+    if (!isOutdated) onFix(toFix(location));
+  }
+
+  return subscribeWithRetry((onError) => Location.watchPositionAsync(WATCH_OPTIONS, handleLocation, onError));
+}
+
 function watchHeading(onHeading: (headingDeg: number) => void): Unsubscribe {
   let latestDeg: number | null = null;
   let reportedDeg: number | null = null;
@@ -139,9 +156,6 @@ export const deviceLocation: LocationService = {
     const location = await Location.getLastKnownPositionAsync().catch(() => null);
     return location && toPosition(location);
   },
-  watchPosition: (onFix) =>
-    subscribeWithRetry((onError) =>
-      Location.watchPositionAsync(WATCH_OPTIONS, (location) => onFix(toFix(location)), onError),
-    ),
+  watchPosition,
   watchHeading,
 };

@@ -109,6 +109,11 @@ describe('camera', () => {
     expect(screen.queryByTestId('MapView')).toBeNull();
   });
 
+  test('the map keeps a height when its parent has none', () => {
+    renderMap();
+    expect(screen.getByTestId('MapView')).toHaveStyle({ minHeight: 1 });
+  });
+
   test('no command is sent before the map is ready', () => {
     renderMap();
     expect(mockMap.animateToRegion).not.toHaveBeenCalled();
@@ -187,6 +192,19 @@ describe('interaction', () => {
     renderReadyMap({ onUserPan });
     fireEvent(screen.getByTestId('MapView'), 'panDrag');
     expect(onUserPan).toHaveBeenCalledTimes(1);
+  });
+
+  test.each([
+    { gesture: 'a pinch', touchCounts: [1, 2], expectedCallCount: 0 },
+    { gesture: 'a drag after a pinch', touchCounts: [1, 2, 1], expectedCallCount: 1 },
+  ])('$gesture calls onUserPan $expectedCallCount times', ({ touchCounts, expectedCallCount }) => {
+    const onUserPan = jest.fn();
+    renderReadyMap({ onUserPan });
+    for (const touchCount of touchCounts) {
+      fireEvent(screen.root, 'touchStart', { nativeEvent: { touches: Array(touchCount).fill({}) } });
+    }
+    fireEvent(screen.getByTestId('MapView'), 'panDrag');
+    expect(onUserPan).toHaveBeenCalledTimes(expectedCallCount);
   });
 
   test('a long press reports its position', () => {

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { type LayoutChangeEvent, Platform, StyleSheet, View } from 'react-native';
+import { type GestureResponderEvent, type LayoutChangeEvent, Platform, StyleSheet, View } from 'react-native';
 import MapView, { Circle } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -52,7 +52,7 @@ function MeasuredMapView({
   return (
     <MapView
       ref={mapRef}
-      style={StyleSheet.absoluteFill}
+      style={styles.map}
       initialRegion={initialRegion}
       // iOS has no "none" type; there the tile layer replaces the base map.
       mapType={Platform.OS === 'android' ? 'none' : 'standard'}
@@ -87,24 +87,40 @@ function MeasuredMapView({
   );
 }
 
-/** Mounts the map only after layout, because Android throws when fitting a region to a view with no size. */
+/** Mounts the map only after layout, because a region depends on the view's size. */
 export function NativeMapView(props: MapViewProps): ReactElement {
   const [size, setSize] = useState<ViewSize | null>(null);
-  const { tiles } = props;
+  const isPinchingRef = useRef(false);
+  const { tiles, onUserPan } = props;
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (layout.width > 0 && layout.height > 0) setSize(layout);
   }
 
+  function handleTouchStart({ nativeEvent: { touches } }: GestureResponderEvent): void {
+    isPinchingRef.current = touches.length > 1;
+  }
+
+  /** Both platforms also report a pinch through `onPanDrag`, whose event has no touch count. */
+  function handleUserPan(): void {
+    if (!isPinchingRef.current) onUserPan?.();
+  }
+
   return (
-    <View style={StyleSheet.absoluteFill} onLayout={handleLayout}>
+    <View style={StyleSheet.absoluteFill} onLayout={handleLayout} onTouchStart={handleTouchStart}>
       {size && (
         <MeasuredMapView
           key={tiles.kind === 'pack' ? tiles.directory : tiles.urlTemplate}
           {...props}
           size={size}
+          onUserPan={onUserPan && handleUserPan}
         />
       )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Android throws when fitting a region to a view with no height, which the keyboard causes in split screen.
+  map: { ...StyleSheet.absoluteFill, minHeight: 1 },
+});
