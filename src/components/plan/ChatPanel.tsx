@@ -16,7 +16,7 @@ export function ChatPanel(): ReactElement {
   const hasMessages = useStoreState('chat', (state) => state.messages.length > 0);
   const { sendText } = useChatActions();
   return (
-    <View style={styles.panel}>
+    <View style={[styles.panel, hasMessages && styles.withThread]}>
       {request && <RequestChips request={request} />}
       {hasMessages ? <ChatThread /> : <EmptyChat />}
       <Composer placeholder={request ? 'Ask for a change' : 'Describe your walk'} onSend={sendText} />
@@ -25,6 +25,7 @@ export function ChatPanel(): ReactElement {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  // With the keyboard open on a small phone, `minHeight` takes the composer's room from the map.
-  panel: { flex: 1.25, minHeight: 200, borderTopWidth: 1, borderTopColor: colors.border },
+  // The empty state takes only the height that it needs, and the map takes the rest.
+  panel: { flexShrink: 1, borderTopWidth: 1, borderTopColor: colors.border },
+  withThread: { flex: 1.25 },
 }));

@@ -70,7 +70,7 @@ export function PlanMap({ onRouteSaved }: { onRouteSaved: (routeId: string) => v
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, overflow: 'hidden' },
+  container: { flex: 1, minHeight: 72, overflow: 'hidden' },
   overlay: {
     ...StyleSheet.absoluteFill,
     flexDirection: 'row',
