@@ -6,6 +6,7 @@ import type { CSSProperties, ReactElement, ReactNode } from 'react';
 import { useColors } from '@/hooks/useTheme';
 
 import { ControlPanel } from './ControlPanel';
+import { startMouseDragScroll } from './startMouseDragScroll';
 
 /** Shows the app at phone size beside the simulator's controls, or alone in a narrow window. */
 export function PhoneFrame({ children }: { children: ReactNode }): ReactElement {
@@ -14,7 +15,9 @@ export function PhoneFrame({ children }: { children: ReactNode }): ReactElement 
   );
   return (
     <div className="workspace" style={colorVariables}>
-      <main className="phone">{children}</main>
+      <main className="phone" onPointerDown={startMouseDragScroll}>
+        {children}
+      </main>
       <ControlPanel />
     </div>
   );

@@ -109,11 +109,11 @@
     left: 0;
     z-index: 2;
     display: block;
-    width: 24px;
-    height: 44px;
+    width: 14px;
+    height: 56px;
     padding: 0;
     border: 0;
-    border-radius: 0 12px 12px 0;
+    border-radius: 0 8px 8px 0;
     color: white;
     background: rgb(20 33 61 / 70%);
   }

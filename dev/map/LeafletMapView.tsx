@@ -1,4 +1,4 @@
-import 'leaflet/dist/leaflet.css';
+import './map.css';
 
 import { type LeafletMouseEvent, Map as LeafletMap } from 'leaflet';
 import { type ReactElement, useCallback, useEffect, useEffectEvent, useState } from 'react';
@@ -100,12 +100,7 @@ export function LeafletMapView(props: MapViewProps): ReactElement {
 
   return (
     <>
-      <div
-        ref={mountMap}
-        role="application"
-        aria-label="Map"
-        style={{ position: 'absolute', inset: 0, zIndex: 0, background: '#E9EDE4' }}
-      />
+      <div ref={mountMap} role="application" aria-label="Map" />
       {map && <MapContent map={map} {...props} />}
     </>
   );
