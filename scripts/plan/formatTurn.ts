@@ -8,12 +8,11 @@ import {
 } from '@/engine/format/routeText';
 import { formatDistance, formatHeight } from '@/engine/format/units';
 import type { RouteOption } from '@/types/route';
+import type { Units } from '@/types/settings';
 
 import type { TurnRecord } from './runConversation';
 
-const { units } = DEFAULT_SETTINGS;
-
-function formatOptionLines(option: RouteOption, index: number): string[] {
+function formatOptionLines(option: RouteOption, index: number, units: Units): string[] {
   const figures = [
     SHAPE_LABELS[option.shape],
     formatDistance(option.distanceKm, units),
@@ -28,7 +27,8 @@ function formatOptionLines(option: RouteOption, index: number): string[] {
   return [`  ${OPTION_LETTERS[index]}  ${option.name}`, ...details.map((detail) => `     ${detail}`)];
 }
 
-export function formatTurn(message: string, turn: TurnRecord): string {
+export function formatTurn(message: string, turn: TurnRecord, units: Units = DEFAULT_SETTINGS.units): string {
+  const optionLines = turn.options.flatMap((option, index) => formatOptionLines(option, index, units));
   const chips = turn.chips.map((label) => `[${label}]`).join(' ');
-  return [`> ${message}`, turn.reply, ...turn.options.flatMap(formatOptionLines), chips, ''].join('\n');
+  return [`> ${message}`, turn.reply, ...optionLines, chips, ''].join('\n');
 }

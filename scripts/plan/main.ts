@@ -30,7 +30,9 @@ async function main(): Promise<void> {
   if (commandLine.isJsonl) return runJsonLines(data);
 
   const turns = await runConversation(data, commandLine);
-  turns.forEach((turn, index) => console.log(formatTurn(commandLine.messages[index], turn)));
+  turns.forEach((turn, index) =>
+    console.log(formatTurn(commandLine.messages[index], turn, commandLine.units)),
+  );
 }
 
 main().catch((error: Error) => {

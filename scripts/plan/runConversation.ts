@@ -13,7 +13,7 @@ export interface TurnRecord {
 }
 
 export async function runConversation(data: PlannerData, conversation: Conversation): Promise<TurnRecord[]> {
-  const planner = createPlanner(createTerminalServices(data, conversation.here));
+  const planner = createPlanner(createTerminalServices(data, conversation.here, conversation.units));
   const turns: TurnRecord[] = [];
   for (const text of conversation.messages) {
     const startTimeMs = performance.now();

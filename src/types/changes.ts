@@ -16,35 +16,54 @@ export interface Amount {
  */
 export type PlaceRole = 'start' | 'area' | 'destination' | 'summit' | 'via' | 'avoid' | 'finish' | 'stop';
 
-/** A wish that the data cannot verify or the planner cannot meet; the reply says so. */
-export type Caveat =
+/** Something that the user may care about and the data does not record. */
+export type UncheckedCaveat =
   | 'dogs'
   | 'livestock'
   | 'mud'
   | 'stiles'
-  | 'pushchairs'
-  | 'wheelchairs'
-  | 'children'
+  | 'vegetation'
   | 'playgrounds'
   | 'swimming'
   | 'crowds'
   | 'transport'
   | 'parking'
   | 'weather'
+  | 'tides'
   | 'lighting'
   | 'seating'
   | 'wildlife'
-  | 'sights'
   | 'railway_paths'
+  | 'golf_courses'
+  | 'signposts'
+  | 'venue_details'
+  | 'shops'
+  | 'climb_order'
+  | 'sightlines';
+
+/** A matter outside route planning, which gets advice and never starts a search. */
+export type AdviceCaveat = 'safety' | 'saving' | 'lost' | 'signal' | 'units' | 'pace';
+
+/** Something that the planner cannot verify or do; the reply says so. */
+export type Caveat =
+  | UncheckedCaveat
+  | AdviceCaveat
+  | 'pushchairs'
+  | 'wheelchairs'
+  | 'children'
+  | 'sights'
+  | 'water_kind'
+  | 'named_trails'
   | 'second_stop'
   | 'scrambles'
+  | 'fords'
   | 'ferries'
   | 'riding'
   | 'one_way'
+  | 'laps'
+  | 'multi_day'
   | 'climb_amount'
-  | 'home'
-  | 'safety'
-  | 'saving';
+  | 'home';
 
 export type SmallTalk = 'help' | 'greeting' | 'thanks' | 'acknowledgement';
 
@@ -57,6 +76,7 @@ export type QuestionSubject =
   | 'parking'
   | 'sunset'
   | 'shape'
+  | 'comparison'
   | PoiKind
   | Extract<RoutePreference, 'water' | 'coast' | 'woods' | 'green' | 'views' | 'toilets'>;
 
@@ -70,7 +90,7 @@ export type LengthChange =
   | { type: 'adjust'; amount: Amount }
   | { type: 'clear_bounds' };
 
-export type WishChange =
+export type ConstraintChange =
   | { type: 'shape'; shape: RouteShape }
   | { type: 'activity'; activity: Activity }
   | { type: 'climb'; preference: ClimbPreference }
@@ -88,6 +108,8 @@ export interface NamedPlaceChange {
   text: string;
   /** False when the words may not be a place name, so that no match is a note and not a failure. */
   isRequired: boolean;
+  /** A town, county or region that follows a start's name, but that the geocoder did not read as part of it. */
+  qualifierText?: string;
 }
 
 export type PlaceChange =
@@ -121,11 +143,13 @@ export type CommandChange =
   | { type: 'accept_closest' }
   | { type: 'use_bundle' };
 
-export type RemarkChange =
+export type ReplyOnlyChange =
   | { type: 'question'; subject: QuestionSubject }
+  | { type: 'place_question'; text: string }
   | { type: 'caveat'; caveat: Caveat }
   | { type: 'small_talk'; kind: SmallTalk }
   | { type: 'unknown'; text: string };
 
 /** One thing that a message asks for. Changes are plain JSON, and apply in order. */
-export type Change = LengthChange | WishChange | PlaceChange | DeadlineChange | CommandChange | RemarkChange;
+export type Change =
+  LengthChange | ConstraintChange | PlaceChange | DeadlineChange | CommandChange | ReplyOnlyChange;

@@ -60,8 +60,10 @@ export interface ConversationState extends ConversationView {
   /** Oldest first. */
   undoHistory: UndoEntry[];
   /** The relative changes of the latest plan, which "again" repeats. */
-  lastSteps: Change[];
+  lastRelativeChanges: Change[];
   lastLengthUnit: LengthUnit | null;
+  /** The local date, as YYYY-MM-DD, on which a reply last warned of sunset. */
+  sunsetNoteDate: string | null;
 }
 
 export interface PlannerTurn {

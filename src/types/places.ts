@@ -40,7 +40,14 @@ export interface PlaceQuery {
 }
 
 export type PlaceSearchResult =
-  | { status: 'found'; place: Place; alternatives: Place[]; isSpellingCorrected: boolean }
+  | {
+      status: 'found';
+      place: Place;
+      alternatives: Place[];
+      isSpellingCorrected: boolean;
+      /** The kind asked for at `place`, when none is mapped there and `place` itself stands in for it. */
+      missingKind?: PlaceKind;
+    }
   | { status: 'ambiguous'; candidates: Place[] }
   | { status: 'outside_uk' }
   | { status: 'not_found' };
@@ -56,4 +63,6 @@ export interface Geocoder {
   /** Returns up to ten places, nearest first. It searches no further than 50 km. */
   findNearest(position: LatLon, kinds: PlaceKind[], maxDistanceKm: number): Promise<Place[]>;
   isInUk(position: LatLon): Promise<boolean>;
+  /** True for an ordinary lower-case English word, even one that is also a name: "bath", "deal". */
+  isDictionaryWord(word: string): Promise<boolean>;
 }

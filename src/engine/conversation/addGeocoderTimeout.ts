@@ -23,5 +23,6 @@ export function addGeocoderTimeout(geocoder: Geocoder): Geocoder {
     search: (...args) => rejectOnTimeout(geocoder.search(...args)),
     findNearest: (...args) => rejectOnTimeout(geocoder.findNearest(...args)),
     isInUk: (...args) => rejectOnTimeout(geocoder.isInUk(...args)),
+    isDictionaryWord: (...args) => rejectOnTimeout(geocoder.isDictionaryWord(...args)),
   };
 }

@@ -1,12 +1,13 @@
 import { OPTION_LETTERS } from '@/engine/format/routeText';
-import { type ChangeOf, isPlanningChange } from '@/engine/language/changeKinds';
+import { type ChangeOf, hasChange, isPlanningChange } from '@/engine/language/changeKinds';
 import { reverseOption } from '@/engine/routing/reverseOption';
 import type { OptionSelector } from '@/types/changes';
 import type { RouteOption } from '@/types/route';
 
 import { EMPTY_CONVERSATION, pushUndoEntry } from './conversationState';
-import { describeDifferences } from './reply/describePlan';
-import { joinList } from './reply/sentences';
+import { listConstraints } from './listConstraints';
+import { joinNewPhrases } from './reply/describePlan';
+import { FIRST_REQUEST_PROMPT, joinList } from './reply/sentences';
 import { searchOptions } from './searchOptions';
 import { NEVER_CANCELLED, type TurnContext, TurnFailure } from './turn';
 
@@ -23,9 +24,10 @@ const SELECTION_KEYS: Record<
 };
 
 export function resetConversation(context: TurnContext): void {
-  context.state = { ...EMPTY_CONVERSATION, undoHistory: pushUndoEntry(context.state) };
+  const { sunsetNoteDate } = context.state;
+  context.state = { ...EMPTY_CONVERSATION, sunsetNoteDate, undoHistory: pushUndoEntry(context.state) };
   if (!context.changes.some(isPlanningChange))
-    context.notes.push('Starting again. What sort of walk would you like?');
+    context.sentences.push('Starting again. What sort of walk would you like?');
 }
 
 export async function undoLastPlan(context: TurnContext): Promise<void> {
@@ -33,7 +35,7 @@ export async function undoLastPlan(context: TurnContext): Promise<void> {
   const entry = undoHistory.pop();
   const isOnlyChange = !context.changes.some(isPlanningChange);
   if (!entry) {
-    if (isOnlyChange) context.notes.push("There's nothing to undo.");
+    if (isOnlyChange) context.sentences.push("There's nothing to undo.");
     return;
   }
   const { request } = entry;
@@ -41,11 +43,10 @@ export async function undoLastPlan(context: TurnContext): Promise<void> {
     entry.options.length > 0
       ? entry
       : await searchOptions(context, { request, acceptClosest: true }, NEVER_CANCELLED);
-  if (isOnlyChange)
-    context.notes.push(
-      'Back to how it was.',
-      ...describeDifferences(context.state.request, request, context.settings.units),
-    );
+  if (isOnlyChange) {
+    const phrases = joinNewPhrases(context, request, listConstraints(request, context.settings.units));
+    context.sentences.push(phrases ? `Back to how it was: ${phrases}.` : 'Back to how it was.');
+  }
   context.state = {
     ...context.state,
     request,
@@ -66,7 +67,7 @@ export function applySelection(context: TurnContext, selector: OptionSelector): 
   const isOnlyChange = !context.changes.some(isPlanningChange);
   if (options.length === 0) {
     if (isOnlyChange)
-      context.notes.push('There are no walks to choose from yet. Tell me how far, and from where.');
+      context.sentences.push(`There are no walks to choose from yet. ${FIRST_REQUEST_PROMPT}`);
     return;
   }
   const index = findOptionIndex(options, selector);
@@ -76,8 +77,8 @@ export function applySelection(context: TurnContext, selector: OptionSelector): 
     );
   }
   context.state = { ...context.state, selectedOptionId: options[index].id };
-  if (isOnlyChange)
-    context.notes.push(
+  if (isOnlyChange && !hasChange(context.changes, 'question', 'place_question', 'caveat'))
+    context.sentences.push(
       `That's ${OPTION_LETTERS[index]}, ${options[index].name}. Tap “Use this route” to save it, or tell me what to change.`,
     );
 }
@@ -97,7 +98,7 @@ function isClockwise({ geometry }: RouteOption): boolean {
 export function reverseOptions(context: TurnContext, rotation: ChangeOf<'reverse'>['rotation']): void {
   const { options: previousOptions, selectedOptionId } = context.state;
   if (previousOptions.length === 0) {
-    context.notes.push('There is no walk to turn round yet. Tell me how far, and from where.');
+    context.sentences.push(`There is no walk to turn round yet. ${FIRST_REQUEST_PROMPT}`);
     return;
   }
   const options = previousOptions.map((option) =>
@@ -116,7 +117,7 @@ export function reverseOptions(context: TurnContext, rotation: ChangeOf<'reverse
   };
 
   const hasLoop = options.some((option) => option.shape === 'circular');
-  context.notes.push(
+  context.sentences.push(
     hasLoop
       ? `Going ${rotation ?? 'the other way round'}.`
       : 'A there-and-back is the same in both directions. Try “head north” to go another way.',
@@ -124,5 +125,5 @@ export function reverseOptions(context: TurnContext, rotation: ChangeOf<'reverse
   const hasEarlierStop = options.some(
     (option, index) => option.pois[0]?.atKm < previousOptions[index].pois[0]?.atKm,
   );
-  if (hasEarlierStop) context.notes.push('That brings your stop earlier in the walk.');
+  if (hasEarlierStop) context.sentences.push('That brings your stop earlier in the walk.');
 }

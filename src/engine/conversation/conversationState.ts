@@ -16,8 +16,9 @@ export const EMPTY_CONVERSATION: ConversationState = {
   chipActions: [],
   pending: null,
   undoHistory: [],
-  lastSteps: [],
+  lastRelativeChanges: [],
   lastLengthUnit: null,
+  sunsetNoteDate: null,
 };
 
 export function getSelectedOption(state: ConversationState): RouteOption | undefined {

@@ -1,4 +1,5 @@
 import { BundleDataError } from '@/engine/bundle/BundleDataError';
+import { hasChange } from '@/engine/language/changeKinds';
 import type { Change } from '@/types/changes';
 import type { ConversationState, PendingChanges } from '@/types/chat';
 
@@ -24,8 +25,10 @@ function convertToFailure(error: unknown, attempt: Attempt): TurnFailure {
 }
 
 function trimPendingChanges({ question, changes }: PendingChanges): PendingChanges {
-  const wishes = changes.filter((change) => change.type !== 'unknown' && change.type !== 'question');
-  return { question, changes: wishes.slice(-MAX_PENDING_CHANGE_COUNT) };
+  const constraints = changes.filter(
+    (change) => !hasChange([change], 'unknown', 'question', 'place_question'),
+  );
+  return { question, changes: constraints.slice(-MAX_PENDING_CHANGE_COUNT) };
 }
 
 /** Rethrows any error that is not an expected failure. */

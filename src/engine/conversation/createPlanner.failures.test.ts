@@ -16,7 +16,14 @@ describe('a failed message', () => {
     ['from Zzyzxton', /^I couldn't find that place/],
     ['12 km via Zzyzxton', /^I couldn't find that place/],
     ['from BT44 0QR', /no postcodes for Northern Ireland/],
-    ['via Penzance', /within walking reach of Edale/],
+    ['via Penzance', /too far from Edale to walk there and back/],
+    ['from Hope, Cornwall', /^I couldn't find that place \(“Hope, Cornwall”\)/],
+    ['from the Bull in Penzance', /^I couldn't find that place/],
+    ['from Amblside Zzyzx', /^I couldn't find that place/],
+    ['from Hope-under-Zzyzx', /^I couldn't find that place/],
+    ['what about Zzyzxton?', /^I couldn't find that place/],
+    ['from Circle Point', /^I couldn't find that place/],
+    ['from our campsite', /^Where would you like to start/],
     ['a walk from Paris', /^Routes are available in the UK only\.$/],
     ['from Nice', /^Routes are available in the UK only\.$/],
     ['60 km', /too long.*1 to 40 km/],
@@ -75,6 +82,11 @@ describe('a missing start', () => {
       expect(summariseRequest(await runMessages('6 km', label))).toBe(`From ${label}, 6 km`);
     },
   );
+
+  test('for a summit offers a car park below it', async () => {
+    const turn = await runMessages('up Mam Tor', 'From a car park near Mam Tor');
+    expect(summariseRequest(turn)).toBe('From Edale car park, To Mam Tor');
+  });
 
   test('survives an answer that is not found', async () => {
     const planner = createTestPlanner();
@@ -144,6 +156,20 @@ describe('a routing failure', () => {
     const [chip] = (await sendMessages(planner, '6 km loop from here')).state.chips;
     expect(chip).toBe('Closest there-and-back, 6 km');
     expect((await sendMessages(planner, chip)).newOptions[0].shape).toBe('out_and_back');
+  });
+
+  test('is avoided when a loop of the right length only retraces too much', async () => {
+    const ways = [
+      createWay('0,0 1000,0'),
+      createWay('1000,0 2000,0 2000,1000'),
+      createWay('2000,1000 1000,1000 1000,0'),
+    ];
+    const turn = await sendMessages(
+      createTestPlanner({ pathSource: createFixedPathSource({ ways }) }),
+      '6 km loop from here',
+    );
+    expect(turn.newOptions).toHaveLength(1);
+    expect(turn.reply).toContain('by retracing part of it');
   });
 
   test.each([

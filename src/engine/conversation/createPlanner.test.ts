@@ -1,5 +1,6 @@
 import { DEFAULT_SETTINGS } from '@/constants/settings';
 
+import { createTestGeocoder } from '../../../test/support/conversation/createTestGeocoder';
 import {
   createFixedPathSource,
   createTestPlanner,
@@ -22,9 +23,7 @@ describe('a first request', () => {
 
   test('says what was understood', async () => {
     const { reply } = await runMessages('8 km loop from Edale finishing at a pub');
-    expect(reply).toContain(
-      'Here are three circular walks from Edale. Each is about 8 km and finishes at a pub.',
-    );
+    expect(reply).toContain('Here are three circular walks from Edale: about 8 km, finishing at a pub.');
   });
 
   test('says that it assumed 5 km when no length is given', async () => {
@@ -34,6 +33,23 @@ describe('a first request', () => {
   test("replies in the user's units", async () => {
     const planner = createTestPlanner({ getSettings: () => ({ ...DEFAULT_SETTINGS, units: 'mi' }) });
     expect((await sendMessages(planner, '8 km from here')).reply).toContain('5 mi');
+  });
+
+  test('echoes miles beside the units of the settings', async () => {
+    expect((await runMessages('5 miles from here')).reply).toContain('about 5 mi (8 km)');
+  });
+
+  test('says when a village stands in for a station that it lacks', async () => {
+    const geocoder = createTestGeocoder();
+    const search = async () => ({
+      ...(await geocoder.search('Hope', { near: null })),
+      missingKind: 'station',
+    });
+    const { reply } = await sendMessages(
+      createTestPlanner({ geocoder: { ...geocoder, search } }),
+      '5 km from Hope stn',
+    );
+    expect(reply).toContain("I don't know of a station there");
   });
 
   test('converts a duration at the pace setting', async () => {
@@ -52,18 +68,29 @@ describe('a first request', () => {
   });
 });
 
-describe('a wish that is not met', () => {
+describe('a constraint that is not met', () => {
   test.each([
     ['no cows', /can't check for cows/],
-    ['with the dog', /can't check where dogs/],
+    ['with the dog', /can't check for dog restrictions/],
     ['OK for a wheelchair', /can't check wheelchair access/],
     ['through woods', /couldn't find one with a good stretch of woodland/],
     ['with llamas', /didn't understand “llamas”/],
     ['one way', /includes the way back/],
-  ])('"%s" is named in the reply, and the rest is planned', async (wish, expectedReply) => {
-    const { reply, newOptions } = await runMessages(`5 km from here ${wish}`);
+    ['with a waterfall', /one kind of water from another/],
+    ['along the Pennine Way', /named trail/],
+    ['with views of Mam Tor', /a particular view/],
+    ['with a beer garden', /opening times, menus or gardens/],
+    ['with the dog, no mud', /can't check for mud or dog restrictions\./],
+  ])('"%s" is named in the reply, and the rest is planned', async (constraint, expectedReply) => {
+    const { reply, newOptions } = await runMessages(`5 km from here ${constraint}`);
     expect(reply).toMatch(expectedReply);
     expect(newOptions).not.toHaveLength(0);
+  });
+
+  test('a distance is not promised when the time limit cuts it', async () => {
+    expect((await runMessages('12 km in an hour from here')).reply).toMatch(
+      /: taking up to 1 h\. Only about [\d.]+ km fits/,
+    );
   });
 
   test('a pub is not promised where there is none', async () => {
@@ -71,7 +98,7 @@ describe('a wish that is not met', () => {
       pathSource: createFixedPathSource({ ways: createGridWays(2000, 250) }),
     });
     const { reply } = await sendMessages(planner, '5 km from here with a pub');
-    expect(reply).toContain("Each is about 5 km. I couldn't find one with a pub on the way.");
+    expect(reply).toContain("about 5 km. I couldn't find one with a pub on the way.");
   });
 
   test('less climbing is not promised where there are no heights', async () => {
@@ -84,7 +111,7 @@ describe('a wish that is not met', () => {
 describe('a refinement', () => {
   test('says only what changed', async () => {
     const { reply } = await runMessages('8 km from here with a pub', 'shorter, no pub');
-    expect(reply).toBe("Now it's about 5.6 km. I've dropped “Finishing at a pub”.");
+    expect(reply).toBe("Now about 5.6 km. I've dropped “Finishing at a pub”.");
   });
 
   test('to a run keeps a duration and changes its distance', async () => {
@@ -197,11 +224,16 @@ describe('a question', () => {
     ['is it steep', /^A climbs/],
     ['how long will the walk take?', /^A is [\d.]+ km and takes \d h/],
     ["where's the pub?", /^A passes (The Bull|Fox and Hounds)/],
-    ['is there a café?', /haven't planned these around a café/],
-    ['how much is on roads?', /^A is 100% paths and tracks/],
+    ['is there a café on the way?', /haven't planned these around a café/],
+    ['how much is on roads?', /^Each is 0% lanes and roads/],
     ['where can I park?', /Edale car park/],
     ['are there any cows?', /can't check for cows/],
     ['is it wheelchair accessible?', /can't check wheelchair access/],
+    ['is the second one hilly?', /^B climbs \d+ m\.$/],
+    ['does it go through Ambleside?', /^Ambleside is 4.2 km from the start.*isn't on these walks/],
+    ['is the pub open?', /can't check for opening times/],
+    ['compare them', /^A is [\d.]+ km and climbs \d+ m\. B is/],
+    ["I think we're lost", /call 999/],
     ['help', /^Tell me how far and from where/],
     ["thanks, that's great", /^You're welcome/],
   ])('"%s" is answered without planning again', async (question, expectedReply) => {
@@ -231,8 +263,14 @@ describe('daylight', () => {
 
   test('a walk that would end after sunset gets the note once', async () => {
     const planner = createWinterPlanner('15:00');
-    expect((await sendMessages(planner, '8 km from here')).reply).toContain('after sunset');
-    expect((await sendMessages(planner, 'longer')).reply).not.toContain('sunset');
+    expect((await sendMessages(planner, '8 km from here')).reply).toContain('take a torch');
+    expect((await sendMessages(planner, '2 km', '10 km')).reply).not.toContain('torch');
+  });
+
+  test('the note comes again on another day', async () => {
+    const { state } = await sendMessages(createWinterPlanner('15:00'), '8 km from here');
+    const planner = createTestPlanner({ getCurrentTime: () => new Date('2026-12-22T15:00Z') }, state);
+    expect((await sendMessages(planner, 'longer')).reply).toContain('take a torch');
   });
 
   test('a walk that ends in daylight gets no note', async () => {

@@ -1,9 +1,9 @@
 import dayjs, { type Dayjs } from 'dayjs';
 import { getTimes } from 'suncalc';
 
-import type { ConversationView } from '@/types/chat';
 import type { LatLon } from '@/types/geo';
-import type { RouteOption } from '@/types/route';
+
+import type { TurnContext } from './turn';
 
 /** Sunset on the day of `now`. The sun sets every day at UK latitudes. */
 export function getSunset(now: Date, position: LatLon): Dayjs {
@@ -14,19 +14,16 @@ export function formatClockTime(time: Dayjs): string {
   return time.format('h:mm a');
 }
 
-/** The note appears once: not again while the previous options also ended after sunset. */
-export function describeLateFinish(
-  now: Date,
-  previous: ConversationView,
-  { request, options }: ConversationView,
-): string | null {
-  if (!request) return null;
+/** Warns, at most once a day, that an option started now would end after sunset. */
+export function addSunsetNote(context: TurnContext): void {
+  const { request, options, sunsetNoteDate } = context.state;
+  const now = context.services.getCurrentTime();
+  const today = dayjs(now).format('YYYY-MM-DD');
+  if (!request || sunsetNoteDate === today) return;
   const sunset = getSunset(now, request.start);
-  const daylightMinutes = sunset.diff(now, 'minute');
-  const endsAfterSunset = (option: RouteOption): boolean => option.estMinutes > daylightMinutes;
-  if (!options.some(endsAfterSunset) || previous.options.some(endsAfterSunset)) return null;
-  const time = formatClockTime(sunset);
-  return sunset.isBefore(now)
-    ? `Sunset was at ${time}, so take a torch if you go now.`
-    : `Setting off now, you could finish after sunset (${time}), so take a torch.`;
+  if (options.every((option) => option.estMinutes <= sunset.diff(now, 'minute'))) return;
+  context.sentences.push(
+    `Sunset ${sunset.isBefore(now) ? 'was' : 'is'} at ${formatClockTime(sunset)}, so take a torch if you go now.`,
+  );
+  context.state = { ...context.state, sunsetNoteDate: today };
 }

@@ -1,10 +1,10 @@
-import { POI_LABELS, SHAPE_LABELS } from '@/engine/format/routeText';
+import { SHAPE_LABELS } from '@/engine/format/routeText';
 import { formatDistance, formatDuration } from '@/engine/format/units';
 import { formatCompassPoint } from '@/engine/geo/compass';
-import type { RoutePreference, RouteRequest } from '@/types/route';
+import type { LengthBounds, RoutePreference, RouteRequest } from '@/types/route';
 import type { Units } from '@/types/settings';
 
-import { capitaliseText } from './reply/sentences';
+import { capitaliseText, formatPoiName } from './reply/sentences';
 import { deriveDistanceTarget, deriveTargetMinutes } from './request/lengthTargets';
 
 /** One part of a request. */
@@ -12,32 +12,32 @@ export interface Constraint {
   key: string;
   /** For a chip: "Less climbing". */
   label: string;
-  /** For a reply, after "it" or "each": "has less climbing". */
-  predicate: string;
+  /** For a reply: "with less climbing". */
+  phrase: string;
   /** The field values that remove it; null for a part that every request has. */
   removal: Partial<RouteRequest> | null;
 }
 
-const PREFERENCE_WORDING: Record<RoutePreference, [label: string, predicate: string]> = {
-  water: ['By water', 'goes by water'],
-  coast: ['By the coast', 'takes in the coast'],
-  woods: ['Woods', 'goes through woods'],
-  green: ['Green space', 'goes through green space'],
-  views: ['Views', 'takes in a summit or viewpoint'],
-  fewer_roads: ['Fewer roads', 'keeps off roads where it can'],
-  rights_of_way: ['Rights of way', 'favours rights of way'],
-  paved: ['Hard surfaces', 'favours hard surfaces'],
-  no_steps: ['Avoiding steps', 'avoids mapped steps'],
-  toilets: ['Toilets', 'passes toilets'],
+const PREFERENCE_WORDING: Record<RoutePreference, [label: string, phrase: string]> = {
+  water: ['By water', 'by water'],
+  coast: ['By the coast', 'by the coast'],
+  woods: ['Woods', 'through woods'],
+  green: ['Green space', 'through green space'],
+  views: ['Views', 'past a summit or viewpoint'],
+  fewer_roads: ['Fewer roads', 'mostly off roads'],
+  rights_of_way: ['Rights of way', 'favouring rights of way'],
+  paved: ['Hard surfaces', 'favouring hard surfaces'],
+  no_steps: ['Avoiding steps', 'avoiding mapped steps'],
+  toilets: ['Toilets', 'passing toilets'],
 };
 
 function createConstraint(
   key: string,
   label: string,
-  predicate: string,
-  removal: Constraint['removal'] = null,
+  removal: Constraint['removal'],
+  phrase = label,
 ): Constraint {
-  return { key, label: capitaliseText(label), predicate, removal };
+  return { key, label: capitaliseText(label), phrase, removal };
 }
 
 function omitItem<Item>(items: Item[], omitted: Item): Item[] {
@@ -53,10 +53,16 @@ function formatRange(
   return max === undefined ? `at least ${formatValue(min)}` : `${formatValue(min)} to ${formatValue(max)}`;
 }
 
+/** "4 to 6 km". */
+function formatDistanceRange({ minKm, maxKm }: LengthBounds, units: Units): string | undefined {
+  return formatRange(minKm, maxKm, (km) => formatDistance(km, units))?.replace(` ${units} to`, ' to');
+}
+
 /** Null when there is no target, or it merely follows from the bounds. */
 function createTargetConstraint(
   { targetDistanceKm, targetMinutes, bounds }: RouteRequest,
   units: Units,
+  typedUnits: Units,
 ): Constraint | null {
   const hasDistanceBound = bounds.minKm !== undefined || bounds.maxKm !== undefined;
   const isDerived =
@@ -64,77 +70,79 @@ function createTargetConstraint(
     (hasDistanceBound && targetDistanceKm === deriveDistanceTarget(bounds).targetDistanceKm);
   if (targetDistanceKm === null || isDerived) return null;
   const distance = formatDistance(targetDistanceKm, units);
-  if (targetMinutes === null) return createConstraint('length', distance, `is about ${distance}`);
-  const duration = formatDuration(targetMinutes);
-  return createConstraint('length', duration, `is about ${distance} (${duration} on the flat)`);
+  if (targetMinutes !== null) {
+    const duration = formatDuration(targetMinutes);
+    return createConstraint('length', duration, null, `about ${distance} (${duration} on the flat)`);
+  }
+  const amount =
+    typedUnits === units ? distance : `${formatDistance(targetDistanceKm, typedUnits)} (${distance})`;
+  return createConstraint('length', distance, null, `about ${amount}`);
 }
 
-function listLengthConstraints(request: RouteRequest, units: Units): (Constraint | null)[] {
-  const { minKm, maxKm, minMinutes, maxMinutes } = request.bounds;
-  const distances = formatRange(minKm, maxKm, (km) => formatDistance(km, units));
+function listBoundConstraints(
+  { bounds }: RouteRequest,
+  units: Units,
+  typedUnits: Units,
+): (Constraint | null)[] {
+  const { minKm, maxKm, minMinutes, maxMinutes } = bounds;
+  const distances = formatDistanceRange(bounds, units);
   const durations = formatRange(minMinutes, maxMinutes, formatDuration);
   return [
-    createTargetConstraint(request, units),
     distances
-      ? createConstraint('distance_bounds', distances, `is ${distances}`, {
-          bounds: { minMinutes, maxMinutes },
-        })
+      ? createConstraint(
+          'distance_bounds',
+          distances,
+          { bounds: { minMinutes, maxMinutes } },
+          formatDistanceRange(bounds, typedUnits),
+        )
       : null,
     durations
-      ? createConstraint('time_bounds', durations, `takes ${durations}`, { bounds: { minKm, maxKm } })
+      ? createConstraint('time_bounds', durations, { bounds: { minKm, maxKm } }, `taking ${durations}`)
       : null,
   ];
 }
 
 function listPlaceConstraints({ destination, via, avoid, bearingDeg }: RouteRequest): (Constraint | null)[] {
-  const direction = bearingDeg === null ? null : formatCompassPoint(bearingDeg);
   return [
-    destination &&
-      createConstraint('destination', `to ${destination.name}`, `goes to ${destination.name}`, {
-        destination: null,
-      }),
+    destination && createConstraint('destination', `to ${destination.name}`, { destination: null }),
     ...via.map((place) =>
-      createConstraint(`via:${place.name}`, `via ${place.name}`, `goes via ${place.name}`, {
-        via: omitItem(via, place),
-      }),
+      createConstraint(`via:${place.name}`, `via ${place.name}`, { via: omitItem(via, place) }),
     ),
     ...avoid.map((place) =>
-      createConstraint(`avoid:${place.name}`, `avoiding ${place.name}`, `avoids ${place.name}`, {
-        avoid: omitItem(avoid, place),
-      }),
+      createConstraint(`avoid:${place.name}`, `avoiding ${place.name}`, { avoid: omitItem(avoid, place) }),
     ),
-    direction
-      ? createConstraint('bearing', `heading ${direction}`, `heads ${direction}`, { bearingDeg: null })
-      : null,
+    bearingDeg === null
+      ? null
+      : createConstraint('bearing', `heading ${formatCompassPoint(bearingDeg)}`, { bearingDeg: null }),
   ];
 }
 
 function createPoiConstraint({ finishPoi }: RouteRequest): Constraint | null {
   if (!finishPoi) return null;
-  const name = finishPoi.name ?? `a ${POI_LABELS[finishPoi.kind]}`;
-  const [participle, verb] = finishPoi.timing === 'end' ? ['finishing', 'finishes'] : ['stopping', 'stops'];
-  return createConstraint('poi', `${participle} at ${name}`, `${verb} at ${name}`, { finishPoi: null });
+  const verb = finishPoi.timing === 'end' ? 'finishing' : 'stopping';
+  return createConstraint('poi', `${verb} at ${formatPoiName(finishPoi)}`, { finishPoi: null });
 }
 
-export function listConstraints(request: RouteRequest, units: Units): Constraint[] {
+/** `typedUnits` are the units that the user wrote, which phrases echo. Labels always use `units`. */
+export function listConstraints(request: RouteRequest, units: Units, typedUnits = units): Constraint[] {
   const { start, startLabel, activity, climbPreference: climb, preferences } = request;
-  const shape = SHAPE_LABELS[request.shape].toLowerCase();
   return [
-    createConstraint(`start:${start.lat},${start.lon}`, `from ${startLabel}`, `starts from ${startLabel}`),
-    ...listLengthConstraints(request, units),
-    createConstraint('shape', shape, `is ${shape}`),
+    createConstraint(`start:${start.lat},${start.lon}`, `from ${startLabel}`, null),
+    createTargetConstraint(request, units, typedUnits),
+    ...listBoundConstraints(request, units, typedUnits),
+    createConstraint('shape', SHAPE_LABELS[request.shape].toLowerCase(), null),
     activity === 'walk'
       ? null
-      : createConstraint('activity', activity, `is a ${activity}`, { activity: 'walk' }),
+      : createConstraint('activity', activity, { activity: 'walk' }, `a ${activity}`),
     ...listPlaceConstraints(request),
     climb === 'any'
       ? null
-      : createConstraint('climb', `${climb} climbing`, `has ${climb} climbing`, { climbPreference: 'any' }),
-    ...preferences.map((preference) =>
-      createConstraint(`preference:${preference}`, ...PREFERENCE_WORDING[preference], {
-        preferences: omitItem(preferences, preference),
-      }),
-    ),
+      : createConstraint('climb', `${climb} climbing`, { climbPreference: 'any' }, `with ${climb} climbing`),
+    ...preferences.map((preference) => {
+      const [label, phrase] = PREFERENCE_WORDING[preference];
+      const removal = { preferences: omitItem(preferences, preference) };
+      return createConstraint(`preference:${preference}`, label, removal, phrase);
+    }),
     createPoiConstraint(request),
   ].filter((constraint) => constraint !== null);
 }

@@ -5,7 +5,7 @@ import type { CancellationSignal } from '@/types/routing';
 
 import { getSelectedOption, pushUndoEntry } from './conversationState';
 import { describePlan } from './reply/describePlan';
-import { listShortfalls } from './reply/listShortfalls';
+import { listUnmetConstraints } from './reply/listUnmetConstraints';
 import { getLastLengthUnit } from './request/applyLength';
 import { buildRequest } from './request/buildRequest';
 import { type SearchQuery, searchOptions } from './searchOptions';
@@ -46,23 +46,25 @@ export async function planRequest(context: TurnContext, signal: CancellationSign
     !hasChange(changes, 'different', 'climb', 'accept_closest')
   ) {
     context.state = { ...previous, options: [...previous.options] };
-    context.notes.unshift(
+    context.sentences.unshift(
       "I've kept these walks as they are.",
-      ...listShortfalls(request, previous.options).map(({ sentence }) => sentence),
+      ...listUnmetConstraints(request, previous.options, context.settings.units).map(
+        ({ sentence }) => sentence,
+      ),
     );
     return;
   }
 
   const query = createQuery(context, request);
   const result = await searchOptions(context, query, signal);
-  context.notes.unshift(...describePlan(context, query, result));
+  context.sentences.unshift(...describePlan(context, query, result));
   context.state = {
     ...previous,
     request,
     options: result.options,
     selectedOptionId: result.anchoredOptionId,
     undoHistory: pushUndoEntry(previous),
-    lastSteps: previous.request ? filterChanges(changes, 'scale', 'adjust', 'climb') : [],
+    lastRelativeChanges: previous.request ? filterChanges(changes, 'scale', 'adjust', 'climb') : [],
     lastLengthUnit: getLastLengthUnit(context),
   };
 }

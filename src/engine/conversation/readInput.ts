@@ -1,33 +1,16 @@
 import { findLastChange, hasChange, isPlanningChange } from '@/engine/language/changeKinds';
-import { type ParseContext, parseMessage } from '@/engine/language/parseMessage';
+import { parseMessage } from '@/engine/language/parseMessage';
 import { getContentWords, splitWords, toNameKey } from '@/engine/places/nameKeys';
-import { listResultPlaces } from '@/engine/places/searchResults';
 import type { Change } from '@/types/changes';
 import type { ChipAction, ConversationState, PlannerInput, PlannerServices } from '@/types/chat';
 
+import { createPlaceMatcher } from './createPlaceMatcher';
 import { TurnFailure } from './turn';
 
 const MAX_MESSAGE_LENGTH = 500;
 /** The words around the county in "I meant the one in Cheshire". */
-const ANSWER_PADDING = new Set('i mean meant one in near its that no sorry please'.split(' '));
+const ANSWER_STOP_WORDS = new Set('i mean meant one in near its that no sorry please'.split(' '));
 const CONSENT_PATTERN = /^(yes|yeah|yep|ok|okay|sure|goon|goahead|retry|tryagain)(please|then)?$/;
-
-function createPlaceMatcher(services: PlannerServices, state: ConversationState): ParseContext['matchPlace'] {
-  let near = state.request?.start ?? null;
-  return async (text, role, exactOnly) => {
-    near ??= await services.getLastKnownPosition();
-    const result = await services.geocoder.search(text, { near, exactOnly });
-    if (result.status === 'outside_uk') return { kind: 'foreign', label: '', isSpellingCorrected: false };
-    const [place] = listResultPlaces(result);
-    if (!place) return null;
-    if (role === 'start') near = place;
-    return {
-      kind: place.kind,
-      label: place.label,
-      isSpellingCorrected: result.status === 'found' && result.isSpellingCorrected,
-    };
-  };
-}
 
 /** Matches a chip by its label, by "yes" when it is the only offer, or by the county that answers "Which…?". */
 function findChipAction({ chipActions, pending }: ConversationState, text: string): ChipAction | undefined {
@@ -36,7 +19,7 @@ function findChipAction({ chipActions, pending }: ConversationState, text: strin
   if (labelled || !pending) return labelled;
   if (pending.question !== 'namesake') return CONSENT_PATTERN.test(key) ? chipActions[0] : undefined;
 
-  const words = getContentWords(splitWords(text)).filter((word) => !ANSWER_PADDING.has(word));
+  const words = getContentWords(splitWords(text)).filter((word) => !ANSWER_STOP_WORDS.has(word));
   const matches = chipActions.filter((action) =>
     words.every((word) => splitWords(action.label).includes(word)),
   );
@@ -60,12 +43,13 @@ async function readText(
   if (action && 'changes' in action) return action.changes;
 
   const changes = await parseMessage(action?.text ?? text, {
-    matchPlace: createPlaceMatcher(services, state),
+    matchPlace: createPlaceMatcher(services, state.request?.start ?? null),
+    isDictionaryWord: services.geocoder.isDictionaryWord,
     isStartExpected: state.request === null || state.pending?.question === 'start',
     hasOptions: state.options.length > 0,
   });
   if (hasChange(changes, 'repeat'))
-    return state.lastSteps.length > 0 ? state.lastSteps : [{ type: 'different' }];
+    return state.lastRelativeChanges.length > 0 ? state.lastRelativeChanges : [{ type: 'different' }];
 
   // After "Which Newton?", "the second one" picks a namesake.
   const selector = findLastChange(changes, 'select')?.selector;
@@ -95,6 +79,7 @@ export async function isLikelyToReplan(input: PlannerInput): Promise<boolean> {
   if (input.text.length > MAX_MESSAGE_LENGTH) return false;
   const changes = await parseMessage(input.text, {
     matchPlace: async () => null,
+    isDictionaryWord: async () => false,
     isStartExpected: false,
     hasOptions: true,
   });

@@ -13,16 +13,18 @@ import type { CancellationSignal } from '@/types/routing';
 
 import { applySelection, resetConversation, reverseOptions, undoLastPlan } from './commands';
 import { createFailureOutcome } from './createFailureOutcome';
-import { describeLateFinish } from './daylight';
+import { addSunsetNote } from './daylight';
 import { planRequest } from './planRequest';
-import { answerRemarks } from './reply/answerRemarks';
+import { isAdvice } from './reply/describeCaveats';
+import { listResponses } from './reply/listResponses';
 import { joinSentences } from './reply/sentences';
 import { TurnCancellation, type TurnContext, type TurnOutcome } from './turn';
 
-/** With nothing planned yet, even a wish that cannot be checked ("no cows") asks for a walk. */
+/** With nothing planned yet, even a constraint that cannot be checked ("no cows") asks for a walk. */
 function needsPlan(request: RouteRequest | null, changes: Change[]): boolean {
-  const isFirstWish = !request && filterChanges(changes, 'caveat').some(({ caveat }) => caveat !== 'saving');
-  return isFirstWish || changes.some(isPlanningChange);
+  const isFirstConstraint =
+    !request && filterChanges(changes, 'caveat').some(({ caveat }) => !isAdvice(caveat));
+  return isFirstConstraint || changes.some(isPlanningChange);
 }
 
 /** Pending changes wait for any message while nothing is planned, and otherwise only for the start they asked for. */
@@ -32,9 +34,10 @@ function addPendingChanges({ request, pending }: ConversationState, changes: Cha
   return isAnswer ? combineChanges(pending.changes, changes) : changes;
 }
 
-/** Each step updates `context.state` and appends to `context.notes`. */
+/** Each step updates `context.state` and appends to `context.sentences`. */
 async function runSteps(context: TurnContext, signal: CancellationSignal): Promise<void> {
   const { changes } = context;
+  const previousOptions = context.state.options;
   const selection = findLastChange(changes, 'select');
   const reversal = findLastChange(changes, 'reverse');
 
@@ -44,7 +47,10 @@ async function runSteps(context: TurnContext, signal: CancellationSignal): Promi
 
   if (needsPlan(context.state.request, changes)) await planRequest(context, signal);
   if (reversal) reverseOptions(context, reversal.rotation);
-  context.notes.push(...answerRemarks(context));
+  context.sentences.push(...(await listResponses(context)));
+  // The reply to "back before dark" has already given the time of sunset.
+  const isSunsetStated = findLastChange(changes, 'deadline')?.minuteOfDay === null;
+  if (context.state.options !== previousOptions && !isSunsetStated) addSunsetNote(context);
 }
 
 export async function runTurn(
@@ -59,7 +65,7 @@ export async function runTurn(
     settings: services.getSettings(),
     state,
     changes,
-    notes: [],
+    sentences: [],
     extraChips: [],
   };
   try {
@@ -68,10 +74,7 @@ export async function runTurn(
     return error instanceof TurnCancellation ? error : createFailureOutcome(error, state, { changes });
   }
 
-  const reply = joinSentences([
-    ...context.notes,
-    describeLateFinish(services.getCurrentTime(), state, context.state),
-  ]);
+  const reply = joinSentences(context.sentences);
   // An answer changes nothing, so the offers of the previous reply still stand.
   if (context.state === state)
     return { isFailure: false, reply, chips: state.chipActions, stateUpdate: {}, newOptions: [] };

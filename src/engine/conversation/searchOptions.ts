@@ -1,7 +1,9 @@
 import { hasChange } from '@/engine/language/changeKinds';
 import { getPaceKmh } from '@/engine/routing/estimateMinutes';
 import { getSearchRadiusKm, planRoutes } from '@/engine/routing/planRoutes';
+import { LENGTH_TOLERANCE } from '@/engine/routing/ranking/lengthGoal';
 import type { LatLon } from '@/types/geo';
+import type { RouteRequest } from '@/types/route';
 import type { CancellationSignal, RoutingQuery, RoutingResult } from '@/types/routing';
 
 import { createNoPathDataFailure, createOfflineFailure, createRoutingFailure } from './reply/searchFailures';
@@ -23,6 +25,16 @@ async function isPlanningAllowed(
   );
 }
 
+/** True when there is a loop of the right length, which failed only by reusing too much of its path. */
+function hasRetracingLoop({ shape, targetDistanceKm }: RouteRequest, result: RoutingResult): boolean {
+  if (result.status !== 'failed' || result.reason !== 'no_matching_route' || shape !== 'circular')
+    return false;
+  const loop = result.alternatives.find((alternative) => alternative.shape === shape);
+  return Boolean(
+    loop && targetDistanceKm && Math.abs(loop.distanceKm / targetDistanceKm - 1) <= LENGTH_TOLERANCE,
+  );
+}
+
 /** Rejects with TurnCancellation if `signal` is aborted, and with TurnFailure if there is no route. */
 export async function searchOptions(
   context: TurnContext,
@@ -40,11 +52,10 @@ export async function searchOptions(
   // A failed cache write only affects later offline planning, so it must not fail this search.
   await services.graphCache.recordArea(request.start, radiusKm).catch(() => undefined);
 
-  const result = await planRoutes(
-    graph,
-    { ...query, paceKmh: getPaceKmh(settings, request.activity) },
-    signal,
-  );
+  const routingQuery = { ...query, paceKmh: getPaceKmh(settings, request.activity) };
+  let result = await planRoutes(graph, routingQuery, signal);
+  if (hasRetracingLoop(request, result))
+    result = await planRoutes(graph, { ...routingQuery, acceptClosest: true }, signal);
   if (result.status === 'failed') throw createRoutingFailure(context, query, result);
   if (result.status === 'cancelled') throw new TurnCancellation(request);
   return result;

@@ -15,7 +15,7 @@ export interface TurnContext {
   state: ConversationState;
   changes: Change[];
   /** Each step appends the sentences and chips that a successful reply must include. */
-  notes: string[];
+  sentences: string[];
   extraChips: Chip[];
 }
 

@@ -1,4 +1,4 @@
-import type { Change, LengthChange, RemarkChange, WishChange } from '@/types/changes';
+import type { Change, LengthChange, ReplyOnlyChange, ConstraintChange } from '@/types/changes';
 
 export type ChangeOf<Type extends Change['type']> = Extract<Change, { type: Type }>;
 
@@ -24,8 +24,8 @@ export function isLengthChange(change: Change): change is LengthChange {
   return hasChange([change], 'length', 'size', 'scale', 'adjust', 'clear_bounds');
 }
 
-function isRemark(change: Change): change is RemarkChange {
-  return hasChange([change], 'question', 'caveat', 'small_talk', 'unknown');
+function isReplyOnlyChange(change: Change): change is ReplyOnlyChange {
+  return hasChange([change], 'question', 'place_question', 'caveat', 'small_talk', 'unknown');
 }
 
 /** True for a change that may set the start. */
@@ -37,11 +37,12 @@ export function isStartChange(change: Change): boolean {
 /** True for a change that needs a new route search. */
 export function isPlanningChange(change: Change): boolean {
   return (
-    !isRemark(change) && !hasChange([change], 'undo', 'reset', 'reverse', 'select', 'replay', 'use_bundle')
+    !isReplyOnlyChange(change) &&
+    !hasChange([change], 'undo', 'reset', 'reverse', 'select', 'replay', 'use_bundle')
   );
 }
 
-export function isWishChange(change: Change): change is WishChange {
+export function isConstraintChange(change: Change): change is ConstraintChange {
   return hasChange(
     [change],
     'shape',

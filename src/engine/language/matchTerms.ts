@@ -2,7 +2,7 @@ import type { Change } from '@/types/changes';
 
 import type { Term } from './meaning';
 import { createPhraseIndex, findLongestPhrase } from './phraseIndex';
-import { createSpellingCorrector } from './spelling';
+import { createSpellingCorrector, isVariant } from './spelling';
 import type { Token } from './tokenise';
 import { VOCABULARY } from './vocabulary';
 import { STANDALONE_VOCABULARY } from './vocabulary/commands';
@@ -13,11 +13,28 @@ const AMOUNT_SUFFIX_INDEX = createPhraseIndex(AMOUNT_SUFFIX_VOCABULARY);
 const STANDALONE_INDEX = createPhraseIndex(STANDALONE_VOCABULARY);
 const correctSpelling = createSpellingCorrector([...PHRASE_INDEX.keys()]);
 
-/** Returns each token's text, with misspelt vocabulary corrected. */
-export function correctTokens(tokens: Token[]): string[] {
-  return tokens.map(({ type, text }) =>
-    type !== 'word' || PHRASE_INDEX.has(text) ? text : correctSpelling(text),
-  );
+export function isVocabularyWord(word: string): boolean {
+  return PHRASE_INDEX.has(word);
+}
+
+/**
+ * Returns each token's text, with misspelt vocabulary corrected. A correctly spelt word stays ("cost" is not
+ * "coast"), unless it is a variant of its correction or stands where a unit would.
+ */
+export async function correctTokens(
+  tokens: Token[],
+  isDictionaryWord: (word: string) => Promise<boolean>,
+): Promise<string[]> {
+  const words = tokens.map((token) => token.text);
+  for (let index = 0; index < tokens.length; index += 1) {
+    const word = words[index];
+    if (tokens[index].type !== 'word' || isVocabularyWord(word)) continue;
+    const correction = correctSpelling(word);
+    if (correction === word) continue;
+    const isLikelyTypo = tokens[index - 1]?.type === 'number' || isVariant(word, correction);
+    if (isLikelyTypo || !(await isDictionaryWord(word))) words[index] = correction;
+  }
+  return words;
 }
 
 function matchTerm(tokens: Token[], words: string[], startIndex: number, previous: Term | undefined): Term {
@@ -44,6 +61,7 @@ function matchTerm(tokens: Token[], words: string[], startIndex: number, previou
 
 /** Splits `tokens[startIndex…endIndex)` into terms, taking the longest vocabulary phrase at each step. */
 export function matchTerms(tokens: Token[], words: string[], startIndex: number, endIndex: number): Term[] {
+  if (startIndex >= endIndex) return [];
   const availableWords = words.slice(0, endIndex);
   const terms: Term[] = [];
   for (let index = startIndex; index < endIndex; index = terms[terms.length - 1].endIndex) {

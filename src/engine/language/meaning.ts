@@ -1,4 +1,5 @@
-import type { Amount, Change, LengthUnit, PlaceRole } from '@/types/changes';
+import type { Amount, Change, LengthUnit, NamedPlaceChange, PlaceRole } from '@/types/changes';
+import type { PlaceKind } from '@/types/places';
 
 /** The user's attitude to a topic: "hills", "no hills", "hills are fine", "forget hills", "is it hilly?". */
 export type Stance = 'requested' | 'rejected' | 'accepted' | 'withdrawn' | 'asked';
@@ -10,6 +11,15 @@ export type Topic = Record<Stance, Change[]>;
 export interface PlaceCue {
   role: PlaceRole;
   strength: 'certain' | 'likely' | 'possible';
+  /** Set when the place need not be on the walk: "staying in X", "coming from X", "views of X". */
+  relation?: 'residence' | 'origin' | 'view';
+}
+
+export interface PlaceMention {
+  change: NamedPlaceChange;
+  cue: PlaceCue;
+  /** Null when the gazetteer lacks the name. */
+  kind: PlaceKind | 'foreign' | null;
 }
 
 type BoundSide = 'min' | 'max';
@@ -20,7 +30,9 @@ export interface Meaning {
   /** A common noun for something on the ground ("lake", "pub"), which is not a place name on its own. */
   isFeature?: boolean;
   /** A negation extends over "and" to this topic: "no roads and hills". */
-  isDrawback?: boolean;
+  isAvoidable?: boolean;
+  /** A negated noun does not extend over "and" to an adjective: "no cows and hilly". */
+  isAdjective?: boolean;
   /** "Walk" or "route", which often only refers to the options shown. */
   isGenericNoun?: boolean;
   /** A topic that leaves the current stance to the next one: "finish at" in "don't finish at a pub". */
@@ -29,12 +41,18 @@ export interface Meaning {
   isPartNoun?: boolean;
   stance?: Stance;
   /** Turns a question into a request: "is there one with a pub?". */
-  introducesWish?: boolean;
+  introducesRequest?: boolean;
   /** "And back", which does not always mean a there-and-back. */
   isReturnLeg?: boolean;
   /** Applies to the preceding topics: "stiles are fine". */
   trailingStance?: Stance;
   cue?: PlaceCue;
+  /** "From there": the place named before it is the start. */
+  isStartAnaphor?: boolean;
+  /** A place that only the user can locate: "the campsite". */
+  isAccommodation?: boolean;
+  /** A name after it is a person's or a pet's, and not a place's: "my wife Shirley". */
+  introducesPerson?: boolean;
   grammar?: 'definite' | 'indefinite' | 'and' | 'or' | 'comma' | 'boundary';
   /** Never occurs inside a place name, so a candidate name ends before it. */
   endsName?: boolean;
@@ -57,7 +75,9 @@ export interface Meaning {
   /** Makes the preceding amount relative: "2 km longer". */
   trailingSign?: 1 | -1;
   /** The adjacent amount measures this, and not the walk's length: "300 m of ascent", "10 miles away". */
-  measure?: 'climb' | 'travel' | 'leg';
+  measure?: 'climb' | 'travel' | 'leg' | 'pace' | 'days' | 'delay';
+  /** The following amount describes other walks: "I did 10 km", "we usually do 5". */
+  tense?: 'past' | 'habitual';
   degree?: 'small' | 'large';
   /** `deadline` introduces a clock time to be back by; `am` and `pm` follow any clock time. */
   clock?: 'deadline' | 'am' | 'pm' | 'oclock';
@@ -74,7 +94,7 @@ export interface Term extends Meaning {
   match: 'exact' | 'corrected' | 'unknown';
   /** One amount, or the two ends of a range. */
   amounts?: Amount[];
-  isPlace?: boolean;
+  place?: PlaceMention;
 }
 
 /**
@@ -89,6 +109,14 @@ export interface VocabularyEntry {
 /** The type of the change that `term` yields when requested. */
 export function getTopicType(term: Term | undefined): Change['type'] | undefined {
   return term?.topic?.requested[0]?.type;
+}
+
+export function isClauseEnd(term: Term): boolean {
+  return term.grammar === 'boundary' || term.grammar === 'comma';
+}
+
+export function isArticle(term: Term | undefined): boolean {
+  return term?.grammar === 'definite' || term?.grammar === 'indefinite';
 }
 
 export function definePhrases(meaning: Meaning, ...patterns: string[]): VocabularyEntry {

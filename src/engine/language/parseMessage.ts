@@ -2,7 +2,8 @@ import type { Change } from '@/types/changes';
 
 import { markPlaces } from './markPlaces';
 import { matchStandalonePhrase } from './matchTerms';
-import type { PlaceContext } from './placeSpans';
+import type { PlaceContext } from './message';
+import { assignPlaceRoles } from './rules/assignPlaceRoles';
 import { mergeQuantities } from './rules/mergeQuantities';
 import { readChanges } from './rules/readChanges';
 import { tokenise } from './tokenise';
@@ -19,6 +20,6 @@ export async function parseMessage(rawText: string, context: ParseContext): Prom
   const standaloneChanges = matchStandalonePhrase(tokens);
   if (standaloneChanges) return standaloneChanges;
 
-  const terms = await markPlaces(text, tokens, context);
+  const terms = assignPlaceRoles(await markPlaces(text, tokens, context), context.isStartExpected);
   return readChanges(mergeQuantities(terms), context.hasOptions);
 }

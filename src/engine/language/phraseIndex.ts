@@ -39,10 +39,10 @@ export function createPhraseIndex(entries: VocabularyEntry[]): PhraseIndex {
 function matchSlots(slots: Slot[], slotIndex: number, words: string[], wordIndex: number): number {
   if (slotIndex === slots.length) return wordIndex;
   const slot = slots[slotIndex];
-  return Math.max(
-    slot.words.includes(words[wordIndex]) ? matchSlots(slots, slotIndex + 1, words, wordIndex + 1) : -1,
-    slot.isOptional ? matchSlots(slots, slotIndex + 1, words, wordIndex) : -1,
-  );
+  const endIndex = slot.words.includes(words[wordIndex])
+    ? matchSlots(slots, slotIndex + 1, words, wordIndex + 1)
+    : -1;
+  return slot.isOptional ? Math.max(endIndex, matchSlots(slots, slotIndex + 1, words, wordIndex)) : endIndex;
 }
 
 /** The meanings of all phrases that tie for the longest match are merged. */
@@ -53,11 +53,11 @@ export function findLongestPhrase(
 ): { meaning: Meaning; endIndex: number } | null {
   let meaning: Meaning = {};
   let endIndex = startIndex;
-  for (const phrase of index.get(words[startIndex]) ?? []) {
+  index.get(words[startIndex])?.forEach((phrase) => {
     const phraseEndIndex = matchSlots(phrase.slots, 1, words, startIndex + 1);
-    if (phraseEndIndex < endIndex) continue;
+    if (phraseEndIndex < endIndex) return;
     meaning = phraseEndIndex === endIndex ? { ...meaning, ...phrase.meaning } : phrase.meaning;
     endIndex = phraseEndIndex;
-  }
+  });
   return endIndex === startIndex ? null : { meaning, endIndex };
 }

@@ -1,7 +1,7 @@
 import { isSettlement } from '@/engine/places/placeKinds';
 import type { PlaceKind } from '@/types/places';
 
-import { getTopicType, type PlaceCue, type Term } from './meaning';
+import { getTopicType, isArticle, isClauseEnd, type PlaceCue, type Term } from './meaning';
 import type { Token } from './tokenise';
 
 /** A run of tokens that may be a place name. */
@@ -22,17 +22,19 @@ export interface PlaceMatch {
 const MAX_NAME_TOKEN_COUNT = 9;
 /** "Bourne End", "Over Haddon", "Snake Pass", "Start Point". */
 const CUE_WORDS_IN_NAMES = ['end', 'over', 'pass', 'start'];
-const LINKING_WORDS = ['the', 'a', 'an', 'and', 'of', 'in', 'on', 'at', 'by', 'near'];
+const CONNECTOR_WORDS = ['the', 'a', 'an', 'and', 'of', 'in', 'on', 'at', 'by', 'near'];
+/** "Co. Down" ends in a keyword, but is a county. */
+const COUNTY_PREFIXES = ['co', 'county'];
 const MAJOR_SETTLEMENT_KINDS: PlaceMatch['kind'][] = ['city', 'town', 'village'];
 /** Kinds that are so often named with everyday words that one word is no evidence of them. */
 const MINOR_KINDS: PlaceMatch['kind'][] = ['pub', 'cafe', 'car_park', 'wood'];
 
-export function isUnfamiliar(term: Term): boolean {
+export function isOutOfVocabulary(term: Term): boolean {
   return term.match !== 'exact';
 }
 
 function isNameTerminator(term: Term, next: Term | undefined): boolean {
-  if (isUnfamiliar(term)) return false;
+  if (isOutOfVocabulary(term)) return false;
   if (term.endsName || (/^\d/.test(term.text) && next?.unit)) return true;
   if (!term.cue || CUE_WORDS_IN_NAMES.includes(term.text.split(' ')[0])) return false;
   return (
@@ -45,12 +47,14 @@ function isNameTerminator(term: Term, next: Term | undefined): boolean {
 
 /** Lists the runs that begin at `startIndex`, longest first. */
 export function listCandidates(tokens: Token[], terms: Term[], startIndex: number): Candidate[] {
-  const following = terms.filter((term) => term.endIndex > startIndex);
-  // A name can begin with a negation: "No Man's Heath".
+  const firstIndex = terms.findIndex((term) => term.endIndex > startIndex);
+  const following = firstIndex < 0 ? [] : terms.slice(firstIndex, firstIndex + MAX_NAME_TOKEN_COUNT + 1);
+  // A name can begin with a negation or a shape: "No Man's Heath", "Loop Head".
   const terminator = following.find(
     (term, index) =>
-      term.isPlace ||
-      (isNameTerminator(term, following[index + 1]) && (index > 0 || term.stance !== 'rejected')),
+      term.place ||
+      (isNameTerminator(term, following[index + 1]) &&
+        (index > 0 || !(term.stance === 'rejected' || getTopicType(term) === 'shape'))),
   );
   const maxEndIndex = Math.min(terminator?.startIndex ?? tokens.length, startIndex + MAX_NAME_TOKEN_COUNT);
   const grammar = following[0]?.match === 'exact' ? following[0].grammar : undefined;
@@ -60,12 +64,39 @@ export function listCandidates(tokens: Token[], terms: Term[], startIndex: numbe
   for (let endIndex = maxEndIndex; endIndex > startIndex; endIndex -= 1) {
     const runTerms = following.slice(article ? 1 : 0).filter((term) => term.startIndex < endIndex);
     const lastToken = tokens[endIndex - 1];
-    const isDangling =
-      (lastToken.type === 'symbol' && lastToken.text !== ')') || LINKING_WORDS.includes(lastToken.text);
-    if (runTerms.length > 0 && !isDangling)
+    const endsInConnector =
+      (lastToken.type === 'symbol' && lastToken.text !== ')') || CONNECTOR_WORDS.includes(lastToken.text);
+    if (runTerms.length > 0 && !endsInConnector)
       candidates.push({ startIndex, endIndex, terms: runTerms, article });
   }
   return candidates;
+}
+
+function isNameBoundary(term: Term | undefined): boolean {
+  return (
+    !term ||
+    isClauseEnd(term) ||
+    Boolean(term.topic || term.unit || term.isHedge || term.stance || (term.number && !term.needsUnit))
+  );
+}
+
+/** True when no sentence runs through the candidate: "Deal, 5 km" and "a Deal walk", but not "what a deal". */
+export function isIsolated(
+  terms: Term[],
+  { startIndex, endIndex }: Candidate,
+  isStartExpected: boolean,
+): boolean {
+  const previous = terms.findLast((term) => term.endIndex <= startIndex);
+  const next = terms.find((term) => term.startIndex >= endIndex);
+  if (isArticle(previous)) return next?.topic !== undefined;
+  const beginsRequest = isStartExpected && ['for', 'with', 'today', 'tomorrow'].includes(next?.text ?? '');
+  return isNameBoundary(previous) && (isNameBoundary(next) || next?.cue !== undefined || beginsRequest);
+}
+
+/** True for both names of "with Barry and Shirley". */
+export function followsPerson(terms: Term[], index: number): boolean {
+  const isListed = terms[index - 1]?.grammar === 'and' && terms[index - 2]?.match === 'unknown';
+  return isListed ? followsPerson(terms, index - 2) : terms[index - 1]?.introducesPerson === true;
 }
 
 /** False for runs that are not worth a geocoder call, such as "a pub near Hope", "the lake" or "north of Hope". */
@@ -75,28 +106,34 @@ export function isPossibleName({ terms, article }: Candidate, cue: PlaceCue): bo
   const isAnyOfKind =
     terms[0].isFeature && (article === 'indefinite' || (cue.role === 'avoid' && isKindNearPlace));
   if (isAnyOfKind && cue.role !== 'start' && cue.role !== 'area') return false;
-  if (terms.some(isUnfamiliar)) return true;
-  if (article === 'indefinite') return false;
+  if (article === 'indefinite')
+    return (terms.length > 1 || cue.strength === 'certain') && terms.some(isOutOfVocabulary);
+  if (terms.some(isOutOfVocabulary)) return true;
   if (terms.length > 1) return cue.strength !== 'possible' || terms.some((term) => term.isFeature);
   if (cue.strength === 'certain') return !terms[0].isFeature || (cue.role === 'start' && article === null);
   return terms[0].topic !== undefined && !terms[0].isFeature && article === null;
 }
 
 /**
- * True when the geocoder took a wish for a qualifier, as in "York by the river" or "Hope, more": there are villages
+ * True when the geocoder took a constraint for a qualifier, as in "York by the river" or "Hope, more": there are villages
  * called River and More. In "Ashford in the Water" the words are in the label, so they are part of the name.
  */
-function endsInWish(terms: Term[], label: string): boolean {
+function endsInKeyword(terms: Term[], label: string): boolean {
   const last = terms[terms.length - 1];
-  if (terms.length === 1 || isUnfamiliar(last) || label.toLowerCase().includes(last.text.split(' ')[0]))
+  if (terms.length === 1 || isOutOfVocabulary(last) || label.toLowerCase().includes(last.text.split(' ')[0]))
+    return false;
+  if (
+    COUNTY_PREFIXES.includes(terms[terms.length - 2].text) ||
+    COUNTY_PREFIXES.includes(terms[terms.length - 3]?.text)
+  )
     return false;
   const linkIndex = terms.findLastIndex((term) => term.cue || term.grammar);
-  if (linkIndex > 0) return !terms.slice(linkIndex).some(isUnfamiliar);
+  if (linkIndex > 0) return !terms.slice(linkIndex).some(isOutOfVocabulary);
   // A kind may follow a name directly: "Ladybower reservoir".
-  return !last.isFeature || last.isDrawback === true;
+  return !last.isFeature || last.isAvoidable === true;
 }
 
-function isConvincingUnfamiliarName(
+function isPlausibleOutOfVocabularyName(
   { terms, article }: Candidate,
   cue: PlaceCue,
   match: PlaceMatch,
@@ -112,7 +149,7 @@ function isConvincingUnfamiliarName(
 }
 
 /** For a name made only of vocabulary: "Peak Forest", "the Bull", "Beer". */
-function isConvincingVocabularyName(
+function isPlausibleVocabularyName(
   { terms, article }: Candidate,
   cue: PlaceCue,
   { kind }: PlaceMatch,
@@ -127,9 +164,9 @@ function isConvincingVocabularyName(
 }
 
 /** The weaker the cue and the more ordinary the words, the more notable the matched place must be. */
-export function isConvincingMatch(candidate: Candidate, cue: PlaceCue, match: PlaceMatch): boolean {
-  if (match.kind !== 'foreign' && endsInWish(candidate.terms, match.label)) return false;
-  return candidate.terms.some(isUnfamiliar)
-    ? isConvincingUnfamiliarName(candidate, cue, match)
-    : isConvincingVocabularyName(candidate, cue, match);
+export function isPlausibleMatch(candidate: Candidate, cue: PlaceCue, match: PlaceMatch): boolean {
+  if (match.kind !== 'foreign' && endsInKeyword(candidate.terms, match.label)) return false;
+  return candidate.terms.some(isOutOfVocabulary)
+    ? isPlausibleOutOfVocabularyName(candidate, cue, match)
+    : isPlausibleVocabularyName(candidate, cue, match);
 }

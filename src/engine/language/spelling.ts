@@ -4,6 +4,8 @@ import { distance } from 'fastest-levenshtein';
 const MIN_LENGTH_FOR_OMISSION = 3;
 const MIN_LENGTH_FOR_ANY_EDIT = 6;
 const MIN_LENGTH_FOR_TWO_EDITS = 9;
+const MAX_EDIT_COUNT = 2;
+const INFLECTIONS = ['s', 'd', 'y'];
 
 function isTransposition(typed: string, word: string): boolean {
   let index = 0;
@@ -19,11 +21,26 @@ function collapseRepeats(word: string): string {
   return word.replace(/(.)\1+/g, '$1');
 }
 
+/** True for a transposition ("form", "from") or another inflection ("otter", "otters"). */
+export function isVariant(typed: string, word: string): boolean {
+  const [stem, longer] = typed.length < word.length ? [typed, word] : [word, typed];
+  return isTransposition(typed, word) || INFLECTIONS.some((suffix) => stem + suffix === longer);
+}
+
+/** A cheap filter before the edit distance: one typo leaves the second or the last letter of a longer word intact. */
+function isRoughlySimilar(typed: string, word: string): boolean {
+  if (Math.abs(typed.length - word.length) > MAX_EDIT_COUNT) return false;
+  return (
+    typed[1] === word[1] ||
+    typed[typed.length - 1] === word[word.length - 1] ||
+    typed.length === MIN_LENGTH_FOR_OMISSION
+  );
+}
+
 /** Lower is likelier; Infinity means that `typed` is not a plausible misspelling of `word`. */
 function getTypoCost(typed: string, word: string): number {
-  if (Math.abs(typed.length - word.length) > 2) return Infinity;
   const editCount = distance(typed, word);
-  if (editCount > 2) return Infinity;
+  if (editCount > MAX_EDIT_COUNT) return Infinity;
   if (isTransposition(typed, word) || collapseRepeats(typed) === collapseRepeats(word)) return 0;
   if (editCount === 1 && word.length > typed.length) return 1;
   if (editCount === 1 && typed.length >= MIN_LENGTH_FOR_ANY_EDIT) return 2;
@@ -39,7 +56,7 @@ export function createSpellingCorrector(words: string[]): (typed: string) => str
     if (typed.length < MIN_LENGTH_FOR_OMISSION) return typed;
     let correction = typed;
     let lowestCost = Infinity;
-    for (const word of wordsByInitial[typed[0]] ?? []) {
+    for (const word of wordsByInitial[typed[0]]?.filter((other) => isRoughlySimilar(typed, other)) ?? []) {
       const cost = getTypoCost(typed, word);
       if (cost < lowestCost) [correction, lowestCost] = [word, cost];
     }

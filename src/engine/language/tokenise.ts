@@ -17,7 +17,8 @@ const LOCATION_PATTERNS = [
 const NUMBER_PATTERN =
   /\d{1,3}(?:,\d{3})+(?!\d)|1\/[24](?!\d)|3\/4(?= (?:of|h))|\d+(?:[.,]\d+)?|\B\.\d+|[½¼¾]/;
 /** Ordinals, postcode districts and road numbers count as words. */
-const WORD_PATTERN = /\b(?:1st|2nd|3rd)\b|\b[a-z]{1,2}\d{1,4}[a-j]?\b|[a-zÀ-ÖØ-öø-ɏḀ-ỿ]+(?:['’‘`´ʼ][a-z]+)*/;
+const WORD_PATTERN =
+  /\b\d\d?(?:st|nd|rd|th)\b|\b[a-z]{1,2}\d{1,4}[a-j]?\b|[a-zÀ-ÖØ-öø-ɏḀ-ỿ]+(?:['’‘`´ʼ][a-z]+)*/;
 const SYMBOL_PATTERN = /[,.;:!?()&+%/<>–—-]/;
 
 const TOKEN_TYPES: Token['type'][] = ['location', 'word', 'number', 'symbol'];
@@ -28,7 +29,10 @@ const TOKEN_PATTERN = new RegExp(
   'gi',
 );
 
+const PLAIN_WORD_PATTERN = /^[a-zA-Z]+$/;
 const ROAD_NUMBER_PATTERN = /^(a\d{1,4}|b\d{3,4})$/;
+/** Any ordinal but the three that select an option. */
+const DAY_OF_MONTH_PATTERN = /^([4-9]|\d\d)(st|nd|rd|th)$/;
 const FRACTIONS: Record<string, string> = {
   '½': '0.5',
   '¼': '0.25',
@@ -39,13 +43,15 @@ const FRACTIONS: Record<string, string> = {
 };
 
 function normaliseToken(type: Token['type'], source: string): string {
+  if (PLAIN_WORD_PATTERN.test(source)) return source.toLowerCase();
   if (type === 'number') return FRACTIONS[source] ?? source.replace(/,(?=\d{3})/g, '').replace(',', '.');
   if (type === 'symbol') return source.replace('&', 'and').replace(/[–—]/, '-');
   return source
     .toLowerCase()
     .replace(/['’‘`´ʼ]/g, '')
     .replace(/[éè]/g, 'e')
-    .replace(ROAD_NUMBER_PATTERN, 'road');
+    .replace(ROAD_NUMBER_PATTERN, 'road')
+    .replace(DAY_OF_MONTH_PATTERN, 'date');
 }
 
 /** True for the hyphens of "off-road" and "5-mile", but not for those of "4-6" or "Edale - no hills". */

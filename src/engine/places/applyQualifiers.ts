@@ -5,7 +5,7 @@ import { findNearestRecords } from './findNearestRecords';
 import type { Area } from './gazetteerFormat';
 import { matchName, type NameMatches } from './matchName';
 import { countWordsBeforeSeparator } from './nameKeys';
-import { isObscure } from './namesakeRules';
+import { isMinorPlace } from './namesakeRules';
 import type { Gazetteer, PlaceRecord } from './openGazetteer';
 import { isSettlement, isTownOrCity, isVenue, SETTLEMENT_KINDS } from './placeKinds';
 import { type Candidate, getDistancePenalty } from './rankCandidates';
@@ -30,11 +30,11 @@ function isInArea(record: PlaceRecord, area: Area): boolean {
 }
 
 /** The few candidates outside an area that are a class above every candidate inside it. */
-function selectBorderRivals(candidates: Candidate[], insideArea: Candidate[]): Candidate[] {
+function selectProminentCandidates(candidates: Candidate[], insideArea: Candidate[]): Candidate[] {
   if (insideArea.some(({ place }) => isTownOrCity(place.kind))) return [];
-  const hasPlaceInside = !insideArea.every(isObscure);
+  const hasPlaceInside = !insideArea.every(isMinorPlace);
   return candidates
-    .filter((candidate) => (hasPlaceInside ? isTownOrCity(candidate.place.kind) : !isObscure(candidate)))
+    .filter((candidate) => (hasPlaceInside ? isTownOrCity(candidate.place.kind) : !isMinorPlace(candidate)))
     .sort((first, second) => second.prominence - first.prominence)
     .slice(0, MAX_BORDER_CANDIDATES);
 }
@@ -104,8 +104,13 @@ async function filterByQualifier(
 
   const insideArea = candidates.filter((candidate) => isInArea(candidate, area));
   return insideArea.concat(
-    await filterByAreaBorder(gazetteer, selectBorderRivals(candidates, insideArea), area),
+    await filterByAreaBorder(gazetteer, selectProminentCandidates(candidates, insideArea), area),
   );
+}
+
+export async function isAreaOrTown(gazetteer: Gazetteer, words: string[]): Promise<boolean> {
+  const { entries, records } = await matchName(gazetteer, words, 0);
+  return entries.some((entry) => entry.area) || records.some(({ place }) => isTownOrCity(place.kind));
 }
 
 /**
@@ -127,7 +132,10 @@ export async function applyQualifiers(
   for (let length = countWordsBeforeSeparator(qualifierWords); length > 0; length--) {
     const remainingWords = qualifierWords.slice(length);
     const qualifierEditCount = remainingWords.length === 0 ? editCount : 0;
-    const qualifier = await matchName(gazetteer, qualifierWords.slice(0, length), qualifierEditCount);
+    const nameWords = qualifierWords.slice(0, length);
+    // "Buxton" is not a misspelling of Euxton.
+    if (qualifierEditCount > 0 && (await isAreaOrTown(gazetteer, nameWords))) continue;
+    const qualifier = await matchName(gazetteer, nameWords, qualifierEditCount);
     const filtered = await filterByQualifier(gazetteer, candidates, qualifier, connector?.value ?? 'in');
     const qualified = await applyQualifiers(gazetteer, filtered, remainingWords, editCount);
     if (qualified.length > 0) return qualified;

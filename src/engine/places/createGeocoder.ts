@@ -6,6 +6,7 @@ import { isInUk } from './isInUk';
 import { openGazetteer } from './openGazetteer';
 import { searchPlaces } from './searchPlaces';
 import { listResultPlaces } from './searchResults';
+import { isOrdinaryEnglish } from './spelling';
 
 const MAX_NEAREST_COUNT = 10;
 
@@ -26,5 +27,6 @@ export function createGeocoder(bundle: BundleReader): Geocoder {
         maxCount: MAX_NEAREST_COUNT,
       }),
     isInUk: (position) => isInUk(gazetteer, position),
+    isDictionaryWord: (word) => isOrdinaryEnglish(gazetteer, [word]),
   };
 }

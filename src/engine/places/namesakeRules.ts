@@ -15,7 +15,7 @@ const MAX_LOCAL_DISTANCE_M = 15_000;
 const MIN_COMMON_PUB_NAME_COUNT = 20;
 
 /** Venues, and named spots such as fields and farms. */
-export function isObscure(record: PlaceRecord): boolean {
+export function isMinorPlace(record: PlaceRecord): boolean {
   return (
     isVenue(record.place.kind) ||
     (record.place.kind === 'landmark' && record.prominence < BASE_PROMINENCE.pub)
@@ -50,7 +50,7 @@ export function isPubReference(words: string[], records: PlaceRecord[], near: La
 
 /** A settlement, hill or lake beats the pubs, cafés and car parks that are named after it. */
 export function removeOutrankedVenues<Item extends PlaceRecord>(records: Item[]): Item[] {
-  return records.every(isObscure) ? records : records.filter(({ place }) => !isVenue(place.kind));
+  return records.every(isMinorPlace) ? records : records.filter(({ place }) => !isVenue(place.kind));
 }
 
 /** The highest rank of foreign namesake that a UK place beats. */
@@ -58,7 +58,7 @@ function getMaxOutrankedForeignRank(record: PlaceRecord): number {
   const { kind } = record.place;
   if (isTownOrCity(kind) || kind === 'region') return FOREIGN_RANK.major;
   if (kind === 'village' || record.prominence >= BASE_PROMINENCE.village) return FOREIGN_RANK.wellKnown;
-  return isObscure(record) ? FOREIGN_RANK.none : FOREIGN_RANK.minor;
+  return isMinorPlace(record) ? FOREIGN_RANK.none : FOREIGN_RANK.minor;
 }
 
 /** Paris beats a hamlet; a village beats all but capitals and cities of a million; a town beats them all. */

@@ -1,11 +1,11 @@
 import type { PlaceQuery, PlaceSearchResult } from '@/types/places';
 
-import { applyQualifiers } from './applyQualifiers';
+import { applyQualifiers, isAreaOrTown } from './applyQualifiers';
 import { matchName, satisfiesQuery } from './matchName';
 import { ARTICLE, countWordsBeforeSeparator } from './nameKeys';
 import { removeOutrankedVenues } from './namesakeRules';
 import type { Gazetteer, PlaceRecord } from './openGazetteer';
-import { isTownOrCity, isVenue } from './placeKinds';
+import { isVenue } from './placeKinds';
 import { type Candidate, rankCandidates } from './rankCandidates';
 import { NOT_FOUND, OUTSIDE_UK } from './searchResults';
 import { selectUnqualifiedRecords } from './selectUnqualifiedRecords';
@@ -34,9 +34,7 @@ function toCandidates(records: PlaceRecord[], words: string[]): Candidate[] {
 
 /** A cheap test that spares the spelling search for a split that cannot succeed. */
 async function mayBeQualifier(gazetteer: Gazetteer, words: string[]): Promise<boolean> {
-  if (splitLeadingPhrase(words, CONNECTORS)) return true;
-  const { entries, records } = await matchName(gazetteer, words, 0);
-  return entries.some((entry) => entry.area) || records.some(({ place }) => isTownOrCity(place.kind));
+  return splitLeadingPhrase(words, CONNECTORS) !== null || isAreaOrTown(gazetteer, words);
 }
 
 /** Resolves a name and any qualifiers after it, taking the longest name that fits. */

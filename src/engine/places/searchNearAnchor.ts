@@ -25,7 +25,7 @@ async function findFacility(
     // "Manchester station" is Manchester Victoria rather than the nearest tram stop.
     maxCount: kinds.includes('station') ? STATION_CANDIDATE_COUNT : 1,
   });
-  // Where no car park or station is mapped, the place itself is the nearest start, and its label says so.
+  // Where no car park or station is mapped, the place itself is the nearest start.
   if (facilities.length === 0) return kinds.some(isArrivalPoint) ? anchor : undefined;
   return facilities.find(({ name }) => name.startsWith(anchor.name)) ?? facilities[0];
 }
@@ -47,5 +47,7 @@ export async function searchNearAnchor(
     return places.length > 1 ? { status: 'ambiguous', candidates: places } : toSingleResult(places[0]);
   }
   if (anchorResult.status !== 'found') return anchorResult;
-  return facilities[0] ? { ...anchorResult, place: places[0], alternatives: places.slice(1) } : NOT_FOUND;
+  if (!facilities[0]) return NOT_FOUND;
+  const missingKind = kinds.includes(places[0].kind) ? undefined : kinds[0];
+  return { ...anchorResult, place: places[0], alternatives: places.slice(1), missingKind };
 }

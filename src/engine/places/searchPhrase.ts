@@ -24,7 +24,7 @@ const NEXT_PLACE_CANDIDATE_COUNT = 5;
 interface KindPhrase {
   kinds: PlaceKind[];
   excludesCurrentPlace: boolean;
-  /** Empty if the phrase is relative to the walker. */
+  /** Empty if the phrase is relative to `query.near`. */
   anchorWords: string[];
 }
 
@@ -42,7 +42,7 @@ function restrictKinds(kinds: PlaceKind[], query: PlaceQuery): PlaceKind[] {
   return kinds.filter((kind) => query.kinds?.includes(kind) ?? true);
 }
 
-async function searchNearWalker(
+async function searchNearQueryPosition(
   gazetteer: Gazetteer,
   phrase: KindPhrase,
   query: PlaceQuery,
@@ -78,11 +78,12 @@ export async function searchPhrase(
   }
 
   const phrase = parseKindPhrase(words);
-  if (phrase?.anchorWords.length === 0) return searchNearWalker(gazetteer, phrase, query);
+  if (phrase?.anchorWords.length === 0) return searchNearQueryPosition(gazetteer, phrase, query);
 
-  // A name such as "The Inn at Whitewell" comes first, but only if it is spelt exactly.
+  // A name such as "The Inn at Whitewell" comes first if it is spelt exactly. No car park or station has one.
   const hasEdits = editCounts.name + editCounts.qualifier > 0;
-  if (phrase && hasEdits) return searchFacility(phrase.kinds, phrase.anchorWords);
+  if (phrase && (hasEdits || phrase.kinds.some(isArrivalPoint)))
+    return searchFacility(phrase.kinds, phrase.anchorWords);
 
   const namedResult = await searchName(gazetteer, words, query, editCounts);
   if (namedResult.status !== 'not_found') return namedResult;

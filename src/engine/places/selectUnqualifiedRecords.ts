@@ -6,7 +6,7 @@ import { ARTICLE, getContentWords, joinNameKey } from './nameKeys';
 import {
   isLocal,
   isMeantByCommonNoun,
-  isObscure,
+  isMinorPlace,
   isOutrankedByForeignPlace,
   isPubReference,
 } from './namesakeRules';
@@ -20,7 +20,7 @@ const MIN_DISTINCTIVE_KEY_LENGTH = 10;
 
 function isAbroad({ records, entries, isSpellingCorrected }: NameMatches, query: PlaceQuery): boolean {
   if (query.maxDistanceKm !== undefined && records.length > 0) return false;
-  if (isSpellingCorrected && !records.every(isObscure)) return false;
+  if (isSpellingCorrected && !records.every(isMinorPlace)) return false;
   const foreignRank = getForeignRank(entries);
   // A country beats even a town's short name: "Holland" is not Holland-on-Sea.
   const isCountry = foreignRank === FOREIGN_RANK.major && entries.some((entry) => entry.isForeignArea);
@@ -39,7 +39,7 @@ async function isLikelyTypo(
   const isWeakMatch =
     entries.length > 0 &&
     getForeignRank(entries) <= FOREIGN_RANK.minor &&
-    records.every((record) => isObscure(record) && !isLocal(record, query.near));
+    records.every((record) => isMinorPlace(record) && !isLocal(record, query.near));
   return (
     isWeakMatch &&
     (await matchName(gazetteer, words, 1)).records.some(
@@ -64,7 +64,7 @@ export async function selectUnqualifiedRecords(
   if (await isLikelyTypo(gazetteer, words, matches, query)) return [];
   if (isAbroad(matches, query)) return 'abroad';
   if (matches.isSpellingCorrected && key.length < MIN_DISTINCTIVE_KEY_LENGTH) {
-    return records.filter((record) => !isObscure(record) || isLocal(record, query.near));
+    return records.filter((record) => !isMinorPlace(record) || isLocal(record, query.near));
   }
 
   if (query.kinds || getContentWords(words).length > 1) return records;
@@ -72,7 +72,7 @@ export async function selectUnqualifiedRecords(
   // A café is called "Relax" and a distant hamlet "Junk", but those are not what the walker means.
   const credibleRecords = records.filter(
     (record) =>
-      record.prominence >= BASE_PROMINENCE.village || (!isObscure(record) && isLocal(record, query.near)),
+      record.prominence >= BASE_PROMINENCE.village || (!isMinorPlace(record) && isLocal(record, query.near)),
   );
   return credibleRecords.length < records.length && (await isOrdinaryEnglish(gazetteer, words))
     ? credibleRecords

@@ -7,6 +7,7 @@ import type { Geocoder, Place, PlaceKind, PlaceQuery, PlaceSearchResult } from '
 import { type Offset, toPosition } from '../testGraphs';
 
 const FOREIGN_NAME_KEYS = ['paris', 'newyork', 'nice'];
+const DICTIONARY_WORDS = ['hope', 'deal', 'cost', 'form', 'ponds', 'situation', 'trial'];
 const SOUTHERN_LIMIT_LAT = 50;
 
 /** Label, kind and offset from the origin of the test graphs. Many names contain vocabulary on purpose. */
@@ -30,6 +31,12 @@ const PLACE_ROWS: [string, PlaceKind, Offset][] = [
   ['Stop For Tea, Devon', 'cafe', [-3000, 1500]],
   ['Lake', 'village', [-3000, -3000]],
   ['Penzance', 'town', [-250_000, -300_000]],
+  ['Cornwall', 'region', [-240_000, -310_000]],
+  ['Peak District', 'region', [2500, -2500]],
+  ['Potters Bar', 'town', [1000, 3000]],
+  ['An Cnoc', 'village', [1000, -3000]],
+  ['Deal', 'town', [-2000, 1000]],
+  ['Shirley', 'village', [-2000, -1000]],
   ['Mam Tor', 'hill', [500, -1500]],
   ['Box Hill', 'hill', [1500, 500]],
   ['Fox and Hounds', 'pub', [500, 0]],
@@ -74,5 +81,6 @@ export function createTestGeocoder(): Geocoder {
         (place) => kinds.includes(place.kind) && getDistanceM(position, place) <= maxDistanceKm * 1000,
       ).sort((first, second) => getDistanceM(position, first) - getDistanceM(position, second)),
     isInUk: async ({ lat }) => lat > SOUTHERN_LIMIT_LAT,
+    isDictionaryWord: async (word) => DICTIONARY_WORDS.includes(word),
   };
 }

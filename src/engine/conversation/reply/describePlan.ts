@@ -1,70 +1,68 @@
 import { OPTION_LETTERS } from '@/engine/format/routeText';
+import { formatDistance } from '@/engine/format/units';
+import { isFullRequest } from '@/engine/language/changeKinds';
 import type { RouteOption, RouteRequest } from '@/types/route';
-import type { Units } from '@/types/settings';
 
-import { listConstraints } from '../listConstraints';
+import { type Constraint, listConstraints } from '../listConstraints';
+import { DEFAULT_DISTANCE_KM, getTypedUnits, isLengthAssumed } from '../request/applyLength';
 import type { SearchQuery, SearchResult } from '../searchOptions';
 import type { TurnContext } from '../turn';
-import { listShortfalls } from './listShortfalls';
-import { joinList } from './sentences';
+import { listUnmetConstraints } from './listUnmetConstraints';
+import { joinList, quoteText } from './sentences';
 
 const COUNT_PHRASES = ['is one', 'are two', 'are three'];
-/** The opening words of a first reply already state these. */
-const HEADLINE_KEY_PATTERN = /^(start|shape|activity)/;
+/** The opening words of a full description already state these. */
+const OPENING_KEY_PATTERN = /^(start|shape|activity)/;
 
-/** Merges neighbours that share a verb: "is about 8 km and a run". */
-function joinPredicates(predicates: string[]): string {
-  const isAllCopular = predicates.every((predicate) => predicate.startsWith('is '));
-  return joinList(
-    predicates.map((predicate, index) =>
-      isAllCopular && index > 0 ? predicate.slice('is '.length) : predicate,
-    ),
-    'and',
-  );
-}
-
-function describeFirstPlan(
-  request: RouteRequest,
-  units: Units,
-  optionCount: number,
-  unmetKeys: string[],
-): string[] {
+function describeRequest(request: RouteRequest, constraints: Constraint[], optionCount: number): string {
   const shape = request.shape === 'circular' ? 'circular' : 'there-and-back';
-  const [noun, subject] = optionCount > 1 ? [`${request.activity}s`, 'Each'] : [request.activity, 'It'];
-  const details = listConstraints(request, units).filter(
-    ({ key }) => !HEADLINE_KEY_PATTERN.test(key) && !unmetKeys.includes(key),
-  );
-  return [
-    `Here ${COUNT_PHRASES[optionCount - 1]} ${shape} ${noun} from ${request.startLabel}.`,
-    `${subject} ${joinPredicates(details.map(({ predicate }) => predicate))}.`,
-  ];
+  const noun = optionCount > 1 ? `${request.activity}s` : request.activity;
+  const opening = `Here ${COUNT_PHRASES[optionCount - 1]} ${shape} ${noun} from ${request.startLabel}`;
+  const phrases = constraints.filter(({ key }) => !OPENING_KEY_PATTERN.test(key)).map(({ phrase }) => phrase);
+  return phrases.length > 0 ? `${opening}: ${phrases.join(', ')}.` : `${opening}.`;
 }
 
-/** Constraints in `unmetKeys` are left out, since the options do not all meet them. */
-export function describeDifferences(
-  previous: RouteRequest | null,
+/** Those of `constraints` that the request in force lacks, as one comma-separated list; empty if there are none. */
+export function joinNewPhrases(
+  context: TurnContext,
   request: RouteRequest,
-  units: Units,
-  unmetKeys: string[] = [],
-): string[] {
-  const before = previous ? listConstraints(previous, units) : [];
-  const after = listConstraints(request, units);
-  const predicates = after
+  constraints: Constraint[],
+): string {
+  const previous = context.state.request;
+  const before = previous ? listConstraints(previous, context.settings.units) : [];
+  const phrases = constraints
     .filter(
-      ({ key, predicate }) =>
-        !unmetKeys.includes(key) &&
-        !before.some((other) => other.key === key && other.predicate === predicate),
+      ({ key, label }) =>
+        key !== 'activity' && !before.some((other) => other.key === key && other.label === label),
     )
-    .map(({ predicate }) => predicate);
-  if (previous && previous.activity !== 'walk' && request.activity === 'walk') predicates.push('is a walk');
-  const removedLabels = before
-    .filter(({ key, removal }) => removal && key !== 'activity' && !after.some((other) => other.key === key))
-    .map(({ label }) => `“${label}”`);
+    .map(({ phrase }) => phrase);
+  return (previous?.activity === request.activity ? phrases : [`a ${request.activity}`, ...phrases]).join(
+    ', ',
+  );
+}
+
+function describeRemovals({ state, settings }: TurnContext, constraints: Constraint[]): string[] {
+  const labels = (state.request ? listConstraints(state.request, settings.units) : [])
+    .filter(
+      ({ key, removal }) => removal && key !== 'activity' && !constraints.some((other) => other.key === key),
+    )
+    .map(({ label }) => quoteText(label));
+  return labels.length > 0 ? [`I've dropped ${joinList(labels, 'and')}.`] : [];
+}
+
+/** A first or full request is described whole, and a refinement by what it adds. */
+function describeAdditions(
+  context: TurnContext,
+  { request, excludedOptions }: SearchQuery,
+  constraints: Constraint[],
+  optionCount: number,
+): string[] {
+  if (!context.state.request || isFullRequest(context.changes))
+    return [describeRequest(request, constraints, optionCount)];
+  const phrases = joinNewPhrases(context, request, constraints);
   return [
-    ...(predicates.length > 0
-      ? [`Now it ${joinPredicates(predicates)}.`.replace('Now it is ', "Now it's ")]
-      : []),
-    ...(removedLabels.length > 0 ? [`I've dropped ${joinList(removedLabels, 'and')}.`] : []),
+    ...(excludedOptions ? [`Here ${COUNT_PHRASES[optionCount - 1]} more.`] : []),
+    ...(phrases ? [`Now ${phrases}.`] : []),
   ];
 }
 
@@ -86,20 +84,23 @@ export function describePlan(
   query: SearchQuery,
   { options, anchoredOptionId }: SearchResult,
 ): string[] {
-  const { state, settings } = context;
+  const { units } = context.settings;
   const { request } = query;
-  const shortfalls = listShortfalls(request, options);
-  const unmetKeys = shortfalls.map((shortfall) => shortfall.key);
+  const constraints = listConstraints(request, units, getTypedUnits(context));
+  const exceptions = listUnmetConstraints(request, options, units);
+  if (isLengthAssumed(context, request) && !exceptions.some(({ key }) => key === 'length')) {
+    const sentence = `You didn't say how far, so I went for ${formatDistance(DEFAULT_DISTANCE_KM, units)}.`;
+    exceptions.unshift({ key: 'length', sentence });
+  }
+  const metConstraints = constraints.filter(({ key }) => !exceptions.some((other) => other.key === key));
   const anchoredIndex = options.findIndex((option) => option.id === anchoredOptionId);
 
   const sentences = [
-    ...(query.excludedOptions ? [`Here ${COUNT_PHRASES[options.length - 1]} more.`] : []),
-    ...(state.request
-      ? describeDifferences(state.request, request, settings.units, unmetKeys)
-      : describeFirstPlan(request, settings.units, options.length, unmetKeys)),
+    ...describeAdditions(context, query, metConstraints, options.length),
+    ...describeRemovals(context, constraints),
     ...(anchoredIndex >= 0 ? [`${OPTION_LETTERS[anchoredIndex]} follows the one you chose.`] : []),
     ...describeClimbLimit(query, options),
-    ...shortfalls.map((shortfall) => shortfall.sentence),
+    ...exceptions.map(({ sentence }) => sentence),
   ];
-  return sentences.length > 0 ? sentences : ["I've planned them again."];
+  return sentences.length > 0 ? sentences : [describeRequest(request, metConstraints, options.length)];
 }

@@ -1,4 +1,5 @@
 import { filterChanges, isStartChange } from '@/engine/language/changeKinds';
+import { toNameKey } from '@/engine/places/nameKeys';
 import type { Change, NamedPlaceChange } from '@/types/changes';
 import type { PendingChanges } from '@/types/chat';
 import type { CurrentPositionResult } from '@/types/location';
@@ -6,9 +7,9 @@ import type { Place } from '@/types/places';
 import type { RouteRequest } from '@/types/route';
 
 import { type Chip, type TurnContext, TurnFailure } from '../turn';
-import { describeMissingPlace, describeUnknownWords } from './answerRemarks';
+import { describeMissingPlace, describeUnknownWords } from './listResponses';
 import { createReplayChip } from './replayChips';
-import { joinSentences } from './sentences';
+import { joinSentences, quoteText } from './sentences';
 
 const START_CHIPS = ['From here', 'From the nearest car park'];
 
@@ -34,18 +35,45 @@ function createPendingCorrection(context: TurnContext, failedChange: Change): Pe
   return { question: null, changes: context.changes.filter((change) => change !== failedChange) };
 }
 
+/** Offers to start at `waypoint`, or below it if it is a summit. */
+function createWaypointStartChip(changes: Change[], waypoint: NamedPlaceChange): Chip {
+  const otherChanges = changes.filter((change) => change !== waypoint && !isStartChange(change));
+  const start: Change = { ...waypoint, role: 'start' };
+  if (waypoint.role === 'summit') {
+    const carPark: Change = { type: 'start_nearest', kind: 'car_park' };
+    return createReplayChip(`From a car park near ${waypoint.text}`, [
+      ...otherChanges,
+      start,
+      carPark,
+      waypoint,
+    ]);
+  }
+  // A destination implies a shape and a caveat that a start does not.
+  const isImplied = (change: Change): boolean =>
+    waypoint.role === 'destination' &&
+    (change.type === 'shape' || (change.type === 'caveat' && change.caveat === 'one_way'));
+  return createReplayChip(`From ${waypoint.text}`, [
+    ...otherChanges.filter((change) => !isImplied(change)),
+    start,
+  ]);
+}
+
+/** One chip for each place in `labels`, which runs the turn again with that place as `start`. */
+function createStartChips({ changes }: TurnContext, start: NamedPlaceChange, labels: string[]): Chip[] {
+  return labels.map((label) =>
+    createReplayChip(
+      label,
+      changes.map((change) =>
+        change === start ? { type: 'place', role: 'start', text: label, isRequired: true } : change,
+      ),
+    ),
+  );
+}
+
 export function createStartQuestion(context: TurnContext): TurnFailure {
   const pending = createPendingStart(context);
   const waypoint = filterChanges(pending.changes, 'place').find((change) => change.role !== 'avoid');
-  const chips: Chip[] = [...START_CHIPS];
-  if (waypoint) {
-    chips.push(
-      createReplayChip(
-        `From ${waypoint.text}`,
-        pending.changes.map((change) => (change === waypoint ? { ...waypoint, role: 'start' } : change)),
-      ),
-    );
-  }
+  const chips = waypoint ? [...START_CHIPS, createWaypointStartChip(pending.changes, waypoint)] : START_CHIPS;
   return new TurnFailure(
     joinSentences([describeUnknownWords(context.changes), 'Where would you like to start?']),
     chips,
@@ -58,16 +86,14 @@ export function createNamesakeQuestion(
   start: NamedPlaceChange,
   candidates: Place[],
 ): TurnFailure {
-  const chips = candidates.map(({ label }) =>
-    createReplayChip(
-      label,
-      context.changes.map((change) => (change === start ? { ...start, role: 'start', text: label } : change)),
-    ),
-  );
-  const hasOneName = candidates.every((candidate) => candidate.name === candidates[0].name);
+  const name = candidates.find((candidate) => toNameKey(candidate.name) === toNameKey(start.text))?.name;
   return new TurnFailure(
-    `Which ${hasOneName ? candidates[0].name : 'one'} do you mean? Pick one, or add its county.`,
-    chips,
+    `Which ${name ?? 'one'} do you mean? Pick one, or add its county.`,
+    createStartChips(
+      context,
+      start,
+      candidates.map(({ label }) => label),
+    ),
     { ...createPendingStart(context), question: 'namesake' },
   );
 }
@@ -91,8 +117,20 @@ export function createOutsideUkFailure({ changes }: TurnContext): TurnFailure {
   return new TurnFailure('Routes are available in the UK only.', [], pending);
 }
 
-export function createPlaceNotFoundFailure(context: TurnContext, change: NamedPlaceChange): TurnFailure {
-  return new TurnFailure(describeMissingPlace(change.text), [], createPendingCorrection(context, change));
+/** Offers the town of "the Bull in Buxton", and any `namesakes` elsewhere. */
+export function createPlaceNotFoundFailure(
+  context: TurnContext,
+  change: NamedPlaceChange,
+  namesakes: Place[] = [],
+): TurnFailure {
+  const { qualifierText } = change;
+  const text = qualifierText ? `${change.text}, ${qualifierText}` : change.text;
+  const labels = [...(qualifierText ? [qualifierText] : []), ...namesakes.map(({ label }) => label)];
+  return new TurnFailure(
+    describeMissingPlace(text),
+    createStartChips(context, change, labels),
+    createPendingCorrection(context, change),
+  );
 }
 
 export function createDistantPlaceFailure(
@@ -101,8 +139,8 @@ export function createDistantPlaceFailure(
   request: RouteRequest,
 ): TurnFailure {
   return new TurnFailure(
-    `I know of no “${change.text}” within walking reach of ${request.startLabel}, counting the way back.`,
-    [`Start from ${change.text}`],
+    `${quoteText(change.text)} is too far from ${request.startLabel} to walk there and back.`,
+    [createWaypointStartChip(context.changes, change)],
     createPendingCorrection(context, change),
   );
 }

@@ -11,18 +11,12 @@ export function createReplayChip(label: string, changes: Change[]): ChipAction {
   return { label, changes: [{ type: 'replay' }, ...changes] };
 }
 
-/** The turn's changes, with `distanceKm` in place of every length, bound and deadline. */
-export function overrideDistance({ changes }: TurnContext, distanceKm: number): Change[] {
-  return [
+/** Runs the turn again with `distanceKm` in place of every length, bound and deadline. */
+export function createDistanceChip({ changes, settings }: TurnContext, distanceKm: number): ChipAction {
+  return createReplayChip(`Make it ${formatDistance(distanceKm, settings.units)}`, [
     ...changes.filter((change) => change.type !== 'deadline'),
     { type: 'clear_bounds' },
     { type: 'size', distanceKm },
-  ];
-}
-
-export function createDistanceChip(context: TurnContext, distanceKm: number): ChipAction {
-  return createReplayChip(`Make it ${formatDistance(distanceKm, context.settings.units)}`, [
-    ...overrideDistance(context, distanceKm),
     { type: 'accept_closest' },
   ]);
 }

@@ -1,5 +1,5 @@
 import { formatDistance } from '@/engine/format/units';
-import { LENGTH_TOLERANCE, MAX_TARGET_KM, MIN_TARGET_KM } from '@/engine/routing/ranking/lengthGoal';
+import { MAX_TARGET_KM, MIN_TARGET_KM } from '@/engine/routing/ranking/lengthGoal';
 import type { RouteRequest, RouteShape } from '@/types/route';
 import type { RoutingFailure } from '@/types/routing';
 
@@ -7,7 +7,7 @@ import { listConstraints } from '../listConstraints';
 import type { SearchQuery } from '../searchOptions';
 import { type Chip, type TurnContext, TurnFailure } from '../turn';
 import { createPendingStart } from './placeFailures';
-import { createDistanceChip, createReplayChip, OFFLINE_CHIP_LABEL, overrideDistance } from './replayChips';
+import { createDistanceChip, createReplayChip, OFFLINE_CHIP_LABEL } from './replayChips';
 
 const SHAPE_NOUNS: Record<RouteShape, string> = { circular: 'loop', out_and_back: 'there-and-back' };
 
@@ -37,7 +37,7 @@ function createAlternativeChip(context: TurnContext, shape: RouteShape, exactDis
   const distanceKm = Math.min(MAX_TARGET_KM, Math.max(MIN_TARGET_KM, exactDistanceKm));
   return createReplayChip(
     `Closest ${SHAPE_NOUNS[shape]}, ${formatDistance(distanceKm, context.settings.units)}`,
-    [...overrideDistance(context, distanceKm), { type: 'shape', shape }, { type: 'accept_closest' }],
+    [...context.changes, { type: 'size', distanceKm }, { type: 'shape', shape }, { type: 'accept_closest' }],
   );
 }
 
@@ -52,17 +52,10 @@ function createNoMatchFailure(
   );
   const route = `${query.excludedOptions ? 'another' : 'a'} ${SHAPE_NOUNS[request.shape]}`;
   const targetKm = request.targetDistanceKm;
-  const isRepetitive =
-    request.shape === 'circular' &&
-    alternatives.some(
-      ({ shape, distanceKm }) =>
-        shape === 'circular' &&
-        (targetKm === null || Math.abs(distanceKm / targetKm - 1) <= LENGTH_TOLERANCE),
-    );
-  const suggestion =
-    chips.length > 0 ? 'I can offer the closest fit instead.' : 'Try another length or start.';
+  const length = targetKm === null ? '' : ` of ${formatDistance(targetKm, context.settings.units)}`;
+  const suggestion = chips.length > 0 ? 'Try the closest fit instead.' : 'Try another length or start.';
   return new TurnFailure(
-    `The paths around ${request.startLabel} don't make ${route} of that length${isRepetitive ? ' without retracing part of it' : ''}. ${suggestion}`,
+    `The paths around ${request.startLabel} don't make ${route}${length}. ${suggestion}`,
     chips,
   );
 }

@@ -22,10 +22,10 @@ export function applyDeadline(
   const label = `${minuteOfDay === null ? 'sunset at ' : ''}${formatClockTime(deadline)}`;
   const availableMinutes = deadline.diff(now, 'minute');
   if (availableMinutes < MIN_AVAILABLE_MINUTES) {
-    context.notes.push(`It's too late to be back by ${label} today, so I haven't set a time limit.`);
+    context.sentences.push(`It's too late today to be back by ${label}, so I haven't set a time limit.`);
     return {};
   }
-  context.notes.push(`Setting off now, you should be back by ${label}.`);
+  context.sentences.push(`Setting off now, you should be back by ${label}.`);
   // Without the older time limit, a later deadline cannot lengthen the target.
   const { maxMinutes: _, ...bounds } = request.bounds;
   return applyLength(

@@ -1,8 +1,9 @@
 import { getBaseValue, isDuration } from '@/engine/language/amounts';
-import { type ChangeOf, findLastChange } from '@/engine/language/changeKinds';
+import { type ChangeOf, findLastChange, isLengthChange } from '@/engine/language/changeKinds';
 import { getPaceKmh } from '@/engine/routing/estimateMinutes';
 import type { Amount, LengthChange, LengthUnit } from '@/types/changes';
 import type { LengthBounds, RouteRequest } from '@/types/route';
+import type { Units } from '@/types/settings';
 
 import { getSelectedOption } from '../conversationState';
 import type { TurnContext } from '../turn';
@@ -15,10 +16,26 @@ import {
 } from './lengthTargets';
 
 export const DEFAULT_DISTANCE_KM = 5;
+
+/** True when this turn gave `request` the default length, because nothing else decided one. */
+export function isLengthAssumed({ changes, state }: TurnContext, request: RouteRequest): boolean {
+  return (
+    request.targetDistanceKm === DEFAULT_DISTANCE_KM &&
+    !state.request?.targetDistanceKm &&
+    !changes.some(isLengthChange)
+  );
+}
+
 /** The unit of the most recently stated length, which a bare number takes. */
 export function getLastLengthUnit({ changes, state }: TurnContext): LengthUnit | null {
   const length = findLastChange(changes, 'length');
   return (length?.target ?? length?.maximums[0] ?? length?.minimums[0])?.unit ?? state.lastLengthUnit;
+}
+
+/** The distance units that the user last wrote, or else those of the settings. */
+export function getTypedUnits(context: TurnContext): Units {
+  const unit = getLastLengthUnit(context);
+  return unit === 'km' || unit === 'mi' ? unit : context.settings.units;
 }
 
 function convertToBounds(minimums: Amount[], maximums: Amount[]): LengthBounds {

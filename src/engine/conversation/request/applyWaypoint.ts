@@ -5,12 +5,13 @@ import type { LatLon } from '@/types/geo';
 import type { Place } from '@/types/places';
 import type { RouteRequest, Waypoint } from '@/types/route';
 
-import { CAVEAT_SENTENCES } from '../reply/caveatSentences';
+import { describeCaveats } from '../reply/describeCaveats';
 import {
   createDistantPlaceFailure,
   createOutsideUkFailure,
   createPlaceNotFoundFailure,
 } from '../reply/placeFailures';
+import { quoteText } from '../reply/sentences';
 import { type TurnContext, TurnFailure } from '../turn';
 import { lookUpNearby } from './lookUpPlace';
 
@@ -84,11 +85,12 @@ function addPlace(
   if (role === 'avoid') {
     // Rejecting the chosen pub or the previous start only takes that choice back.
     if (request.finishPoi !== previous.finishPoi) return request;
-    if (containsStart) context.notes.push(`The walk starts in ${name}, so it can't avoid it.`);
+    if (containsStart) context.sentences.push(`The walk starts in ${name}, so it can't avoid it.`);
     if (containsStart || isSamePlace(context.state.request?.start, place)) return request;
     return { ...request, avoid: appendWaypoint(request.avoid, waypoint) };
   }
-  if (role === 'destination' || role === 'summit') return { ...request, destination: waypoint };
+  if (role === 'destination' || role === 'summit')
+    return isSamePlace(request.start, place) ? request : { ...request, destination: waypoint };
   if (kind === 'pub' || kind === 'cafe') {
     return {
       ...request,
@@ -96,7 +98,7 @@ function addPlace(
     };
   }
   if (role !== 'via' && (containsStart || kind === 'region')) return request;
-  if (role === 'finish') context.notes.push(CAVEAT_SENTENCES.one_way);
+  if (role === 'finish') context.sentences.push(...describeCaveats(['one_way']));
   return { ...request, via: appendWaypoint(request.via, waypoint) };
 }
 
@@ -109,7 +111,7 @@ export async function applyWaypoint(
   const place = await findWaypointPlace(context, change, request.start);
   if (place) return addPlace(context, request, change.role, place);
   if (change.isRequired) throw await createMissingPlaceFailure(context, request, change);
-  context.notes.push(`I don't know “${change.text}” near there, so I've left it out.`);
+  context.sentences.push(`I couldn't find ${quoteText(change.text)} nearby, so I've left it out.`);
   return request;
 }
 

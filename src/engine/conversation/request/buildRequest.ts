@@ -1,11 +1,10 @@
-import { formatDistance } from '@/engine/format/units';
 import { getDistanceM } from '@/engine/geo/measure';
 import {
   filterChanges,
   findLastChange,
   isFullRequest,
   isLengthChange,
-  isWishChange,
+  isConstraintChange,
 } from '@/engine/language/changeKinds';
 import { getPaceKmh } from '@/engine/routing/estimateMinutes';
 import type { Change } from '@/types/changes';
@@ -16,7 +15,7 @@ import type { TurnContext } from '../turn';
 import { applyDeadline } from './applyDeadline';
 import { applyLength, DEFAULT_DISTANCE_KM } from './applyLength';
 import { applyWaypoint, removeWaypoint } from './applyWaypoint';
-import { applyWish } from './applyWish';
+import { applyConstraint } from './applyConstraint';
 import { assertValidLength } from './lengthLimits';
 import { createDurationTarget } from './lengthTargets';
 import { findStartChange, resolveStart, type Start } from './resolveStart';
@@ -42,10 +41,10 @@ const DEFAULT_FIELDS: Omit<RouteRequest, keyof Start | 'id' | 'createdAt'> = {
 };
 
 /**
- * Returns the place-bound wishes that survive a change of start: those still within reach, and none if the message
+ * Returns the waypoints that survive a change of start: those still within reach, and none if the message
  * is a full new request. A named pub that does not survive becomes any pub.
  */
-function filterPlaceWishes(previous: RouteRequest, start: LatLon, changes: Change[]): Partial<RouteRequest> {
+function filterWaypoints(previous: RouteRequest, start: LatLon, changes: Change[]): Partial<RouteRequest> {
   if (getDistanceM(previous.start, start) < SAME_START_TOLERANCE_M) return {};
   const { targetDistanceKm, destination, finishPoi } = previous;
   const reachKm = targetDistanceKm === null ? OPEN_LENGTH_REACH_KM : targetDistanceKm / 2;
@@ -65,7 +64,7 @@ async function applyChange(
   request: RouteRequest,
   change: Change,
 ): Promise<Partial<RouteRequest>> {
-  if (isWishChange(change)) return applyWish(request, change);
+  if (isConstraintChange(change)) return applyConstraint(request, change);
   if (isLengthChange(change)) return applyLength(context, request, change);
   if (change.type === 'remove_place') return removeWaypoint(context, request, change.text);
   return change.type === 'place' && change.role !== 'start' ? applyWaypoint(context, request, change) : {};
@@ -82,12 +81,8 @@ function completeLength(context: TurnContext, request: RouteRequest): Partial<Ro
   // The activity may have changed the pace since the duration was stated.
   if (targetMinutes !== null)
     return createDurationTarget(targetMinutes, getPaceKmh(settings, request.activity));
-  if (targetDistanceKm !== null || destination || via.length > 0) return {};
-
-  context.notes.push(
-    `You didn't say how far, so I went for ${formatDistance(DEFAULT_DISTANCE_KM, settings.units)}.`,
-  );
-  return { targetDistanceKm: DEFAULT_DISTANCE_KM };
+  const isDecided = targetDistanceKm !== null || destination !== null || via.length > 0;
+  return isDecided ? {} : { targetDistanceKm: DEFAULT_DISTANCE_KM };
 }
 
 /** Applies the turn's changes, in order, to the request in force. Rejects with TurnFailure if it cannot be planned. */
@@ -97,7 +92,7 @@ export async function buildRequest(context: TurnContext): Promise<RouteRequest> 
   const start = await resolveStart(context, startChange);
   let request: RouteRequest = {
     ...DEFAULT_FIELDS,
-    ...(state.request && { ...state.request, ...filterPlaceWishes(state.request, start.start, changes) }),
+    ...(state.request && { ...state.request, ...filterWaypoints(state.request, start.start, changes) }),
     ...start,
     id: services.createId(),
     createdAt: services.getCurrentTime().toISOString(),

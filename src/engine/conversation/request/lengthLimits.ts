@@ -6,6 +6,7 @@ import type { RouteRequest } from '@/types/route';
 
 import { createDistanceChip } from '../reply/replayChips';
 import { type TurnContext, TurnFailure } from '../turn';
+import { getTypedUnits } from './applyLength';
 
 /** Throws TurnFailure if the target is outside the limits, or the bounds contradict each other. */
 export function assertValidLength(context: TurnContext, request: RouteRequest): void {
@@ -16,10 +17,9 @@ export function assertValidLength(context: TurnContext, request: RouteRequest): 
 
   if (!(targetKm >= MIN_TARGET_KM && targetKm <= MAX_TARGET_KM)) {
     const isTooShort = targetKm < MIN_TARGET_KM;
-    const inMiles =
-      settings.units === 'mi'
-        ? ` (${formatDistance(MIN_TARGET_KM, 'mi')} to ${formatDistance(MAX_TARGET_KM, 'mi')})`
-        : '';
+    const inMiles = [settings.units, getTypedUnits(context)].includes('mi')
+      ? ` (${formatDistance(MIN_TARGET_KM, 'mi')} to ${formatDistance(MAX_TARGET_KM, 'mi')})`
+      : '';
     throw new TurnFailure(
       `That would be too ${isTooShort ? 'short' : 'long'}. I can plan from ${MIN_TARGET_KM} to ${MAX_TARGET_KM} km${inMiles}.`,
       [createDistanceChip(context, isTooShort ? MIN_TARGET_KM : MAX_TARGET_KM)],

@@ -3,14 +3,16 @@ import { getDistanceM } from '@/engine/geo/measure';
 import { filterChanges, findLastChange, hasChange, isFullRequest } from '@/engine/language/changeKinds';
 import { formatCoordinates } from '@/engine/places/coordinates';
 import { isSettlement, SETTLEMENT_KINDS } from '@/engine/places/placeKinds';
+import { listResultPlaces } from '@/engine/places/searchResults';
 import type { Change } from '@/types/changes';
 import type { LatLon } from '@/types/geo';
 import type { Place, PlaceKind } from '@/types/places';
 import type { RouteRequest } from '@/types/route';
 
 import { createLocationFailure, createOutsideUkFailure, createStartQuestion } from '../reply/placeFailures';
+import { describeMissingFacility } from '../reply/sentences';
 import type { TurnContext } from '../turn';
-import { lookUpNearby, lookUpStart } from './lookUpPlace';
+import { lookUpStart, searchNearby } from './lookUpPlace';
 
 export type Start = Pick<RouteRequest, 'start' | 'startLabel'>;
 
@@ -48,7 +50,7 @@ async function resolveCurrentPosition(context: TurnContext): Promise<Start> {
 
 async function moveToNearest(context: TurnContext, origin: Start, kind: PlaceKind): Promise<Start> {
   const [place] = await context.services.geocoder.findNearest(origin.start, [kind], MAX_FACILITY_DISTANCE_KM);
-  if (!place) context.notes.push(`I don't know of a ${kind.replace('_', ' ')} near there to start from.`);
+  if (!place) context.sentences.push(describeMissingFacility(kind));
   return place ? convertToStart(place) : origin;
 }
 
@@ -66,7 +68,7 @@ export async function findStartChange(context: TurnContext): Promise<Change | un
 
   const area = filterChanges(changes, 'place').find((change) => change.role === 'area');
   if (!area || !state.request || state.pending?.question || isFullRequest(changes)) return area;
-  const nearby = await lookUpNearby(context, area.text, state.request.start);
+  const [nearby] = listResultPlaces(await searchNearby(context, area.text, state.request.start));
   return !nearby || isSettlement(nearby.kind) || START_KINDS.includes(nearby.kind) ? area : undefined;
 }
 
@@ -74,10 +76,7 @@ async function resolveOrigin(context: TurnContext, startChange: Change | undefin
   const { changes, state } = context;
   if (startChange?.type === 'place') {
     const place = await lookUpStart(context, startChange);
-    if (place.kind === 'region')
-      context.notes.push(
-        "That's a big area, so name a village or car park if you'd like another part of it.",
-      );
+    if (place.kind === 'region') context.sentences.push('Name a village to try another part of it.');
     return convertToStart(place);
   }
   if (startChange?.type === 'start_position') return resolvePosition(context, startChange.position);

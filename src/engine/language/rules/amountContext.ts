@@ -1,12 +1,12 @@
 import type { Amount } from '@/types/changes';
 
-import { getTopicType, type Meaning, type Term } from '../meaning';
+import { isArticle, type Meaning, type Term } from '../meaning';
 
 /** How many terms before an amount can modify it: "cut it down by about 2 km". */
 const MAX_LOOKBEHIND_TERM_COUNT = 6;
 /** How many terms after "8 km is" can make it a complaint: "a bit too far". */
 const MAX_COMPLAINT_TERM_COUNT = 3;
-const COUNT_INTRODUCERS = ['of', 'for', 'im', 'am', 'aged', 'shes', 'hes'];
+
 /** A shorter distance beside a word for climbing is a height. */
 const MAX_CLIMB_KM = 1.5;
 
@@ -14,9 +14,8 @@ const MAX_CLIMB_KM = 1.5;
 export function listPrecedingTerms(terms: Term[], index: number): Term[] {
   const preceding = terms.slice(Math.max(0, index - MAX_LOOKBEHIND_TERM_COUNT), index).reverse();
   const endIndex = preceding.findIndex((term) => {
-    const isArticle = term.grammar === 'definite' || term.grammar === 'indefinite';
     const isLeadingSign = term.sign && term.startIndex === 0;
-    return term.amounts || term.isPlace || (term.grammar && !isArticle && !isLeadingSign);
+    return term.amounts || term.place || (term.grammar && !isArticle(term) && !isLeadingSign);
   });
   return endIndex < 0 ? preceding : preceding.slice(0, endIndex);
 }
@@ -44,7 +43,8 @@ export function readBound(
   const governor = preceding
     .slice(preceding.indexOf(boundTerm) + 1)
     .find(
-      (term) => term.stance || term.isFeature || term.isDrawback || term.topic?.rejected[0]?.type === 'scale',
+      (term) =>
+        term.stance || term.isFeature || term.isAvoidable || term.topic?.rejected[0]?.type === 'scale',
     );
   if (governor?.stance !== 'rejected') return boundTerm.bound;
   return boundTerm.bound === 'min' ? 'max' : 'min';
@@ -56,7 +56,7 @@ export function readSign(
   afterNext: Term | undefined,
 ): Meaning['sign'] {
   // "Less" in "8 km less climbing" belongs to the climbing.
-  if (next?.trailingSign && (next.topic || !(afterNext?.isFeature || afterNext?.isDrawback)))
+  if (next?.trailingSign && (next.topic || !(afterNext?.isFeature || afterNext?.isAvoidable)))
     return next.trailingSign;
   const excess = next?.text === 'too' ? afterNext?.topic?.rejected[0] : undefined;
   if (excess?.type === 'scale') return excess.factor > 1 ? 1 : -1;
@@ -82,33 +82,6 @@ export function isClimbAmount(amount: Amount, neighbours: (Term | undefined)[]):
     amount.unit === 'km' &&
     amount.value <= MAX_CLIMB_KM &&
     neighbours.some((term) => term?.measure === 'climb')
-  );
-}
-
-/** A number with no unit counts other things as often as length: "2 dogs", "a group of 6". */
-function isCount(previous: Term | undefined, next: Term | undefined): boolean {
-  if (previous && COUNT_INTRODUCERS.includes(previous.text)) return true;
-  if (!next || next.isHedge || next.trailingBound || next.trailingSign || next.cue?.role === 'start')
-    return false;
-  const nextType = getTopicType(next);
-  return (
-    nextType !== 'shape' && nextType !== 'activity' && next.grammar !== 'comma' && next.grammar !== 'boundary'
-  );
-}
-
-/** True for an amount that is not the walk's length: "a pub after 4 miles", "within 10 miles of Bath". */
-export function isOtherMeasure(
-  amount: Amount,
-  preceding: Term[],
-  next: Term | undefined,
-  afterNext: Term | undefined,
-): boolean {
-  const [previous] = preceding;
-  if (amount.unit === null) return isCount(previous, next);
-  if (previous?.text === 'after') return preceding.some((term) => getTopicType(term) === 'poi');
-  return (
-    (next?.measure === 'travel' && afterNext?.text !== 'from') ||
-    (previous?.text === 'within' && next?.text === 'of')
   );
 }
 

@@ -114,11 +114,12 @@ function readClockTime(
   next: Term | undefined,
 ): Meaning | null {
   const hasColon = parts.some((part) => part.text === ':');
-  if ((amount.unit !== null && !hasColon) || amount.value > 24) return null;
+  if ((amount.unit !== null && !hasColon) || amount.value > 24 || next?.measure === 'pace') return null;
   const suffix = next?.clock === 'deadline' ? undefined : next?.clock;
   const isDeadline =
     previous?.clock === 'deadline' || (suffix && (previous?.text === 'by' || previous?.text === 'before'));
-  if (!isDeadline) return suffix || /\bat$/.test(previous?.text ?? '') ? {} : null;
+  const isTooLongForDuration = hasColon && amount.value >= EARLIEST_MORNING_HOUR;
+  if (!isDeadline) return suffix || isTooLongForDuration || /\bat$/.test(previous?.text ?? '') ? {} : null;
 
   const hour = Math.floor(amount.value);
   // "4.30" is half past four.
@@ -136,7 +137,8 @@ function readClockTime(
 export function mergeQuantities(terms: Term[]): Term[] {
   const merged: Term[] = [];
   for (let index = 0; index < terms.length;) {
-    const amounts = readAmounts(terms, index);
+    const mayBeginAmount = terms[index].number !== undefined || terms[index].isSingular;
+    const amounts = mayBeginAmount ? readAmounts(terms, index) : null;
     if (!amounts) {
       merged.push(terms[index++]);
       continue;

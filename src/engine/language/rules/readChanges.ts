@@ -1,7 +1,7 @@
 import type { Change } from '@/types/changes';
 
 import { filterChanges, hasChange, isLengthChange, isStartChange } from '../changeKinds';
-import type { Term } from '../meaning';
+import { getTopicType, type Term } from '../meaning';
 import { readQuantities } from './readQuantities';
 import { readTopics } from './readTopics';
 import { removeIncidentalTerms } from './removeIncidentalTerms';
@@ -59,7 +59,7 @@ function readUnknownWords(terms: Term[]): Change[] {
   return runs.map((text) => ({ type: 'unknown', text }));
 }
 
-/** With no options to choose from, "the flattest" is a wish and "the first" means nothing. */
+/** With no options to choose from, "the flattest" is a constraint and "the first" means nothing. */
 function convertSelection(change: Change): Change[] {
   if (change.type !== 'select') return [change];
   if (change.selector === 'flattest') return [{ type: 'climb', preference: 'less' }];
@@ -68,10 +68,11 @@ function convertSelection(change: Change): Change[] {
 
 export function readChanges(terms: Term[], hasOptions: boolean): Change[] {
   const quantityChanges = readQuantities(terms);
-  const isNewSearch = terms.some((term) =>
-    term.topic?.requested.some(
-      (change) => change.type === 'start_here' || (change.type === 'place' && isStartChange(change)),
-    ),
+  // "Is Hope on the way?" is a question, but "is there a pub near Hope?" names where to search.
+  const isNewSearch = terms.some(
+    (term, index) =>
+      getTopicType(term) === 'start_here' ||
+      (term.place && isStartChange(term.place.change) && terms[index - 1]?.text !== 'is'),
   );
   const asksForWalk = !hasOptions && terms.some((term) => term.isGenericNoun);
   const allowsQuestions = !asksForWalk && !isNewSearch && quantityChanges.length === 0;

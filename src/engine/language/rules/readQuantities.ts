@@ -2,16 +2,24 @@ import type { Amount, Change, LengthChange } from '@/types/changes';
 
 import { getBaseValue, isDuration } from '../amounts';
 import type { Meaning, Term } from '../meaning';
+import { isClimbAmount, isRejectedAmount, listPrecedingTerms, readBound, readSign } from './amountContext';
 import {
-  isClimbAmount,
+  type AmountContext,
+  findLimitedFeature,
   isOtherMeasure,
-  isRejectedAmount,
-  listPrecedingTerms,
-  readBound,
-  readSign,
-} from './amountContext';
+  isSecondaryAmount,
+  readUnsupportedMeasure,
+} from './otherMeasures';
 
 type StatedLength = Extract<LengthChange, { type: 'length' }>;
+
+interface Quantity extends AmountContext {
+  /** `amount` alone, or the two ends of a range. */
+  amounts: Amount[];
+}
+
+/** How many terms after an amount can modify it: "8 km is a bit too far". */
+const MAX_LOOKAHEAD_TERM_COUNT = 4;
 
 function addRange(length: StatedLength, amounts: Amount[], bound: Meaning['bound']): void {
   const [low, high] = [...amounts].sort((first, second) => getBaseValue(first) - getBaseValue(second));
@@ -33,10 +41,9 @@ function addAmount(length: StatedLength, amount: Amount, bound: Meaning['bound']
 }
 
 /** Adds a target, bound or range to `length`, and returns any other change that the amount makes. */
-function readQuantity(terms: Term[], index: number, amounts: Amount[], length: StatedLength): Change[] {
-  const [amount] = amounts;
-  const [next, afterNext, thirdNext] = terms.slice(index + 1);
-  const preceding = listPrecedingTerms(terms, index);
+function readQuantity(quantity: Quantity, length: StatedLength): Change[] {
+  const { amount, amounts, preceding, following } = quantity;
+  const [next, afterNext, thirdNext] = following;
   const bound = readBound(preceding, next, afterNext);
   const sign = next?.isPercent
     ? readSign(preceding, afterNext, thirdNext)
@@ -50,8 +57,11 @@ function readQuantity(terms: Term[], index: number, amounts: Amount[], length: S
       { type: 'climb', preference },
     ];
   }
-  if (isOtherMeasure(amount, preceding, next, afterNext)) return [];
-  if (!bound && !sign && isRejectedAmount(preceding, terms.slice(index + 1))) return [];
+
+  const limitedFeature = findLimitedFeature(quantity);
+  if (limitedFeature && bound === 'max') return limitedFeature.topic?.rejected ?? [];
+  if (limitedFeature && length.target) return [];
+  if (!bound && !sign && isRejectedAmount(preceding, following)) return [];
 
   // "Change it from 8 km to 10 km" is a new target, not a range.
   const isReplacement =
@@ -63,22 +73,63 @@ function readQuantity(terms: Term[], index: number, amounts: Amount[], length: S
   return [];
 }
 
-function readMatchingQuantities(terms: Term[], isIncluded: (amount: Amount) => boolean): Change[] {
-  const length: StatedLength = { type: 'length', target: null, minimums: [], maximums: [] };
-  const changes = terms.flatMap((term, index) => {
-    const legCount = terms[index + 1]?.measure === 'leg' ? 2 : 1;
-    const amounts = term.amounts?.map((amount) => ({ ...amount, value: amount.value * legCount }));
-    return amounts && isIncluded(amounts[0]) ? readQuantity(terms, index, amounts, length) : [];
+/** "3 km each way" and "3 km out and 3 km back" both state half of the length. */
+function getLegCount(terms: Term[], index: number): number {
+  const next: Term | undefined = terms[index + 1];
+  const isReturnLeg =
+    next?.text === 'back' && terms.slice(0, index).some((term) => term.text === terms[index].text);
+  return isReturnLeg || next?.measure === 'leg' ? 2 : 1;
+}
+
+function listQuantities(terms: Term[]): Quantity[] {
+  return terms.flatMap((term, index) => {
+    if (!term.amounts) return [];
+    const amounts = term.amounts.map((amount) => ({
+      ...amount,
+      value: amount.value * getLegCount(terms, index),
+    }));
+    const following = terms.slice(index + 1, index + 1 + MAX_LOOKAHEAD_TERM_COUNT);
+    return { amount: amounts[0], amounts, preceding: listPrecedingTerms(terms, index), following };
   });
+}
+
+function isBound({ preceding, following: [next, afterNext] }: Quantity): boolean {
+  const bound = readBound(preceding, next, afterNext);
+  return bound === 'min' || bound === 'max';
+}
+
+function addUnit(quantity: Quantity, defaultUnit: Amount['unit']): Quantity {
+  const amounts = quantity.amounts.map(({ value, unit }) => ({ value, unit: unit ?? defaultUnit }));
+  return { ...quantity, amount: amounts[0], amounts };
+}
+
+/** A bare number takes `defaultUnit`: "at least 4 miles but under 6". */
+function readLength(quantities: Quantity[], defaultUnit: Amount['unit']): Change[] {
+  const length: StatedLength = { type: 'length', target: null, minimums: [], maximums: [] };
+  const changes = quantities
+    .filter((quantity) => !isOtherMeasure(quantity))
+    .flatMap((quantity) => readQuantity(addUnit(quantity, defaultUnit), length));
   const isLengthStated = length.target || length.minimums.length > 0 || length.maximums.length > 0;
   return isLengthStated ? [length, ...changes] : changes;
 }
 
 /**
- * Reads each amount as a target, a bound, a range or a relative change, from the words around it. Bare numbers count
- * only when no amount with a unit does.
+ * Reads each amount as a target, a bound, a range or a relative change, from the words around it. Amounts with a
+ * unit take precedence over bare numbers, and those over secondary amounts.
  */
 export function readQuantities(terms: Term[]): Change[] {
-  const changes = readMatchingQuantities(terms, (amount) => amount.unit !== null);
-  return changes.length > 0 ? changes : readMatchingQuantities(terms, (amount) => amount.unit === null);
+  const quantities = listQuantities(terms);
+  const lengths = quantities.filter((quantity) => !readUnsupportedMeasure(quantity));
+  const primary = lengths.filter((quantity) => !isSecondaryAmount(quantity));
+  const statedUnit = lengths.find((quantity) => quantity.amount.unit && !isOtherMeasure(quantity))?.amount
+    .unit;
+  const readings = [
+    primary.filter(
+      (quantity) => quantity.amount.unit !== null || quantity.following[0]?.isPercent || isBound(quantity),
+    ),
+    primary.filter(({ amount }) => amount.unit === null),
+    lengths.filter(isSecondaryAmount),
+  ].map((candidates) => readLength(candidates, statedUnit ?? null));
+  const caveats = quantities.flatMap((quantity) => readUnsupportedMeasure(quantity) ?? []);
+  return [...(readings.find((changes) => changes.length > 0) ?? []), ...caveats];
 }

@@ -1,14 +1,11 @@
 import type { Change } from '@/types/changes';
 
-import { getTopicType, type Stance, type Term } from '../meaning';
+import { getTopicType, isClauseEnd, type Stance, type Term } from '../meaning';
 
 const SCALE_FACTORS = { small: { shorter: 0.85, longer: 1.15 }, large: { shorter: 0.5, longer: 1.6 } };
 /** The most terms from "a bit" or "much" to the word that it grades. */
 const MAX_DEGREE_DISTANCE = 3;
-
-function isClauseEnd(term: Term): boolean {
-  return term.grammar === 'boundary' || term.grammar === 'comma';
-}
+const QUESTION_VERBS = ['is', 'are', 'does'];
 
 /** True for a topic that uses up the stance before it, unlike "walk" in "don't walk on roads". */
 function isSubject(term: Term | undefined): boolean {
@@ -17,17 +14,24 @@ function isSubject(term: Term | undefined): boolean {
 
 /** True when the stance on `terms[index]` also covers what follows: "no steep hills or roads". */
 function isStanceContinued(terms: Term[], index: number): boolean {
-  const [next, afterNext] = terms.slice(index + 1);
+  const [next, afterNext, thirdNext] = terms.slice(index + 1, index + 4);
   if (next?.grammar === 'or') return true;
-  if (getTopicType(terms[index]) === 'activity') return next?.cue !== undefined || next?.isDrawback === true;
-  if (terms[index].isPlace) return next?.grammar === 'and' && afterNext?.isPlace === true;
-  if (!terms[index].isDrawback) return false;
-  if (next?.isDrawback || next?.grammar === 'and') return (next.isDrawback ?? afterNext?.isDrawback) === true;
-  const isListItem = next?.text === ',' && afterNext?.isDrawback === true;
+  if (getTopicType(terms[index]) === 'activity') return next?.cue !== undefined || next?.isAvoidable === true;
+  if (terms[index].place) return next?.grammar === 'and' && afterNext?.place !== undefined;
+  if (!terms[index].isAvoidable) return false;
+  if (next?.isAvoidable) return true;
+  if (next?.grammar === 'and') {
+    const isNewPredicate =
+      afterNext?.isAdjective &&
+      !terms[index].isAdjective &&
+      !thirdNext?.isAvoidable &&
+      !thirdNext?.isPartNoun;
+    return afterNext?.isAvoidable === true && !isNewPredicate;
+  }
+  const isListItem = next?.text === ',' && afterNext?.isAvoidable === true;
   return (
     isListItem &&
-    (terms[index + 3]?.grammar === 'or' ||
-      (terms[index + 3]?.text === ',' && isStanceContinued(terms, index + 2)))
+    (thirdNext?.grammar === 'or' || (thirdNext?.text === ',' && isStanceContinued(terms, index + 2)))
   );
 }
 
@@ -36,9 +40,9 @@ function findTrailingStance(terms: Term[], index: number): Stance | undefined {
   const next = terms[index + 1];
   if (next?.trailingStance) return next.trailingStance;
   const itemIndex = next?.grammar === 'and' || next?.grammar === 'or' ? index + 2 : index + 1;
-  const isLinked = itemIndex > index + 1 || terms[index].isDrawback;
+  const isLinked = itemIndex > index + 1 || terms[index].isAvoidable;
   const isSameList = (isLinked && isSubject(terms[itemIndex])) || terms[itemIndex]?.isPartNoun;
-  const listStance = isSameList && !terms[index].isPlace ? findTrailingStance(terms, itemIndex) : undefined;
+  const listStance = isSameList && !terms[index].place ? findTrailingStance(terms, itemIndex) : undefined;
   return listStance === 'accepted' ? listStance : undefined;
 }
 
@@ -65,15 +69,26 @@ function endsStance(term: Term, previous: Term | undefined): boolean {
   return isClauseEnd(term) || term.amounts !== undefined || term.cue?.role === 'start';
 }
 
-function getNextStance(stance: Stance, term: Term, previous: Term | undefined): Stance {
+/** True for the verb of "is the second one hilly?", but not for that of the request "is a pub possible?". */
+function opensQuestion(terms: Term[], index: number): boolean {
+  const isClauseStart = index === 0 || isClauseEnd(terms[index - 1]);
+  return (
+    isClauseStart && QUESTION_VERBS.includes(terms[index].text) && terms[index + 1]?.grammar !== 'indefinite'
+  );
+}
+
+function getNextStance(stance: Stance, terms: Term[], index: number): Stance {
+  const term = terms[index];
+  const previous: Term | undefined = terms[index - 1];
+  if (opensQuestion(terms, index)) return 'asked';
   if (endsStance(term, previous)) return 'requested';
   if (stance === 'asked') {
-    if (term.introducesWish || isClauseEnd(term)) return 'requested';
+    if (term.introducesRequest || isClauseEnd(term)) return 'requested';
     // "Is it too steep?" is still a question.
     if (term.text === 'too') return stance;
   }
   // "No nettles with a pub": the negation belonged to the unknown word.
-  if (term.introducesWish && previous?.match === 'unknown') return 'requested';
+  if (term.introducesRequest && previous?.match === 'unknown') return 'requested';
   // "I don't care how hilly" is not a question.
   return term.stance === 'asked' && stance !== 'requested' ? stance : (term.stance ?? stance);
 }
@@ -88,7 +103,7 @@ export function readTopics(terms: Term[], allowsQuestions: boolean): Change[] {
   let stance: Stance = 'requested';
 
   terms.forEach((term, index) => {
-    stance = getNextStance(stance, term, terms[index - 1]);
+    stance = getNextStance(stance, terms, index);
     if (stance === 'asked' && !allowsQuestions) stance = 'requested';
     if (!term.topic || term.isGenericNoun) return;
 

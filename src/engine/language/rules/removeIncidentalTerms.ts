@@ -18,7 +18,7 @@ function removeIncidentalReturn(terms: Term[]): Term[] {
   const hasOtherShape = terms.some((term) => !term.isReturnLeg && getTopicType(term) === 'shape');
   const hasTurningPoint =
     terms.some((term) => term.cue?.role === 'destination' || term.cue?.role === 'summit') ||
-    terms.filter((term) => term.isPlace).length > 1;
+    terms.filter((term) => term.place).length > 1;
   const isLastTerm = terms[terms.length - 1].isReturnLeg;
   return hasOtherShape || !(hasTurningPoint || isLastTerm)
     ? terms.filter((term) => !term.isReturnLeg)

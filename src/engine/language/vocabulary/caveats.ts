@@ -12,7 +12,7 @@ function defineHazardCaveat(caveat: Caveat, ...patterns: string[]): VocabularyEn
   const changes: Change[] = [{ type: 'caveat', caveat }];
   const tolerated: Change[] = [{ type: 'small_talk', kind: 'acknowledgement' }];
   const topic = createTopic(changes, { rejected: changes, accepted: tolerated, withdrawn: tolerated });
-  return definePhrases({ topic, isDrawback: true }, ...patterns);
+  return definePhrases({ topic, isAvoidable: true }, ...patterns);
 }
 
 function defineWheeledCaveat(caveat: Caveat, ...patterns: string[]): VocabularyEntry {
@@ -67,11 +67,36 @@ export const CAVEAT_VOCABULARY: VocabularyEntry[] = [
   defineCaveat('parking', 'free|cheap parking', 'parking charges|fees|fee', 'pay and display'),
   defineHazardCaveat(
     'weather',
-    'weather|forecast|rain|raining|rainy|wind|windy|sheltered|shelter|snow|snowy|icy|fog|foggy|tide|tides',
+    'weather|forecast|rain|rains|raining|rainy|wind|windy|sheltered|shelter|snow|snowy|icy|fog|foggy|gale|storm|cloud|clouds|cloudy|mist',
+  ),
+  defineHazardCaveat('tides', 'tide|tides|tidal', 'high|low tide'),
+  defineHazardCaveat('vegetation', 'overgrown|nettles|brambles|bracken|ticks', 'long grass'),
+  defineHazardCaveat('golf_courses', 'golf course|courses?'),
+  defineHazardCaveat('fords', 'fords', 'river|stream|water crossing|crossings', 'stepping stones'),
+  defineCaveat('signposts', 'waymarked|signposted|signposts|signs'),
+  defineCaveat('shops', 'shop|shops|chippy|takeaway|supermarket', 'chip|farm shop', 'fish and chips'),
+  defineCaveat(
+    'climb_order',
+    'downhill',
+    'climb|climbing|hill|hills|uphill over|done|out? with? early|first|last',
+    'climb|climbing|hills out of the way',
+  ),
+  defineCaveat('sightlines', 'watch|see|catch the sunset|sunrise'),
+  defineCaveat('laps', 'laps', 'figure of? eight|8'),
+  defineCaveat('multi_day', 'overnight|backpacking|multiday', 'multi day', 'wild camp|camping'),
+  defineCaveat(
+    'named_trails',
+    'pennine|cotswold|dales|cleveland|cumbria|ulster|speyside|limestone|wolds|peddars way',
+    'west highland way',
+    'south|north downs way',
+    'thames path',
+    'offas dyke path?',
+    'coast to coast',
+    'national trail|trails',
   ),
   defineCaveat(
     'lighting',
-    'lit|unlit|lighting|streetlights|floodlit|torch|headtorch',
+    'lit|unlit|lighting|streetlights|floodlit|torch|torches|headtorch',
     'street lights|lighting',
     'at night',
     'after dark',
@@ -106,6 +131,7 @@ export const CAVEAT_VOCABULARY: VocabularyEntry[] = [
   defineCaveat(
     'riding',
     'bike|bikes|biking|bicycle|cycle|cycling|cyclists|mtb|ride|riding|horseback',
-    'mountain bike|biking',
+    'mountain|balance bike|biking',
+    'my|our horse|pony',
   ),
 ];

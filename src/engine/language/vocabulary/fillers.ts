@@ -1,6 +1,6 @@
 import { definePhrases, type VocabularyEntry } from '../meaning';
 
-/** Everyday words that carry no wish. Any other word is tried as a place name, then reported as unknown. */
+/** Everyday words that carry no meaning for the planner. Any other word is tried as a place name, then reported as unknown. */
 const FILLER_WORDS = `
   i im id ive ill me myself mine we were wed weve well us ours you youre youve your u ur he hes she shes her him his
   they theyre them their it its itself thats theres there what whats which who whos where wheres when why whether
@@ -51,6 +51,7 @@ const FILLER_WORDS = `
   beat tiny modest fair solid strong weak heavy active healthy injured pregnant retired aged
   bank january february april june july august september october november december noon midday
   coat bag rucksack pack packed sandwiches flask camera shoes poles kit gear lad lads girls boys guys folks
+  tmrw tomoz tomorow date junction shorts whatsoever poss killing watch suns blowing sky skies daft gie fussed
   ourselves yourself colleagues neighbour neighbours uncle aunt grandparents laws missus hubby somebody nobody
 `;
 
@@ -58,7 +59,7 @@ export const FILLER_VOCABULARY: VocabularyEntry[] = [
   definePhrases(
     {},
     FILLER_WORDS.trim().split(/\s+/).join('|'),
-    // Idioms whose single words would otherwise be read as wishes or places.
+    // Idioms whose single words would otherwise be read as constraints or places.
     'i|we|id|wed hope',
     'hope to do|walk|go|get|be|find|see|have|manage|cover',
     'hope you|thats|its|that|so',
@@ -66,7 +67,7 @@ export const FILLER_VOCABULARY: VocabularyEntry[] = [
     'parking|parkings is? much? easier|better|cheaper|harder',
     'easier|better|cheaper to? parking|park',
     'after|before|post|pre my|our|a|the? lunch|dinner|tea|breakfast|work|school|all|meal',
-    'walk|walking off the|my|our|a? sunday? lunch|dinner|roast',
+
     'in time for lunch|dinner|tea',
     'back|home for lunch|dinner|tea',
     'other half',
@@ -77,7 +78,7 @@ export const FILLER_VOCABULARY: VocabularyEntry[] = [
     'cant wait',
     'never been',
     'no idea|car|worries',
-    'long|short|quick drive|journey|weekend|week|grass|legs|notice|question',
+    'long|short|shorter|longer|quick drive|journey|weekend|week|legs|notice|question',
     'as|so long as',
     'so far so good',
     'ok|okay|fine|great|perfect|ideal for',

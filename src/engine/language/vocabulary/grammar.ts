@@ -13,8 +13,12 @@ export const GRAMMAR_VOCABULARY: VocabularyEntry[] = [
     '?|;|:|!|but|though|although|however|because|cos|since|then|plus',
   ),
   definePhrases(
-    { introducesWish: true },
-    'with|including|add|make|want|possible|chance|anything|something|version',
+    { introducesRequest: true },
+    'with|including|add|make|want|possible|chance|anything|something|version|able',
+  ),
+  definePhrases(
+    { introducesPerson: true },
+    'with|wife|husband|partner|girlfriend|boyfriend|friend|friends|mate|son|daughter|sister|brother|aunt|uncle|dog|dogs|puppy',
   ),
   definePhrases({ isPartNoun: true }, 'bits|parts|sections|stretches|stuff|ground|paths|walking'),
   definePhrases(
@@ -30,6 +34,7 @@ export const GRAMMAR_VOCABULARY: VocabularyEntry[] = [
     'hate|hates|dislike|dislikes|reduce|decrease|cut|limit|limited|low|lower',
     'keep|keeps|keeping|stay|stays|staying|steer|steering me|us|it? well? away|clear|off|out from|of?',
     'away from',
+    'further|farther away? from',
     'clear|rid|free|sick|tired|scared|afraid|frightened|terrified|nervous|wary of',
     'off the',
     'cut|leave|take|miss out',
@@ -44,6 +49,8 @@ export const GRAMMAR_VOCABULARY: VocabularyEntry[] = [
     'not|no good|great|keen with|on',
     'swap|replace|switch|change the',
     'no longer want|need|fancy',
+    'does|do it|they|we really? have|need to be|go',
+    'why is|are? it|they|these? so',
   ),
   definePhrases(
     { stance: 'accepted' },
@@ -78,6 +85,8 @@ export const GRAMMAR_VOCABULARY: VocabularyEntry[] = [
     'too few|little',
     'why not',
     'dont forget',
+    'is|are there a|an|any way|chance',
+    'is there one',
   ),
   definePhrases(
     { stance: 'asked' },
@@ -85,6 +94,7 @@ export const GRAMMAR_VOCABULARY: VocabularyEntry[] = [
     'does|do|will it|this|that|they|these|there',
     'will|would i|we',
     'how',
+    'will|would the',
     'which one|ones? has|have|is|goes|passes',
   ),
 

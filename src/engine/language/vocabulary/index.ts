@@ -8,11 +8,11 @@ import { NUMBER_VOCABULARY } from './numbers';
 import { PLACE_VOCABULARY } from './places';
 import { PREFERENCE_VOCABULARY } from './preferences';
 import { STOP_VOCABULARY } from './stops';
-import { WISH_VOCABULARY } from './wishes';
+import { CONSTRAINT_VOCABULARY } from './constraints';
 
 export const VOCABULARY: VocabularyEntry[] = [
   ...PLACE_VOCABULARY,
-  ...WISH_VOCABULARY,
+  ...CONSTRAINT_VOCABULARY,
   ...STOP_VOCABULARY,
   ...LENGTH_VOCABULARY,
   ...NUMBER_VOCABULARY,

@@ -42,6 +42,7 @@ export const NUMBER_VOCABULARY: VocabularyEntry[] = [
     'ish|odd|about|around|round|roughly|approx|approximately|maybe|perhaps|say|like|good|just|only|please|instead|then|total',
     'or so|thereabouts',
     'in total',
+    'actually|sorry|oh|um|erm|hmm|probably',
 
     'give or take',
     'more or less',

@@ -13,6 +13,7 @@ import {
 const START = 'start|starts|starting|begin|begins|beginning';
 const FINISH = 'finish|finishes|finishing|end|ends|ending';
 const GO = 'go|goes|head|heads|walk|walking|run|out';
+const TRAVEL = 'drive|driving|drove|travel|travelling|train|bus|taxi|lift';
 const NEAREST = 'nearest|closest|local|nearby';
 
 function defineCue(role: PlaceRole, strength: PlaceCue['strength'], ...patterns: string[]): VocabularyEntry {
@@ -27,7 +28,9 @@ function defineBearing(bearingDeg: number, ...patterns: string[]): VocabularyEnt
   const topic = createTopic([{ type: 'bearing', bearingDeg }], {
     rejected: [{ type: 'bearing', bearingDeg: null }],
   });
-  return definePhrases({ topic, isFeature: true }, ...patterns);
+  // "Further north" is a direction, and not a longer walk.
+  const comparatives = patterns.map((pattern) => `further|farther ${pattern}`);
+  return definePhrases({ topic, isFeature: true }, ...patterns, ...comparatives);
 }
 
 export const FINISH_CUE_PATTERN = `${FINISH} up|off? at|in|by|near`;
@@ -37,7 +40,7 @@ export const PLACE_VOCABULARY: VocabularyEntry[] = [
   defineCue(
     'start',
     'certain',
-    'from|frm',
+    'from|frm|fro|fae',
     `${START} off|out|it|point? from|at|in|near|on|by|is|to|outside|:`,
     `${START} and|/ ${FINISH} at|in|from?`,
     `${START} close|next to`,
@@ -46,24 +49,32 @@ export const PLACE_VOCABULARY: VocabularyEntry[] = [
     'move|change|switch|shift the? start point? to',
     'move|shift it|that|this? to',
   ),
-  defineCue(
-    'start',
-    'likely',
-    START,
-    'im|am|were|are|staying|based|parked|parking|camping|live|living|holiday currently|now|up? at|in|near|outside',
-    'park at|in|near',
-    'out of',
-    'leaving',
+  defineCue('start', 'likely', START, 'park|parked|parking up? at|in|near|outside', 'out of', 'leaving'),
+  definePhrases(
+    { cue: { role: 'start', strength: 'likely', relation: 'residence' } },
+    'im|am|were|are|staying|based|camping|live|living|work|holiday currently|now|up? at|in|near|outside',
   ),
+  definePhrases(
+    { cue: { role: 'start', strength: 'possible', relation: 'origin' } },
+    `${TRAVEL}|come|coming|came|visiting|arriving over|up|down|in|out|across? from`,
+    'im|am|were|are|originally from',
+  ),
+  definePhrases(
+    { isStartAnaphor: true },
+    'from|near|around|round there',
+    `${START}|park|parking from? there`,
+  ),
+  defineCue('area', 'likely', `${TRAVEL} up|down|over|out|across? to`),
   defineCue('area', 'likely', 'near|nr|round|around|outside', 'close|next|near to', 'not too? far from'),
   defineCue(
     'area',
     'possible',
-    'in|at|on|by|of|try|about|explore|exploring|meant|mean',
+    'in|at|on|by|of|try|about|explore|exploring|meant|mean|said|fancy',
+    'go|stick with',
     'switch|change it? to',
     'visiting',
     'back to',
-    'off|going|heading|coming|driving|trip|moved up|down|over? to',
+    'off|going|heading|coming|trip|moved up|down|over? to',
     'how|what about',
     'make it|that',
   ),
@@ -74,6 +85,7 @@ export const PLACE_VOCABULARY: VocabularyEntry[] = [
     'head|heading|aim|aiming for',
     'as far as',
     'turn|turning round|around|back? at',
+    'then|and|,|out ,? and? then? turn round|around|back? at',
   ),
   defineCue('destination', 'possible', 'to'),
   defineCue('summit', 'likely', 'top|summit of', 'ascent of'),
@@ -131,6 +143,7 @@ export const PLACE_VOCABULARY: VocabularyEntry[] = [
     'change|move the? start|starting point|place?',
     `${START} from? somewhere else|different`,
     `${START} elsewhere`,
+    `${START} a? bit|little? further|farther|higher|lower|closer|nearer`,
   ),
   definePhrases(
     {
@@ -173,6 +186,11 @@ export const PLACE_VOCABULARY: VocabularyEntry[] = [
   ),
 
   definePhrases({ isFeature: true }, 'village|hotel|valley|church'),
+  definePhrases(
+    { isAccommodation: true },
+    'hotel|campsite|cottage|hostel|tent|caravan|airbnb|accommodation|office',
+    'b and b',
+  ),
 
   defineBearing(0, 'north|northwards|northward|northerly|northbound'),
   defineBearing(45, 'northeast|ne', 'north east|eastwards'),

@@ -10,8 +10,12 @@ export function createPreferenceChange(preference: RoutePreference, isEnabled = 
 }
 
 /** A feature that the preference seeks: "woods" enables it and "no woods" disables it. */
-function createSoughtMeaning(preference: RoutePreference, subject: QuestionSubject): Meaning {
-  const topic = createTopic([createPreferenceChange(preference)], {
+function createSoughtMeaning(
+  preference: RoutePreference,
+  subject: QuestionSubject,
+  ...caveats: Change[]
+): Meaning {
+  const topic = createTopic([createPreferenceChange(preference), ...caveats], {
     rejected: [createPreferenceChange(preference, false)],
     accepted: [{ type: 'small_talk', kind: 'acknowledgement' }],
     asked: [{ type: 'question', subject }],
@@ -27,18 +31,21 @@ function createAvoidedMeaning(preference: RoutePreference, question: Change): Me
     withdrawn: disabled,
     asked: [question],
   });
-  return { topic, isFeature: true, isDrawback: true };
+  return { topic, isFeature: true, isAvoidable: true };
 }
 
 const SURFACE_QUESTION: Change = { type: 'question', subject: 'surface' };
 
 export const PREFERENCE_VOCABULARY: VocabularyEntry[] = [
   definePhrases(
-    createSoughtMeaning('water', 'water'),
-    'water|waterside|waterfront|waterway|waterways|river|rivers|riverside|riverbank|stream|streams|brook|beck|burn|estuary',
-    'lake|lakes|lakeside|loch|lochs|lochside|lough|llyn|tarn|tarns|pond|ponds|reservoir|reservoirs|waterfall|waterfalls',
+    createSoughtMeaning('water', 'water', { type: 'caveat', caveat: 'water_kind' }),
+    'lake|lakes|lakeside|loch|lochs|lochside|lough|llyn|tarn|tarns|reservoir|reservoirs|waterfall|waterfalls',
     'canal|canals|canalside|towpath|towpaths',
     'tow path',
+  ),
+  definePhrases(
+    createSoughtMeaning('water', 'water'),
+    'water|waterside|waterfront|waterway|waterways|river|rivers|riverside|riverbank|stream|streams|brook|beck|burn|estuary|pond|ponds',
   ),
   definePhrases(
     createSoughtMeaning('coast', 'coast'),
@@ -76,10 +83,20 @@ export const PREFERENCE_VOCABULARY: VocabularyEntry[] = [
     'hill top',
   ),
   definePhrases(
+    {
+      ...createSoughtMeaning('views', 'views'),
+      endsName: true,
+      cue: { role: 'via', strength: 'likely', relation: 'view' },
+    },
+    'view|views|look|looking out|down|back? over|across|onto',
+    'view|views|sight out|down|back? of|to|towards',
+    'overlooking',
+  ),
+  definePhrases(
     createAvoidedMeaning('fewer_roads', SURFACE_QUESTION),
     'road|roads|traffic|cars|streets|lanes|motorway',
     'main|busy|big|major|fast road|roads',
-    'road walking|sections',
+    'road|street walking|sections|crossings',
     'dual carriageway',
   ),
   definePhrases(
@@ -87,6 +104,7 @@ export const PREFERENCE_VOCABULARY: VocabularyEntry[] = [
     'offroad|unpaved|footpath|footpaths',
     'off road|roads',
     'cross country',
+    'soft ground|underfoot|surface|surfaces',
     'quiet|country|back lanes|roads',
     `more|mostly|mainly|only|all|on|prefer|dirt ${PATHS}`,
     `stick|sticking|keep|keeping to the? ${PATHS}`,
@@ -94,7 +112,7 @@ export const PREFERENCE_VOCABULARY: VocabularyEntry[] = [
   ),
   definePhrases(
     createSoughtMeaning('rights_of_way', 'access'),
-    'bridleway|bridleways|bridlepath|byway|byways|prow|prows|waymarked|signposted|official|legal',
+    'bridleway|bridleways|bridlepath|byway|byways|prow|prows|official|legal',
     'right|rights of way',
     `public|marked|signed|proper ${PATHS}`,
   ),
@@ -112,7 +130,7 @@ export const PREFERENCE_VOCABULARY: VocabularyEntry[] = [
         asked: [SURFACE_QUESTION],
       }),
       isFeature: true,
-      isDrawback: true,
+      isAvoidable: true,
     },
     'paved|pavement|pavements|tarmac|tarmacked|asphalt|concrete|surfaced',
     `hard|firm|smooth|solid|sealed ${PATHS}|surface|surfaces|ground|underfoot`,

@@ -4,6 +4,8 @@ import type { Activity, ClimbPreference, RouteShape } from '@/types/route';
 import { createFixedTopic, createTopic, definePhrases, type Topic, type VocabularyEntry } from '../meaning';
 
 const RETURN = 'back|return|returning|returns|home';
+const SLOPES =
+  'hill|hills|climb|climbs|climbing|ascent|ascents|gradient|gradients|slope|slopes|incline|inclines';
 const ANY_CLIMB: Change = { type: 'climb', preference: 'any' };
 const LESS_CLIMB: Change = { type: 'climb', preference: 'less' };
 const MORE_CLIMB: Change = { type: 'climb', preference: 'more' };
@@ -35,7 +37,7 @@ function createClimbTopic(
   };
 }
 
-export const WISH_VOCABULARY: VocabularyEntry[] = [
+export const CONSTRAINT_VOCABULARY: VocabularyEntry[] = [
   definePhrases(
     { topic: createShapeTopic('circular', 'out_and_back') },
     'circular|circulars|loop|loops|looped|looping|circuit|circle|roundtrip|horseshoe|lap|circ',
@@ -55,7 +57,8 @@ export const WISH_VOCABULARY: VocabularyEntry[] = [
     'there|out|their and|n|+|/? back again?',
     'up and back down?',
     `${RETURN} by|on? the? same way|route|path`,
-    `${RETURN} the way i|we came`,
+    'the way i|we came',
+    'the same way',
     'same way|route|path back|home',
     'retrace|retracing|retraces my|our|your|the? steps?',
     'double|doubling back',
@@ -81,8 +84,17 @@ export const WISH_VOCABULARY: VocabularyEntry[] = [
 
   definePhrases(
     { topic: createActivityTopic('run') },
-    'run|runs|running|runner|jog|jogs|jogging|trailrun|runnable|parkrun',
+    'run|runs|running|runner|jog|jogs|jogging|trailrun|runnable',
     'trail|fell run|runs|running',
+  ),
+  definePhrases(
+    {
+      topic: createTopic([
+        { type: 'activity', activity: 'run' },
+        { type: 'size', distanceKm: 5 },
+      ]),
+    },
+    'parkrun',
   ),
   definePhrases(
     { topic: createActivityTopic('hike') },
@@ -91,8 +103,9 @@ export const WISH_VOCABULARY: VocabularyEntry[] = [
   ),
   definePhrases(
     { topic: createTopic([{ type: 'activity', activity: 'walk' }]) },
-    'stroll|strolls|amble|wander|ramble|rambling|saunter|potter|mooch|bimble|dander|daunder|pootle|stomp',
+    'stroll|strolls|amble|wander|ramble|rambling|saunter|potter|mooch|bimble|dander|daunder|pootle|stomp|toddle|tootle|plod|meander',
     'walk|walking it|instead',
+    'walk|walking off the|my|our|a? big|sunday|roast|christmas? lunch|dinner|roast',
     'it|that|as|just|to a walk',
     'rather|just|ill|well|im|were|be walk|walking',
   ),
@@ -102,7 +115,7 @@ export const WISH_VOCABULARY: VocabularyEntry[] = [
   ),
   definePhrases(
     { topic: createTopic([{ type: 'plan' }]), isGenericNoun: true },
-    'route|routes|plan|trail|trails|path|paths|outing|somewhere|something|anything|anywhere|ideas|suggestions|suggest|recommend|exercise',
+    'route|routes|plan|trail|trails|path|paths|track|tracks|outing|somewhere|something|anything|anywhere|ideas|suggestions|suggest|recommend|exercise',
     'stretch my|our|the legs',
     'fresh air',
   ),
@@ -111,6 +124,8 @@ export const WISH_VOCABULARY: VocabularyEntry[] = [
     { topic: createClimbTopic('less', 'more', 'less') },
     'flat|flattish|flatish|level|easy|easyish|gentle|leisurely|relaxed|relaxing|undemanding|easygoing|lowland|beginner|beginners',
     'low level',
+    `gentle|gentler|easy|easier|mild|slight|small|smaller|modest|shallow|gradual|manageable ${SLOPES}`,
+    'gently undulating|rolling',
   ),
   definePhrases(
     { topic: createTopic([LESS_CLIMB]) },
@@ -128,15 +143,21 @@ export const WISH_VOCABULARY: VocabularyEntry[] = [
     'thats|its|theyre|is|are|look|looks|seem|seems|sounds|still a? bit|tad|little|rather hilly|steep|hard|tough|strenuous',
     'look|looks|seem|seems|sounds very|really|quite|pretty? hilly|steep|hard|tough|strenuous',
     'bit|tad steep',
+    'half|halve the|as climb|climbing|ascent|hills|hilly|steep',
+    'pregnant|injured|recovering',
   ),
   definePhrases(
-    { topic: createClimbTopic('more', 'less', 'any'), isFeature: true, isDrawback: true },
+    { topic: createClimbTopic('more', 'less', 'any'), isFeature: true, isAvoidable: true },
     'hill|hills|hilly|climb|climbs|climbing|ascent|ascents|uphill|uphills|steep|steepness|incline|inclines|slope|slopes|gradient|gradients|elevation|vert|height|descent|descents',
     'strenuous|tough|hard|difficult|challenging|challenge|demanding|taxing|arduous|tiring|energetic|undulating|lumpy|mountainous|mountain|mountains|fells|workout|slog',
     'up|ups and down|downs',
     'elevation|height gain',
     'high ground',
     'long|short|big climb|climbs|ascent|ascents|descent|descents|hill|hills|drag|drags',
+  ),
+  definePhrases(
+    { isAdjective: true },
+    'hilly|steep|strenuous|tough|hard|challenging|undulating|lumpy|paved|quiet|dry|muddy|boggy|rocky|busy',
   ),
   definePhrases(
     { measure: 'climb' },
@@ -148,12 +169,16 @@ export const WISH_VOCABULARY: VocabularyEntry[] = [
     'hillier|steeper|harder|tougher|higher|lumpier',
     'leg|thigh|calf|lung burner|buster',
     'heart|blood pumping|going|racing',
+    'twice|double the|as climb|climbing|ascent|hills|hilly|steep',
+    'hill reps|repeats|session|training',
   ),
   definePhrases(
     { topic: createFixedTopic(ANY_CLIMB) },
     'any amount of climb|climbing|ascent',
     'any terrain|gradient',
-    'flat or hilly',
-    'hilly or flat|not',
+    `flat|level|easy or|/ with? hilly|steep|hard|not|${SLOPES}`,
+    `hilly|steep|${SLOPES} or|/ flat|level|not|otherwise`,
+    `${SLOPES} or no ${SLOPES}`,
+    `with or without ${SLOPES}`,
   ),
 ];

@@ -2,27 +2,22 @@ import { filterChanges, findLastChange } from '@/engine/language/changeKinds';
 import type { Change, SmallTalk } from '@/types/changes';
 
 import type { TurnContext } from '../turn';
-import { answerQuestion } from './answerQuestion';
-import { CAVEAT_SENTENCES } from './caveatSentences';
-import { joinList } from './sentences';
+import { answerPlaceQuestion, answerQuestion } from './answerQuestion';
+import { describeCaveats } from './describeCaveats';
+import { FIRST_REQUEST_PROMPT, joinList, quoteText } from './sentences';
 
 const MAX_QUOTED_RUN_COUNT = 3;
-const MAX_QUOTED_LENGTH = 40;
 
 /** In order of precedence, since a message gets at most one of these. */
 const SMALL_TALK_REPLIES: [SmallTalk, string][] = [
   [
     'help',
-    'Tell me how far and from where, such as “8 km loop from here finishing at a pub”. Then refine it: “shorter”, “less climbing”, “by the river”, “something else” or “undo”.',
+    'Tell me how far and from where, such as “8 km loop from here”. Then try “shorter”, “less climbing”, “add a pub” or “undo”.',
   ],
   ['thanks', "You're welcome. Enjoy your walk."],
   ['greeting', 'Hello. Tell me how far you would like to walk, and from where.'],
   ['acknowledgement', 'Right you are.'],
 ];
-
-function quoteText(text: string): string {
-  return `“${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}”`;
-}
 
 export function describeMissingPlace(text: string): string {
   const advice = /^bt\d/i.test(text)
@@ -47,20 +42,25 @@ function createFallbackReply({ state, changes }: TurnContext): string {
   const [kind, reply] = SMALL_TALK_REPLIES.find(([candidate]) => kinds.includes(candidate)) ?? [];
   if (reply && kind !== 'acknowledgement' && (!unknown || kind === 'help')) return reply;
   if (reply && !unknown)
-    return `${reply} ${state.request ? 'Tap “Use this route” to save one, or tell me what to change.' : 'Tell me how far, and from where.'}`;
+    return `${reply} ${state.request ? 'Tap “Use this route” to save one, or tell me what to change.' : FIRST_REQUEST_PROMPT}`;
 
   const examples = state.request ? '“shorter”, “less climbing” or “add a pub”' : '“8 km loop from here”';
-  return `${describeUnknownWords(changes) ?? "I didn't understand that."} Try something like ${examples}.`;
+  return `${describeUnknownWords(changes) ?? "I didn't understand that."} Try ${examples}.`;
 }
 
 /** Returns the sentences for the turn's questions, caveats and unknown words. */
-export function answerRemarks(context: TurnContext): string[] {
-  const { changes, notes } = context;
-  const sentences = [
-    ...filterChanges(changes, 'question').map(({ subject }) => answerQuestion(context, subject)),
-    ...filterChanges(changes, 'caveat').map(({ caveat }) => CAVEAT_SENTENCES[caveat]),
+export async function listResponses(context: TurnContext): Promise<string[]> {
+  const { changes } = context;
+  const placeQuestion = findLastChange(changes, 'place_question');
+  // "How far is it to Hope?" asks about Hope, and not about the length of the options.
+  const answers = placeQuestion
+    ? [await answerPlaceQuestion(context, placeQuestion.text)]
+    : filterChanges(changes, 'question').map(({ subject }) => answerQuestion(context, subject));
+  const responses = [
+    ...answers,
+    ...describeCaveats(filterChanges(changes, 'caveat').map(({ caveat }) => caveat)),
   ];
-  if (sentences.length === 0 && notes.length === 0) return [createFallbackReply(context)];
+  if (responses.length === 0 && context.sentences.length === 0) return [createFallbackReply(context)];
   const unknownWords = describeUnknownWords(changes);
-  return unknownWords ? [...sentences, unknownWords] : sentences;
+  return unknownWords ? [...responses, unknownWords] : responses;
 }

@@ -1,10 +1,10 @@
-import type { WishChange } from '@/types/changes';
+import type { ConstraintChange } from '@/types/changes';
 import type { RouteRequest } from '@/types/route';
 
 import { listConstraints } from '../listConstraints';
 
 /** Returns the fields of `request` that `change` alters. */
-export function applyWish(request: RouteRequest, change: WishChange): Partial<RouteRequest> {
+export function applyConstraint(request: RouteRequest, change: ConstraintChange): Partial<RouteRequest> {
   const { finishPoi, preferences } = request;
   switch (change.type) {
     case 'shape':
