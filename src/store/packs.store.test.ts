@@ -26,7 +26,10 @@ beforeEach(async () => {
   restoreNetwork = () => (device.fetchTile = fetchTile);
 });
 
-afterEach(() => device.killSwitch.killAfterCalls(0));
+afterEach(() => {
+  device.killSwitch.killAfterCalls(0);
+  jest.restoreAllMocks();
+});
 
 function disconnectNetwork() {
   device.fetchTile = () => Promise.reject(new TypeError('Network request failed'));
@@ -125,14 +128,41 @@ describe('deletion', () => {
     expect(device.files.contents.size).toBe(0);
   });
 
-  test('that the database refuses keeps the pack usable', async () => {
+  test('succeeds on a disk with no room for a database write', async () => {
     await downloadUntilIdle(store, 'walk');
+    device.files.capacityBytes = device.files.getUsedBytes();
+    const { deletePack: deleteRow } = device.repository;
+    device.repository.deletePack = async (packId) => {
+      if ((await device.files.getFreeBytes()) === 0) throw new Error('database or disk is full');
+      await deleteRow(packId);
+    };
+
+    await store.getState().deletePack('walk');
+
+    expect(await device.repository.listPacks()).toEqual([]);
+    expect(device.files.contents.size).toBe(0);
+  });
+
+  test('whose rows cannot be deleted is completed at the next launch', async () => {
+    await downloadUntilIdle(store, 'walk');
+    await downloadUntilIdle(store, 'nearby');
+    jest.spyOn(console, 'warn').mockImplementation();
     await rejectWrites(device.connection);
+    await store.getState().deleteAllPacks();
 
-    await expect(store.getState().deletePack('walk')).rejects.toThrow();
+    const state = await waitUntilIdle(await device.launchApp());
 
-    expect(store.getState().packs.walk.state).toBe('ready');
-    expectStateToMatchDisk(store.getState(), device.files);
+    expect(state.packs).toEqual({});
+    expect(device.files.contents.size).toBe(0);
+  });
+
+  test.each([0, 1, 2])('that is killed after %d calls relaunches in the true state', async (callCount) => {
+    await downloadUntilIdle(store, 'walk');
+    device.killSwitch.killAfterCalls(callCount);
+    void store.getState().deletePack('walk');
+    await device.killSwitch.killed;
+
+    expectStateToMatchDisk(await waitUntilIdle(await device.launchApp()), device.files);
   });
 });
 
@@ -148,7 +178,7 @@ describe('a launch', () => {
     expect(device.requestedUrls).toHaveLength(packs.walk.tileCount - 10);
   });
 
-  test('deletes the files of a pack whose deletion was killed', async () => {
+  test('deletes the files of a route that was deleted just before a kill', async () => {
     await downloadUntilIdle(store, 'walk');
     await device.routes.deleteRoute('walk');
 

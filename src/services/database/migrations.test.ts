@@ -5,17 +5,24 @@ import { createStores } from '@/store/createStores';
 
 import { createFakeServices } from '../../../test/support/createFakeServices';
 import { createTestConnection, createTestDatabase } from '../../../test/support/createTestDatabase';
+import { createPacksRepository } from './packs.repository';
+import { prepareDatabase } from './prepareDatabase';
 
 const VERSION_1_SQL = readFileSync(join(__dirname, '../../../test/fixtures/databaseVersion1.sql'), 'utf8');
 const SELECT_SCHEMA = "SELECT name, replace(sql, ' ', '') AS definition FROM sqlite_schema ORDER BY name";
+
+async function openVersion1Database() {
+  const connection = createTestConnection();
+  await connection.execAsync(VERSION_1_SQL);
+  return connection;
+}
 
 describe('a version 1 database', () => {
   let connection;
   let stores;
 
   beforeEach(async () => {
-    connection = createTestConnection();
-    await connection.execAsync(VERSION_1_SQL);
+    connection = await openVersion1Database();
     stores = await createStores(createFakeServices({ openDatabase: async () => connection }));
   });
 
@@ -51,8 +58,12 @@ describe('a version 1 database', () => {
     });
   });
 
-  test('keeps its offline pack', () => {
-    expect(stores.packs.getState().packs['route-1']).toMatchObject({ progress: 1, bytes: 6_200_000 });
+  test('keeps its offline pack', async () => {
+    const database = await prepareDatabase(await openVersion1Database());
+
+    expect(await createPacksRepository(database).listPacks()).toMatchObject([
+      { progress: 1, bytes: 6_200_000 },
+    ]);
   });
 
   test('keeps its interrupted navigation session', () => {

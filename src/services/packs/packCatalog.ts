@@ -6,7 +6,7 @@ import { PACK_ERROR_TEXT } from './PackError';
 
 type PackChanges = Partial<Omit<OfflinePack, 'id' | 'routeId'>>;
 
-/** The pack records, in memory and in the database. A change to a deleted pack is ignored. */
+/** The pack records, in memory and in the database. A change to a removed pack is ignored. */
 export interface PackCatalog {
   loadPacks(): Promise<void>;
   /** Oldest first. */
@@ -19,7 +19,8 @@ export interface PackCatalog {
   /** Takes effect at once, and never rejects. */
   markFailed(packId: string, errorCode: PackErrorCode): Promise<void>;
   markExpiredPacksStale(): void;
-  deletePack(packId: string): Promise<void>;
+  /** In memory only, so that it works on a full disk. */
+  removePack(packId: string): void;
 }
 
 export function createPackCatalog(
@@ -51,6 +52,7 @@ export function createPackCatalog(
   return {
     updatePack,
     listPacks: () => packs,
+    removePack: (packId) => setPacks(packs.filter(({ id }) => id !== packId)),
     markExpiredPacksStale: () => setPacks(packs),
     setProgress: (packId, { bytes, progress }) => applyChanges(packId, { bytes, progress }),
 
@@ -72,11 +74,6 @@ export function createPackCatalog(
       applyChanges(packId, changes);
       // A full disk fails this write too. The row then keeps its state, and the files are checked again before use.
       await updatePack(packId, changes).catch(() => undefined);
-    },
-
-    async deletePack(packId) {
-      await repository.deletePack(packId);
-      setPacks(packs.filter(({ id }) => id !== packId));
     },
   };
 }

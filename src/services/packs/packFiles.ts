@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 
 import { getPackDirectory, PACKS_DIRECTORY } from '@/engine/tiles/packRules';
-import { getTilePath } from '@/engine/tiles/tileGrid';
+import { getTilePath, listTileRanges } from '@/engine/tiles/tileGrid';
 import { isCompleteImage } from '@/engine/tiles/tileImage';
 import type { FileStore, OfflinePack, TileCoordinates } from '@/types/offline';
 
@@ -57,7 +57,23 @@ export async function reconcilePackFiles<Tile extends TileCoordinates>(
   return { missingTiles, bytes, progress: 1 - missingTiles.length / tiles.length };
 }
 
-/** Deletes the directories that a kill left behind after their database rows were deleted. */
+/** The tile that `deletePackFiles` deletes first, whose absence marks an interrupted deletion. */
+function getSentinelTile(pack: OfflinePack): TileCoordinates {
+  const { z, minX, minY } = listTileRanges(pack.bbox)[0];
+  return { z, x: minX, y: minY };
+}
+
+export async function hasSentinelTile(files: FileStore, pack: OfflinePack): Promise<boolean> {
+  const { z, x, y } = getSentinelTile(pack);
+  return (await files.listChildNames(`${getPackDirectory(pack.id)}/${z}/${x}`)).includes(String(y));
+}
+
+export async function deletePackFiles(files: FileStore, pack: OfflinePack): Promise<void> {
+  await files.deletePath(getTilePath(pack.id, getSentinelTile(pack)));
+  await files.deletePath(getPackDirectory(pack.id));
+}
+
+/** Deletes the directories that a kill left behind after their route was deleted. */
 export async function deleteOrphanedFiles(files: FileStore, packs: OfflinePack[]): Promise<void> {
   const knownIds = new Set(packs.map((pack) => pack.id));
   for (const name of await files.listChildNames(PACKS_DIRECTORY)) {

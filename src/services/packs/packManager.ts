@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 
-import { getPackDirectory, isPackInProgress, isPackUsable, PACKS_DIRECTORY } from '@/engine/tiles/packRules';
+import { isPackUsable, PACKS_DIRECTORY } from '@/engine/tiles/packRules';
 import { type PlannedTile, planTiles } from '@/engine/tiles/planTiles';
 import { listTiles } from '@/engine/tiles/tileGrid';
 import type { PacksRepository } from '@/services/database/packs.repository';
@@ -13,7 +13,7 @@ import { createQueuedPack } from './createQueuedPack';
 import { downloadPack } from './downloadPack';
 import { createDownloadQueue } from './downloadQueue';
 import { createPackCatalog } from './packCatalog';
-import { deleteOrphanedFiles, reconcilePackFiles } from './packFiles';
+import { deleteOrphanedFiles, deletePackFiles, hasSentinelTile, reconcilePackFiles } from './packFiles';
 import { createTileClient, type RequestTiming } from './tileClient';
 import { verifyPackFiles } from './verifyPackFiles';
 
@@ -41,6 +41,10 @@ export interface PackManager {
 /** Failures that are retried without the user, at launch and when the connection returns. */
 const RESUMABLE_ERROR_CODES: (PackErrorCode | null)[] = ['network', 'storage'];
 
+function logMaintenanceFailure(error: unknown): void {
+  console.warn('Pack maintenance failed; it runs again at launch.', error);
+}
+
 export function createPackManager(
   options: PackManagerOptions,
   onChange: (packs: OfflinePack[]) => void,
@@ -64,9 +68,7 @@ export function createPackManager(
   );
 
   function runInBackground(task: () => Promise<void>): void {
-    runExclusively(task).catch((error) =>
-      console.warn('Pack maintenance failed; it runs again at launch.', error),
-    );
+    runExclusively(task).catch(logMaintenanceFailure);
   }
 
   function listRoutePacks(routeId: string): OfflinePack[] {
@@ -83,12 +85,13 @@ export function createPackManager(
     return planTiles(pack.bbox, await loadGeometry(pack.routeId));
   }
 
-  /** Each row goes before its files, so that a kill leaves orphaned files and never a falsely ready pack. */
+  /** Files go before the row, because SQLite needs free space even to delete. */
   async function deletePacks(packs: OfflinePack[]): Promise<void> {
-    for (const { id } of packs) {
-      await catalog.deletePack(id);
-      await queue.stopDownload(id);
-      await files.deletePath(getPackDirectory(id));
+    for (const pack of packs) {
+      catalog.removePack(pack.id);
+      await queue.stopDownload(pack.id);
+      await deletePackFiles(files, pack);
+      await repository.deletePack(pack.id).catch(logMaintenanceFailure);
     }
   }
 
@@ -102,14 +105,13 @@ export function createPackManager(
     );
   }
 
-  async function resumeInterruptedPacks(): Promise<void> {
-    try {
-      for (const { id, bbox } of catalog.listPacks().filter(isPackInProgress)) {
-        catalog.setProgress(id, await reconcilePackFiles(files, id, listTiles(bbox)));
-      }
-    } finally {
-      queue.startNextDownload();
-    }
+  /** Measures a pack whose download or deletion may have been interrupted. */
+  async function recoverPack(pack: OfflinePack): Promise<void> {
+    if (isPackUsable(pack) && (await hasSentinelTile(files, pack))) return;
+    const scan = await reconcilePackFiles(files, pack.id, listTiles(pack.bbox));
+    if (scan.bytes === 0 && pack.bytes > 0) return deletePacks([pack]);
+    catalog.setProgress(pack.id, scan);
+    if (isPackUsable(pack)) await catalog.markFailed(pack.id, 'damaged');
   }
 
   async function requeuePacks(packs: OfflinePack[]): Promise<void> {
@@ -148,9 +150,10 @@ export function createPackManager(
   return {
     async load() {
       await catalog.loadPacks();
+      for (const pack of catalog.listPacks()) runInBackground(() => recoverPack(pack));
       runInBackground(deleteReplacedPacks);
       runInBackground(() => deleteOrphanedFiles(files, catalog.listPacks()));
-      runInBackground(resumeInterruptedPacks);
+      runInBackground(async () => queue.startNextDownload());
       services.watchNetwork((isOnline) => {
         catalog.markExpiredPacksStale();
         if (isOnline) runInBackground(resumeFailedPacks);
