@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, AppState, Button } from 'react-native';
+import { AccessibilityInfo, AppState, BackHandler, Button } from 'react-native';
 
 import { ResumeWalkDialog } from '@/components/navigate/ResumeWalkDialog';
 import { createStores } from '@/store/createStores';
@@ -61,6 +61,12 @@ async function downloadPack() {
   await context.stores.packs.getState().startDownload(routeId);
   await jest.runAllTimersAsync();
   return context.stores.packs.getState().packs[routeId];
+}
+
+async function downloadDamagedPack() {
+  await downloadPack();
+  const [tileFile] = await context.services.files.listFiles('packs');
+  await context.services.files.deletePath(tileFile.path);
 }
 
 beforeEach(async () => {
@@ -188,6 +194,48 @@ describe('following the route', () => {
     await pressButton('Resume');
     expect(screen.getByLabelText('Walked: 0.6 km')).toBeOnTheScreen();
   });
+
+  test('a remounted app offers to resume', async () => {
+    await screen.unmountAsync();
+    await renderApp();
+    await pressButton('Resume');
+    expect(screen.getByLabelText('Walked: 0.6 km')).toBeOnTheScreen();
+  });
+
+  test('ending before fixes resume warns that the distance may be short', async () => {
+    await advanceTime(20_000);
+    await pressButton('End');
+    expect(screen.getByText(/distance may be short/)).toBeOnTheScreen();
+  });
+});
+
+describe('the Android back button', () => {
+  let backListeners;
+
+  /** As on Android, the newest listener that returns true consumes the event. */
+  function pressBackButton() {
+    return act(async () => void [...backListeners].reverse().some((listener) => listener()));
+  }
+
+  beforeEach(async () => {
+    backListeners = new Set();
+    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, listener) => {
+      backListeners.add(listener);
+      return { remove: () => backListeners.delete(listener) };
+    });
+    await startNavigation();
+    await pressBackButton();
+  });
+
+  test('asks before ending the walk', () => {
+    expect(screen.getByText('End this walk?')).toBeOnTheScreen();
+  });
+
+  test('pressed again keeps the walk going', async () => {
+    await pressBackButton();
+    expect(screen.queryByText('End this walk?')).toBeNull();
+    expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+  });
 });
 
 describe('location permission', () => {
@@ -231,12 +279,16 @@ describe('the base map', () => {
   });
 
   test('a pack with a missing tile can be repaired', async () => {
-    await downloadPack();
-    const [tileFile] = await context.services.files.listFiles('packs');
-    await context.services.files.deletePath(tileFile.path);
+    await downloadDamagedPack();
     await startNavigation();
     await pressButton('Repair');
     await advanceTime(1000);
+    expect(context.stores.packs.getState().packs[routeId].state).toBe('ready');
+  });
+
+  test('a pack with a missing tile is preferred to online tiles', async () => {
+    await downloadDamagedPack();
+    await startNavigation();
     expect(getMapProps().tiles.kind).toBe('pack');
   });
 

@@ -76,6 +76,39 @@ test('paused time is not counted', async () => {
   expect(getElapsedMs()).toBe(2 * MINUTE_MS);
 });
 
+describe('with the phone locked at the start', () => {
+  async function unlockAfter(durationMs: number) {
+    jest.setSystemTime(Date.now() + durationMs);
+    await store.getState().saveSession();
+  }
+
+  function emitFixAtStart() {
+    services.location.emitFix(createFix([0, 0], Date.now()));
+  }
+
+  beforeEach(emitFixAtStart);
+
+  test('an hour counts as the whole walk', async () => {
+    await unlockAfter(60 * MINUTE_MS);
+    emitFixAtStart();
+    expect(store.getState().session.walkedKm).toBeCloseTo(4, 1);
+  });
+
+  test('a paused hour adds no distance', async () => {
+    store.getState().setPaused(true);
+    await unlockAfter(60 * MINUTE_MS);
+    store.getState().setPaused(false);
+    emitFixAtStart();
+    expect(store.getState().session.walkedKm).toBe(0);
+  });
+
+  test('a night adds neither distance nor time', async () => {
+    await unlockAfter(12 * 60 * MINUTE_MS);
+    emitFixAtStart();
+    expect(store.getState().session).toMatchObject({ walkedKm: 0, elapsedMs: 0 });
+  });
+});
+
 test.each([
   [30, 'good'],
   [31, 'weak'],
@@ -142,6 +175,7 @@ describe('after the app is killed', () => {
 
   test.each([
     { downtimeMinutes: 20, expectedMinutes: 21 },
+    { downtimeMinutes: 240, expectedMinutes: 241 },
     { downtimeMinutes: 24 * 60, expectedMinutes: 1 },
   ])(
     'resuming $downtimeMinutes minutes later shows $expectedMinutes minutes elapsed',

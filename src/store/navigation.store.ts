@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { isPreciseFix } from '@/engine/guidance/fixAccuracy';
 import { getGuidance, type Guidance } from '@/engine/guidance/getGuidance';
 import type { RouteIndex } from '@/engine/guidance/routeIndex';
-import { advanceClock, applyTracker, createSession, restoreSession } from '@/engine/guidance/session';
+import { advanceClock, applyTracker, createSession, getPauseState } from '@/engine/guidance/session';
 import { clearOffRouteAlert, trackFix } from '@/engine/guidance/tracker';
 import type { NavSessionRepository } from '@/services/database/navSession.repository';
 import type { LocationFix, Unsubscribe } from '@/types/location';
@@ -16,7 +16,7 @@ const STALE_FIX_TIMEOUT_MS = 20_000;
 const TOLERATED_WEAK_FIX_COUNT = 2;
 
 export interface NavigationState {
-  /** The session that was in progress when the app was last killed. */
+  /** A session that was left without being ended, as when the app is killed. */
   interruptedSession: NavSession | null;
   session: NavSession | null;
   routeIndex: RouteIndex | null;
@@ -31,6 +31,8 @@ export interface NavigationState {
   setPaused(isPaused: boolean): void;
   /** Never rejects: a failure sets `hasSaveFailed`, and navigation continues from memory. */
   saveSession(): Promise<void>;
+  /** Turns the open session, if there is one, into `interruptedSession`. */
+  interruptSession(): void;
   /** Ends the open or interrupted session at once. Rejects if its row cannot be deleted. */
   endSession(): Promise<void>;
 }
@@ -77,7 +79,8 @@ export async function createNavigationStore({
     function handleFix(fix: LocationFix): void {
       const { session, routeIndex } = get();
       if (!session || !routeIndex) return;
-      const { tracker, shouldAlert } = trackFix(routeIndex, session.tracker, fix, session.state === 'paused');
+      const pause = getPauseState(session, new Date());
+      const { tracker, shouldAlert } = trackFix(routeIndex, session.tracker, fix, pause);
       setSession(applyTracker(session, tracker), routeIndex);
       if (shouldAlert) services.triggerHapticPulse();
     }
@@ -90,7 +93,7 @@ export async function createNavigationStore({
         const unfinishedSession = get().session ?? get().interruptedSession;
         const session =
           unfinishedSession?.routeId === routeId
-            ? restoreSession(unfinishedSession, new Date())
+            ? advanceClock(unfinishedSession, routeIndex, new Date())
             : createSession(services.createId(), routeId, new Date());
         setSession(session, routeIndex);
         void get().saveSession();
@@ -120,15 +123,18 @@ export async function createNavigationStore({
       setPaused(isPaused) {
         const { session, routeIndex } = get();
         if (!session || !routeIndex) return;
-        const current = applyTracker(advanceClock(session, new Date()), clearOffRouteAlert(session.tracker));
+        const current = applyTracker(
+          advanceClock(session, routeIndex, new Date()),
+          clearOffRouteAlert(session.tracker),
+        );
         setSession({ ...current, state: isPaused ? 'paused' : 'active' }, routeIndex);
         void get().saveSession();
       },
 
       async saveSession() {
-        const { session } = get();
-        if (!session) return;
-        const current = advanceClock(session, new Date());
+        const { session, routeIndex } = get();
+        if (!session || !routeIndex) return;
+        const current = advanceClock(session, routeIndex, new Date());
         set({ session: current });
         try {
           await repository.saveSession(current);
@@ -136,6 +142,11 @@ export async function createNavigationStore({
         } catch {
           set({ hasSaveFailed: true });
         }
+      },
+
+      interruptSession() {
+        const { session } = get();
+        if (session) set({ ...IDLE_STATE, interruptedSession: session });
       },
 
       async endSession() {

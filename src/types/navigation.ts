@@ -36,6 +36,10 @@ export interface ProgressState {
   /** The fix that ended the last step. */
   anchor: UsableFix;
   isAnchorOnRoute: boolean;
+  /** The fix farthest from `anchor` since that step. */
+  farthestFix: UsableFix;
+  /** The longest gap in fixes since that step; 0 if there was none. */
+  gapMs: number;
   /** Distance travelled since a step last ended near the route. */
   unmatchedM: number;
   /** Bearing of the last step. */
@@ -50,6 +54,14 @@ export interface TrackerState {
   /** Null until the user first reaches the route. */
   progress: ProgressState | null;
   walkedM: number;
+  /** `PauseState.totalPausedMs` at the last accepted fix. */
+  totalPausedMs: number;
+}
+
+export interface PauseState {
+  isPaused: boolean;
+  /** Time since the start of the session that does not count as elapsed. */
+  totalPausedMs: number;
 }
 
 export interface NavSession {

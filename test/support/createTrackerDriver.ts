@@ -23,6 +23,7 @@ export function createTestRouteIndex(points: string) {
 export function createTrackerDriver(routePoints: string) {
   const route = createTestRouteIndex(routePoints);
   let nextTs = 0;
+  let totalPausedMs = 0;
 
   const driver = {
     tracker: INITIAL_TRACKER_STATE,
@@ -36,9 +37,9 @@ export function createTrackerDriver(routePoints: string) {
         route,
         driver.tracker,
         { ...fix, ts: nextTs },
-        driver.isPaused,
+        { isPaused: driver.isPaused, totalPausedMs },
       );
-      nextTs += FIX_INTERVAL_MS;
+      driver.skipSeconds(FIX_INTERVAL_MS / 1000);
       driver.tracker = tracker;
       driver.guidance = getGuidance(route, tracker);
       driver.alertCount += Number(shouldAlert);
@@ -53,6 +54,7 @@ export function createTrackerDriver(routePoints: string) {
     },
     skipSeconds(seconds: number) {
       nextTs += seconds * 1000;
+      if (driver.isPaused) totalPausedMs += seconds * 1000;
     },
   };
   return driver;

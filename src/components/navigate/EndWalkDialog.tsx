@@ -14,6 +14,7 @@ interface EndWalkDialogProps {
 
 export function EndWalkDialog({ onEnded, onCancel }: EndWalkDialogProps): ReactElement | null {
   const session = useStoreState('navigation', (state) => state.session);
+  const isAwaitingFix = useStoreState('navigation', (state) => state.fixStatus !== 'good');
   const endSession = useEndSession();
   if (!session) return null;
 
@@ -25,7 +26,11 @@ export function EndWalkDialog({ onEnded, onCancel }: EndWalkDialogProps): ReactE
   return (
     <ConfirmationDialog
       title="End this walk?"
-      message="Navigation will stop. The route stays in your saved walks."
+      message={
+        isAwaitingFix && session.lastFix
+          ? 'Still finding your position, so your distance may be short if you end now.'
+          : 'Navigation will stop. The route stays in your saved walks.'
+      }
       icon="flag-outline"
       confirmLabel="End walk"
       cancelLabel="Keep going"

@@ -22,7 +22,7 @@ export function ResumeWalkDialog(): ReactElement | null {
   );
   const endSession = useEndSession();
   const [isDismissed, setIsDismissed] = useState(false);
-  if (!session || isDismissed) return null;
+  if (!session || routeName === undefined || isDismissed) return null;
 
   const resumeWalk = (): void => {
     setIsDismissed(true);

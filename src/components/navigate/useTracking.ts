@@ -10,6 +10,7 @@ export function useTracking(routeId: string, routeIndex: RouteIndex, isEnabled: 
   const openSession = useStoreState('navigation', (state) => state.openSession);
   const startTracking = useStoreState('navigation', (state) => state.startTracking);
   const saveSession = useStoreState('navigation', (state) => state.saveSession);
+  const interruptSession = useStoreState('navigation', (state) => state.interruptSession);
   const isActive = useStoreState('navigation', (state) => state.session?.state === 'active');
 
   useEffect(() => {
@@ -23,6 +24,9 @@ export function useTracking(routeId: string, routeIndex: RouteIndex, isEnabled: 
       stopTracking();
     };
   }, [isEnabled, routeId, routeIndex, openSession, startTracking, saveSession]);
+
+  // The screen unmounts mid-walk when Android recreates the activity.
+  useEffect(() => interruptSession, [interruptSession]);
 
   useEffect(
     () => (isEnabled && isActive ? services.acquireWakeLock() : undefined),

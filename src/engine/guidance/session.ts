@@ -1,11 +1,13 @@
 import dayjs from 'dayjs';
 
-import type { NavSession, TrackerState, WalkSummary } from '@/types/navigation';
+import type { NavSession, PauseState, TrackerState, WalkSummary } from '@/types/navigation';
 
+import type { RouteIndex } from './routeIndex';
 import { INITIAL_TRACKER_STATE } from './tracker';
 
-/** The system often kills a locked phone's app mid-walk. After a longer interruption the walk had stopped. */
-const MAX_COUNTED_INTERRUPTION_HOURS = 3;
+/** The longest plausible walk takes this multiple of its estimated time, plus MAX_REST_SECONDS. */
+const MAX_DURATION_FACTOR = 1.5;
+const MAX_REST_SECONDS = 3 * 60 * 60;
 
 export function createSession(id: string, routeId: string, now: Date): NavSession {
   return {
@@ -37,13 +39,20 @@ export function summarizeSession(session: NavSession, now: Date): WalkSummary {
   return { walkedKm: session.walkedKm, elapsedMs: session.elapsedMs + runningMs };
 }
 
-/** Brings `elapsedMs` and `updatedAt` up to `now`. */
-export function advanceClock(session: NavSession, now: Date): NavSession {
-  return { ...session, elapsedMs: summarizeSession(session, now).elapsedMs, updatedAt: now.toISOString() };
+/**
+ * Brings `elapsedMs` and `updatedAt` up to `now`. A locked phone's app is suspended or killed, so an
+ * interruption counts as elapsed time, unless it is longer than the whole walk could take.
+ */
+export function advanceClock(session: NavSession, route: RouteIndex, now: Date): NavSession {
+  const maxWalkSeconds = (MAX_DURATION_FACTOR * route.lengthM) / route.expectedSpeedMps + MAX_REST_SECONDS;
+  const wasWalking = dayjs(now).diff(session.updatedAt, 'second') <= maxWalkSeconds;
+  const { elapsedMs } = wasWalking ? summarizeSession(session, now) : session;
+  return { ...session, elapsedMs, updatedAt: now.toISOString() };
 }
 
-/** Continues a session that was stored before the app was killed. */
-export function restoreSession(session: NavSession, now: Date): NavSession {
-  const wasStillWalking = dayjs(now).diff(session.updatedAt, 'hour') < MAX_COUNTED_INTERRUPTION_HOURS;
-  return wasStillWalking ? advanceClock(session, now) : { ...session, updatedAt: now.toISOString() };
+export function getPauseState(session: NavSession, now: Date): PauseState {
+  return {
+    isPaused: session.state === 'paused',
+    totalPausedMs: dayjs(now).diff(session.startedAt) - summarizeSession(session, now).elapsedMs,
+  };
 }

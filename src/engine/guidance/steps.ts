@@ -22,28 +22,41 @@ export interface Step {
   endsOnRoute: boolean;
   /** False for a weak fix or a detour, which can move backwards without the user having turned back. */
   isDirectionReliable: boolean;
+  /** True when fixes stopped during the step, as they do while the phone is locked. */
+  hasGap: boolean;
 }
 
 const MOVING_THRESHOLD = { minM: 20, accuracyFactor: 2 };
 const STATIONARY_THRESHOLD = { minM: 45, accuracyFactor: 5 };
 const MAX_MOVING_STEP_MS = 40_000;
+const MAX_MOVING_ACCURACY_M = 15;
+const MAX_TURN_MS = 80_000;
 
 const MAX_LENGTH_FACTOR = 2;
 const LENGTH_TOLERANCE_M = 40;
 const WINDING_SAMPLE_M = 10;
 
-const MIN_GAP_MS = 30_000;
-/** A gap in fixes that ends closer than this to where it began is treated as a rest. */
-const MIN_GAP_DISPLACEMENT_M = 100;
 const GAP_MAX_LENGTH_FACTOR = 3.5;
-/** Covers a phone that is unlocked at a pub, which can be 200 m from the route. */
-const GAP_MATCH_RADIUS_M = 250;
+/** Covers a phone that is unlocked at a pub or car park, which can be 200 m from the route. */
+export const GAP_MATCH_RADIUS_M = 250;
+
+function exceedsThreshold(from: UsableFix, to: UsableFix, threshold: typeof MOVING_THRESHOLD): boolean {
+  return getDistanceM(from, to) >= Math.max(threshold.minM, threshold.accuracyFactor * to.accuracyM);
+}
 
 /** A slow or imprecise displacement may be drift, so it must be larger before it counts as movement. */
 export function isStepComplete(anchor: UsableFix, fix: UsableFix): boolean {
-  const isMoving = fix.ts - anchor.ts <= MAX_MOVING_STEP_MS && isPreciseFix(fix);
-  const { minM, accuracyFactor } = isMoving ? MOVING_THRESHOLD : STATIONARY_THRESHOLD;
-  return getDistanceM(anchor, fix) >= Math.max(minM, accuracyFactor * fix.accuracyM);
+  const isMoving = fix.ts - anchor.ts <= MAX_MOVING_STEP_MS && fix.accuracyM <= MAX_MOVING_ACCURACY_M;
+  return exceedsThreshold(anchor, fix, isMoving ? MOVING_THRESHOLD : STATIONARY_THRESHOLD);
+}
+
+/** True when the user has left `farthestFix` too quickly for drift, so that it was a turning point. */
+export function isTurningPoint(farthestFix: UsableFix, fix: UsableFix): boolean {
+  return (
+    fix.ts - farthestFix.ts <= MAX_TURN_MS &&
+    farthestFix.accuracyM <= MAX_MOVING_ACCURACY_M &&
+    exceedsThreshold(farthestFix, fix, STATIONARY_THRESHOLD)
+  );
 }
 
 /** The length of route that stays within the step's radius, which on switchbacks far exceeds that radius. */
@@ -53,7 +66,10 @@ function getWindingLengthM(route: RouteIndex, progress: ProgressState, fix: Usab
   const direction = hypotheses[0].signedProgressM < 0 ? -1 : 1;
   const start = toLatLon(getPointAt(route, startM));
   const radiusM = getDistanceM(anchor, fix) + fix.accuracyM;
-  const maxWalkableM = MAX_LENGTH_FACTOR * getExpectedDistanceM(route, fix.ts - anchor.ts);
+  const maxWalkableM = Math.min(
+    route.lengthM,
+    MAX_LENGTH_FACTOR * getExpectedDistanceM(route, fix.ts - anchor.ts),
+  );
   let lengthM = 0;
   while (lengthM < maxWalkableM) {
     const nextPoint = getPointAt(route, startM + direction * (lengthM + WINDING_SAMPLE_M));
@@ -67,26 +83,20 @@ function getExpectedDistanceM(route: RouteIndex, durationMs: number): number {
   return (route.expectedSpeedMps * durationMs) / 1000;
 }
 
-/** `intervalMs` is the time between `fix` and the fix before it. */
-export function measureStep(
-  route: RouteIndex,
-  progress: ProgressState,
-  fix: UsableFix,
-  intervalMs: number,
-): Step {
+export function measureStep(route: RouteIndex, progress: ProgressState, fix: UsableFix): Step {
   const straightLineM = getDistanceM(progress.anchor, fix);
-  const isGap = intervalMs >= MIN_GAP_MS && straightLineM >= MIN_GAP_DISPLACEMENT_M;
+  const hasGap = progress.gapMs > 0;
   const onRouteRadiusM = Math.max(ON_ROUTE_DISTANCE_M, MOVING_THRESHOLD.accuracyFactor * fix.accuracyM);
   const matches = findMatches(
     route,
     fix,
-    isGap ? GAP_MATCH_RADIUS_M : Math.max(OFF_ROUTE_DISTANCE_M, onRouteRadiusM),
+    hasGap ? GAP_MATCH_RADIUS_M : Math.max(OFF_ROUTE_DISTANCE_M, onRouteRadiusM),
   );
   const endsOnRoute = matches.length > 0 && matches[0].offsetM <= onRouteRadiusM;
-  const followsRoute = isGap || (progress.isAnchorOnRoute && endsOnRoute);
+  const followsRoute = hasGap || (progress.isAnchorOnRoute && endsOnRoute);
 
-  const alongRouteM = isGap
-    ? getExpectedDistanceM(route, intervalMs)
+  const alongRouteM = hasGap
+    ? getExpectedDistanceM(route, progress.gapMs)
     : getWindingLengthM(route, progress, fix);
   const expectedM = progress.unmatchedM + Math.max(straightLineM, followsRoute ? alongRouteM : 0);
   return {
@@ -94,9 +104,10 @@ export function measureStep(
     accuracyM: fix.accuracyM,
     straightLineM,
     expectedM,
-    maxM: expectedM * (isGap ? GAP_MAX_LENGTH_FACTOR : MAX_LENGTH_FACTOR) + LENGTH_TOLERANCE_M,
+    maxM: expectedM * (hasGap ? GAP_MAX_LENGTH_FACTOR : MAX_LENGTH_FACTOR) + LENGTH_TOLERANCE_M,
     followsRoute,
     endsOnRoute,
+    hasGap,
     isDirectionReliable: followsRoute && isPreciseFix(progress.anchor) && isPreciseFix(fix),
   };
 }

@@ -168,14 +168,82 @@ describe('a gap in fixes', () => {
   test('spent at the start does not finish a loop', () => {
     expectNear(walkWithGap(LOOP, '0,0 0,5', 55, '0,150 0,152').guidance.remainingM, 3850);
   });
+
+  describe.each(Object.entries({ LOOP, OUT_AND_BACK, LOLLIPOP }))('as long as a whole %s', (_, route) => {
+    test.each([
+      ['the start', '0,0 0,2', '0,0 0,2'],
+      ['200 m along', '0,0 0,200', '0,0 0,2'],
+      ['a car park 100 m from the start', '0,-100 0,-98', '0,-100 0,-98'],
+    ])('from %s finishes the walk', (_, pathBefore, pathAfter) => {
+      const driver = walkWithGap(route, pathBefore, 55, pathAfter);
+      expect(driver.guidance.hasArrived).toBe(true);
+      expectNear(driver.tracker.walkedM, LENGTH_M);
+    });
+
+    test('is corrected to a rest once the user sets off', () => {
+      const driver = walkWithGap(route, '0,0 0,2', 55, '0,0 0,400');
+      expectNear(driver.guidance.remainingM, 3600);
+      expectNear(driver.tracker.walkedM, 400);
+    });
+
+    test('still alerts a user who then sets off the wrong way', () => {
+      expect(walkWithGap(route, '0,0 0,2', 55, '0,0 0,-350').alertCount).toBe(1);
+    });
+  });
+
+  test('too short for a lap is a rest at the start', () => {
+    expect(walkWithGap(LOOP, '0,0 0,2', 20, '0,0 0,2').tracker.walkedM).toBe(0);
+  });
+
+  test('spent in a car park still points to the start', () => {
+    expect(walkWithGap(LOOP, '0,-100 0,-98', 10, '0,-100 0,-90').guidance.target.kind).toBe('start');
+  });
+
+  test('that began in a car park is measured from the start', () => {
+    expectNear(walkWithGap(LOOP, '0,-100 0,-98', 20, '500,1000 502,1000').tracker.walkedM, 1500);
+  });
+
+  test('that ends where it began, midway, is a rest', () => {
+    const { remainingHistoryM } = walkWithGap(OUT_AND_BACK, '0,0 0,800', 32, '0,800 0,1000');
+    expect(Math.min(...remainingHistoryM)).toBeGreaterThan(2950);
+  });
+
+  test('that ends where it began is a round trip if the user then walks homewards', () => {
+    expectNear(walkWithGap(OUT_AND_BACK, '0,0 0,800', 32, '0,800 0,600').tracker.walkedM, 3400);
+  });
+
+  test('that ends 30 km away adds no distance', () => {
+    expectNear(walkWithGap(LOOP, LOOP, 60, '30000,0 30002,0').tracker.walkedM, LENGTH_M);
+  });
+
+  test('is counted when the user pauses before the next fix', () => {
+    const driver = walkRoute(LOOP, '0,0 0,200');
+    driver.skipSeconds(32 * 60);
+    driver.isPaused = true;
+    driver.walkThrough('1000,400 1000,398');
+    expectNear(driver.tracker.walkedM, 2600);
+  });
 });
 
 describe('GPS noise', () => {
-  test('an hour of standing still adds no more than the step in progress', () => {
+  test.each([10, 20, 30, 50])('an hour of standing still at %d m accuracy adds no distance', (accuracyM) => {
     const driver = walkRoute(OUT_AND_BACK, '0,0 0,500');
-    const fixes = createFixes(toGeometry(Array(3600).fill([0, 500])));
+    const fixes = createFixes(toGeometry(Array(3600).fill([0, 500])), accuracyM);
     addGpsNoise(fixes, randomLcg(1)).forEach(driver.sendFix);
     expectNear(driver.tracker.walkedM, 500, 20);
+  });
+
+  test('a 70 m drift at 30 m accuracy, straight after stopping, adds no distance', () => {
+    const driver = walkRoute(OUT_AND_BACK, '0,0 0,500');
+    driver.sendFixes('0,535 0,570 0,535 0,500', 30);
+    expectNear(driver.tracker.walkedM, 500, 20);
+  });
+
+  test('a turn just after a rest is counted', () => {
+    const driver = walkRoute(OUT_AND_BACK, '0,0 0,1000 975,1000');
+    driver.sendFixes(Array(300).fill('975,1000').join(' '));
+    driver.walkThrough('975,1000 1000,1000 800,1000');
+    expectNear(driver.tracker.walkedM, 2200, 20);
   });
 
   test.each(['0,560', '1000,500', '400,400', '90000,0'])('one outlier at %s changes nothing', (outlier) => {

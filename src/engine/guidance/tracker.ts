@@ -1,10 +1,10 @@
 import type { LocationFix } from '@/types/location';
-import type { ProgressState, TrackerState, UsableFix } from '@/types/navigation';
+import type { PauseState, ProgressState, TrackerState, UsableFix } from '@/types/navigation';
 
 import { isPreciseFix, isUsableFix } from './fixAccuracy';
 import { ON_ROUTE_STATE, updateOffRoute } from './offRoute';
 import { filterOutliers, INITIAL_FILTER_STATE } from './outlierFilter';
-import { startLap, updateProgress } from './progress';
+import { startLap, startLapDuringGap, updateProgress } from './progress';
 import type { RouteIndex } from './routeIndex';
 
 export const INITIAL_TRACKER_STATE: TrackerState = {
@@ -12,7 +12,11 @@ export const INITIAL_TRACKER_STATE: TrackerState = {
   offRoute: ON_ROUTE_STATE,
   progress: null,
   walkedM: 0,
+  totalPausedMs: 0,
 };
+
+const NEVER_PAUSED: PauseState = { isPaused: false, totalPausedMs: 0 };
+const MIN_GAP_MS = 30_000;
 
 interface TrackerUpdate {
   tracker: TrackerState;
@@ -20,41 +24,57 @@ interface TrackerUpdate {
   shouldAlert: boolean;
 }
 
-function applyFixes(route: RouteIndex, tracker: TrackerState, fixes: UsableFix[]): ProgressState | null {
-  let progress = tracker.progress;
-  let previousFix = tracker.filter.lastFix;
-  for (const fix of fixes) {
-    if (progress && previousFix) progress = updateProgress(route, progress, fix, fix.ts - previousFix.ts);
-    else if (isPreciseFix(fix)) progress = startLap(route, fix);
-    previousFix = fix;
-  }
-  return progress;
+/** The unpaused time since the last accepted fix, or 0 if that is too short to be a gap. */
+function getGapMs(tracker: TrackerState, fix: UsableFix, pause: PauseState): number {
+  const { lastFix } = tracker.filter;
+  if (!lastFix) return 0;
+  const intervalMs = fix.ts - lastFix.ts - (pause.totalPausedMs - tracker.totalPausedMs);
+  return intervalMs >= MIN_GAP_MS ? intervalMs : 0;
+}
+
+/** `gapMs` precedes the first of `fixes`. */
+function applyFixes(
+  route: RouteIndex,
+  tracker: TrackerState,
+  fixes: UsableFix[],
+  gapMs: number,
+): ProgressState | null {
+  const { lastFix } = tracker.filter;
+  return fixes.reduce((progress, fix, index) => {
+    if (progress) return updateProgress(route, progress, fix, index === 0 ? gapMs : 0);
+    const lapDuringGap = lastFix && startLapDuringGap(route, lastFix, fix, gapMs);
+    return lapDuringGap ?? (isPreciseFix(fix) ? startLap(route, fix) : null);
+  }, tracker.progress);
 }
 
 function getTravelledM(progress: ProgressState | null): number {
   return progress?.hypotheses[0].travelledM ?? 0;
 }
 
-/** Pure. While `isPaused`, position and progress still update, but distance and alerts do not. */
+/** Pure. While paused, position and progress still update, but distance and alerts do not. */
 export function trackFix(
   route: RouteIndex,
   tracker: TrackerState,
   fix: LocationFix,
-  isPaused = false,
+  pause = NEVER_PAUSED,
 ): TrackerUpdate {
   if (!isUsableFix(fix)) return { tracker, shouldAlert: false };
 
   const { filter, acceptedFixes } = filterOutliers(tracker.filter, fix);
-  const progress = applyFixes(route, tracker, acceptedFixes);
+  const gapMs = getGapMs(tracker, fix, pause);
+  const progress = applyFixes(route, tracker, acceptedFixes, gapMs);
+  // A user who unlocks the phone and pauses before the first fix has still walked during the gap.
+  const isWalking = !pause.isPaused || gapMs > 0;
   // Negative when a later step corrects the leg that was assumed after a gap in fixes.
-  const addedM = isPaused ? 0 : getTravelledM(progress) - getTravelledM(tracker.progress);
+  const addedM = isWalking ? getTravelledM(progress) - getTravelledM(tracker.progress) : 0;
+  const totalPausedMs = acceptedFixes.length > 0 ? pause.totalPausedMs : tracker.totalPausedMs;
 
   // The off-route rule sees unfiltered fixes: requiring three in a row is its own outlier filter.
-  const isMonitoring = progress !== null && !progress.hasArrived && !isPaused;
+  const isMonitoring = progress !== null && !progress.hasArrived && !pause.isPaused;
   const offRoute = isMonitoring ? updateOffRoute(route, tracker.offRoute, fix) : ON_ROUTE_STATE;
 
   return {
-    tracker: { filter, offRoute, progress, walkedM: Math.max(0, tracker.walkedM + addedM) },
+    tracker: { filter, offRoute, progress, walkedM: Math.max(0, tracker.walkedM + addedM), totalPausedMs },
     shouldAlert: offRoute.lastAlertTs !== null && offRoute.lastAlertTs !== tracker.offRoute.lastAlertTs,
   };
 }

@@ -1,11 +1,11 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import { getPackDirectory, isPackUsable } from '@/engine/tiles/packRules';
+import { getPackDirectory } from '@/engine/tiles/packRules';
 import { useIsOnline, useStoreState } from '@/hooks/useAppContext';
 import type { MapTiles } from '@/types/map';
 
 const MAP_READY_TIMEOUT_MS = 4000;
-/** Tiles along the route are downloaded first, so a pack this complete is useful without a signal. */
+/** Tiles along the route are downloaded first, so a pack this complete is more reliable than a signal. */
 const MIN_PARTIAL_PACK_PROGRESS = 0.5;
 
 export interface BaseMap {
@@ -26,9 +26,7 @@ export function useBaseMap(routeId: string): BaseMap {
   const isOnline = useIsOnline();
   const packId = useStoreState('packs', ({ packs }) => {
     const pack = packs[routeId];
-    return pack && (isPackUsable(pack) || (!isOnline && pack.progress >= MIN_PARTIAL_PACK_PROGRESS))
-      ? pack.id
-      : null;
+    return pack && pack.progress >= MIN_PARTIAL_PACK_PROGRESS ? pack.id : null;
   });
   const packTiles = useMemo<MapTiles | undefined>(
     () => (packId === null ? undefined : { kind: 'pack', directory: getPackDirectory(packId) }),

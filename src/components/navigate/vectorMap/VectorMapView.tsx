@@ -21,11 +21,13 @@ export function VectorMapView({ camera, onUserPan, size, ...content }: VectorMap
   const { viewport, panBy, zoomBy } = useViewport(camera, size);
   const gesture = Gesture.Simultaneous(
     Gesture.Pan()
+      .withTestId('vector-map-pan')
       .runOnJS(true)
       .maxPointers(1)
       .onStart(() => onUserPan?.())
       .onChange(({ changeX, changeY }) => panBy(changeX, changeY)),
     Gesture.Pinch()
+      .withTestId('vector-map-pinch')
       .runOnJS(true)
       .onChange(({ scaleChange }) => zoomBy(scaleChange)),
   );
