@@ -87,6 +87,8 @@ export interface RoutePoi extends LatLon {
   name: string | null;
   /** Distance along the route at which it passes the POI. */
   atKm: number;
+  /** Distance by path from that point; absent when the POI is on the route. */
+  offRouteM?: number;
 }
 
 export type RouteNote =

@@ -14,6 +14,12 @@ describe('describePoi', () => {
   ])('places a pub at %d km of 8 as "%s"', (atKm, expected) => {
     expect(describePoi({ kind: 'pub', name: 'The Crown', atKm }, 8, 'km')).toBe(expected);
   });
+
+  it('gives the distance to a pub that is off the route', () => {
+    expect(describePoi({ kind: 'pub', name: 'The Crown', atKm: 8, offRouteM: 150 }, 8, 'km')).toBe(
+      'The Crown, at the finish (150 m off the route)',
+    );
+  });
 });
 
 describe('describeRouteNote', () => {

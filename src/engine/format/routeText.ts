@@ -17,15 +17,20 @@ export function formatEstimatedTime(route: Pick<RouteData, 'estMinutes' | 'climb
   return `${route.climbM === null ? 'approx. ' : ''}${formatDuration(route.estMinutes)}`;
 }
 
+function describePoiTiming({ atKm }: RoutePoi, routeDistanceKm: number, units: Units): string {
+  const remainingKm = routeDistanceKm - atKm;
+  if (remainingKm <= FINISH_TOLERANCE_KM) return 'at the finish';
+  if (remainingKm <= routeDistanceKm * NEAR_FINISH_SHARE) {
+    return `${formatShortDistance(remainingKm * 1000, units)} before the finish`;
+  }
+  return `${formatDistance(atKm, units)} in`;
+}
+
 /** "The Old Nag's Head, 300 m before the finish". */
 export function describePoi(poi: RoutePoi, routeDistanceKm: number, units: Units): string {
   const name = poi.name ?? `A ${POI_LABELS[poi.kind]}`;
-  const remainingKm = routeDistanceKm - poi.atKm;
-  if (remainingKm <= FINISH_TOLERANCE_KM) return `${name}, at the finish`;
-  if (remainingKm <= routeDistanceKm * NEAR_FINISH_SHARE) {
-    return `${name}, ${formatShortDistance(remainingKm * 1000, units)} before the finish`;
-  }
-  return `${name}, ${formatDistance(poi.atKm, units)} in`;
+  const detour = poi.offRouteM ? ` (${formatShortDistance(poi.offRouteM, units)} off the route)` : '';
+  return `${name}, ${describePoiTiming(poi, routeDistanceKm, units)}${detour}`;
 }
 
 export function describeRouteNote(note: RouteNote, units: Units): string {
@@ -41,7 +46,7 @@ export function describeRouteNote(note: RouteNote, units: Units): string {
     case 'repeated_path':
       return `Retraces ${formatShortDistance(note.lengthM, units)} of its path`;
     case 'distant_start':
-      return `Starts at the nearest path, ${formatShortDistance(note.distanceM, units)} away`;
+      return `Starts ${formatShortDistance(note.distanceM, units)} away`;
     case 'off_target':
       return `The closest fit, ${note.direction} than you asked`;
   }

@@ -1,6 +1,7 @@
 import type { RouteOption } from '@/types/route';
 import type { RoutingQuery } from '@/types/routing';
 
+import { scaleCosts } from './costs/edgeCosts';
 import { matchLineToArcs } from './network/matchLine';
 import { buildOption, type DraftOption } from './option/buildOption';
 import type { Candidate } from './ranking/candidate';
@@ -14,7 +15,7 @@ import {
   type EdgeSet,
   type SelectionRules,
 } from './ranking/selectCandidates';
-import { scaleCosts } from './costs/edgeCosts';
+import { ANCHORED_EFFORT, FULL_EFFORT } from './search/effort';
 import { findCandidates } from './search/findCandidates';
 import type { GoalContext } from './searchContext';
 
@@ -49,11 +50,11 @@ function findAnchoredCandidates(
   const isValid = (candidate: Candidate): boolean =>
     getOverlap(context.network.graph, candidate, anchor) >= MIN_ANCHOR_OVERLAP && rules.isValid(candidate);
   const edgeCosts = scaleCosts(context.edgeCosts, anchor.arcs, ANCHOR_COST_FACTOR);
-  return findCandidates({ ...context, edgeCosts }, { ...rules, count: 1, isValid });
+  return findCandidates({ ...context, edgeCosts }, { ...rules, count: 1, isValid }, ANCHORED_EFFORT);
 }
 
 /** The best of the options just shown, if it suits the climb preference better than every new one. */
-function findUnbeatenBaseline(
+function findRetainedBaseline(
   context: GoalContext,
   baselineOptions: RouteOption[],
   options: DraftOption[],
@@ -62,11 +63,15 @@ function findUnbeatenBaseline(
   return best && options.every((option) => compareClimb(context, best, option) < 0) ? best : undefined;
 }
 
-export async function chooseOptions(context: GoalContext, query: RoutingQuery): Promise<ChosenOptions> {
+export async function chooseOptions(
+  context: GoalContext,
+  query: RoutingQuery,
+  count = MAX_OPTION_COUNT,
+): Promise<ChosenOptions> {
   const { graph } = context.network;
   const { excludedOptions = [], anchorOption, climbBaselineOptions = [] } = query;
   const rules: SelectionRules = {
-    count: MAX_OPTION_COUNT,
+    count,
     excludedEdgeSets: excludedOptions.map((option) => matchOption(context, option)),
     isValid: (candidate) => meetsBounds(context, candidate),
   };
@@ -77,18 +82,19 @@ export async function chooseOptions(context: GoalContext, query: RoutingQuery): 
     { ...context, edgeCosts },
     {
       ...rules,
-      count: MAX_OPTION_COUNT - anchored.length,
+      count: count - anchored.length,
       excludedEdgeSets: [
         ...rules.excludedEdgeSets,
         ...anchored.map(({ arcs }) => createEdgeSet(graph, arcs)),
       ],
     },
+    FULL_EFFORT,
   );
 
   const candidates = [...anchored, ...others];
   let options = candidates.map((candidate) => buildOption(context, candidate));
   const anchoredOption = anchored.length > 0 ? options[0] : null;
-  const baseline = findUnbeatenBaseline(context, climbBaselineOptions, options);
+  const baseline = findRetainedBaseline(context, climbBaselineOptions, options);
   if (baseline) {
     const baselineEdges = matchOption(context, baseline);
     const distinctOptions = options.filter((_, index) => isDistinct(graph, candidates[index], baselineEdges));

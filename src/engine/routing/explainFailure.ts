@@ -1,19 +1,37 @@
 import type { RouteShape } from '@/types/route';
 import type { RoutingFailure, RoutingQuery } from '@/types/routing';
 
-import { createLengthGoal, MAX_TARGET_KM, MIN_TARGET_KM, STRICT_TOLERANCE } from './ranking/lengthGoal';
+import { chooseOptions } from './chooseOptions';
+import {
+  CLOSEST_TOLERANCE,
+  createLengthGoal,
+  MAX_TARGET_KM,
+  MIN_TARGET_KM,
+  STRICT_TOLERANCE,
+  type Tolerance,
+} from './ranking/lengthGoal';
+import { MAX_OPTION_COUNT } from './ranking/selectCandidates';
 import { findUnpaddedPath } from './search/stems';
 import type { SearchContext } from './searchContext';
-import { searchRoutes } from './searchRoutes';
-import { getRouteLengthKm, type StopPlan } from './stops/planStops';
+import { getRouteLengthKm, planStops, type StopPlan } from './stops/planStops';
 import { findFurthestWaypoint } from './stops/requiredStops';
 
 const SHAPES: RouteShape[] = ['circular', 'out_and_back'];
 const MINIMUM_LENGTH_FACTORS = [1, 1.25, 1.5];
 
-async function planFirstOptionKm(context: SearchContext, query: RoutingQuery): Promise<number | undefined> {
-  const outcome = await searchRoutes({ ...context, request: query.request }, query);
-  return 'reason' in outcome ? undefined : outcome.options[0]?.distanceKm;
+/** The length of the first of `optionCount` routes. A count of 1 takes the least effort. */
+async function findRouteLengthKm(
+  baseContext: SearchContext,
+  query: RoutingQuery,
+  tolerance: Tolerance,
+  optionCount = 1,
+): Promise<number | undefined> {
+  const context = { ...baseContext, request: query.request };
+  const stops = await planStops(context);
+  if ('reason' in stops) return undefined;
+  const goal = createLengthGoal(context, stops.targetKm, tolerance);
+  const { options } = await chooseOptions({ ...context, goal, stops }, query, optionCount);
+  return options[0]?.distanceKm;
 }
 
 /** The length of the closest route of `shape`, once a request for that length is confirmed to succeed. */
@@ -23,12 +41,12 @@ async function findAlternativeKm(
   shape: RouteShape,
   targetKm: number,
 ): Promise<number | undefined> {
-  function planClosestKm(targetDistanceKm: number): Promise<number | undefined> {
+  function planClosestKm(targetDistanceKm: number, optionCount?: number): Promise<number | undefined> {
     const request = { ...context.request, shape, targetDistanceKm, targetMinutes: null };
-    return planFirstOptionKm(context, { request, paceKmh, excludedOptions, acceptClosest: true });
+    return findRouteLengthKm(context, { request, paceKmh, excludedOptions }, CLOSEST_TOLERANCE, optionCount);
   }
 
-  const closestKm = await planClosestKm(targetKm);
+  const closestKm = await planClosestKm(targetKm, MAX_OPTION_COUNT);
   if (closestKm === undefined) return undefined;
   const distanceKm = Math.min(Math.max(Math.round(closestKm * 10) / 10, MIN_TARGET_KM), MAX_TARGET_KM);
   const isConfirmed = distanceKm === targetKm || (await planClosestKm(distanceKm)) !== undefined;
@@ -40,8 +58,12 @@ async function findMinimumKm(context: SearchContext, shortestKm: number): Promis
   const targetsKm = MINIMUM_LENGTH_FACTORS.map((factor) => Math.ceil(shortestKm * factor));
   for (const targetDistanceKm of targetsKm.filter((targetKm) => targetKm <= MAX_TARGET_KM)) {
     const request = { ...context.request, targetDistanceKm, targetMinutes: null, bounds: {} };
-    if ((await planFirstOptionKm(context, { request, paceKmh: context.paceKmh })) !== undefined)
-      return targetDistanceKm;
+    const lengthKm = await findRouteLengthKm(
+      context,
+      { request, paceKmh: context.paceKmh },
+      STRICT_TOLERANCE,
+    );
+    if (lengthKm !== undefined) return targetDistanceKm;
   }
   return targetsKm[0];
 }

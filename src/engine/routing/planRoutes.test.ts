@@ -6,7 +6,7 @@ import {
   planTestOptions,
   planTestRoutes,
 } from '../../../test/support/planTestRoutes';
-import { buildTestGraph, createGridWays, createWay } from '../../../test/support/testGraphs';
+import { buildTestGraph, createGridWays, createWay, toPosition } from '../../../test/support/testGraphs';
 import { getSearchRadiusKm, planRoutes } from './planRoutes';
 
 const grid = buildTestGraph({ ways: createGridWays(3000, 250) });
@@ -17,7 +17,7 @@ const sixKmRing = buildTestGraph({
 afterEach(() => jest.restoreAllMocks());
 
 /** Makes every time slice expire at once. */
-function speedUpClock() {
+function mockFastClock() {
   let nowMs = 0;
   jest.spyOn(Date, 'now').mockImplementation(() => (nowMs += 100));
 }
@@ -35,13 +35,13 @@ describe('planRoutes', () => {
 
   it('gives the same routes whatever the request id and the clock', async () => {
     const first = await planTestOptions(grid, { id: 'first' });
-    speedUpClock();
+    mockFastClock();
     const second = await planTestOptions(grid, { id: 'second' });
     expect(second.map(({ geometry }) => geometry)).toEqual(first.map(({ geometry }) => geometry));
   });
 
   it('lets a timer cancel it part-way through', async () => {
-    speedUpClock();
+    mockFastClock();
     const signal = { aborted: false };
     setTimeout(() => (signal.aborted = true), 0);
     expect(await planRoutes(grid, createTestQuery(), signal)).toEqual({ status: 'cancelled' });
@@ -84,6 +84,27 @@ describe('when no loop fits', () => {
     expect(await planTestRoutes(buildTestGraph({ ways }), {}, { acceptClosest: true })).toMatchObject({
       status: 'failed',
     });
+  });
+});
+
+describe('main roads', () => {
+  it('are not chained into a loop by short breaks', async () => {
+    const ways = [
+      ...['0,0 700,0', '1000,0 1000,700', '1000,1000 300,1000'].map((pointList) =>
+        createWay(pointList, { kind: EdgeKind.ARoad }),
+      ),
+      ...['700,0 1000,0', '1000,700 1000,1000', '300,1000 0,1000 0,0'].map((pointList) =>
+        createWay(pointList),
+      ),
+    ];
+    expect(await planTestRoutes(buildTestGraph({ ways }))).toMatchObject({ status: 'failed' });
+  });
+
+  it('are skipped as a start when the nearest exit is beyond the link limit', async () => {
+    const road = createWay('3000,0 3400,0 3800,0 4200,0 4600,0', { kind: EdgeKind.ARoad });
+    const graph = buildTestGraph({ ways: [...createGridWays(3000, 250), road] });
+    const [option] = await planTestOptions(graph, { start: toPosition([4200, 0]) });
+    expect(option.notes).toEqual([{ kind: 'distant_start', distanceM: 1200 }]);
   });
 });
 

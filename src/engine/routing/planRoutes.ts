@@ -1,8 +1,8 @@
+import { getDistanceM } from '@/engine/geo/measure';
 import type { PathGraph } from '@/types/graph';
 import type { RouteRequest } from '@/types/route';
 import type { CancellationSignal, RoutingQuery, RoutingResult } from '@/types/routing';
 
-import type { ChosenOptions } from './chooseOptions';
 import { computeEdgeCosts } from './costs/edgeCosts';
 import { explainFailure } from './explainFailure';
 import { indexNodeFeatures } from './network/nodeFeatures';
@@ -11,8 +11,9 @@ import { nameOptions } from './option/nameOptions';
 import { findNearestCarPark } from './option/nearestCarPark';
 import { MAX_TARGET_KM, MIN_TARGET_KM } from './ranking/lengthGoal';
 import type { SearchContext } from './searchContext';
-import { searchRoutes } from './searchRoutes';
-import { findFurthestWaypoint } from './stops/requiredStops';
+import type { SearchOutcome } from './searchRoutes';
+import { searchWithFallbacks } from './searchWithFallbacks';
+import { findEncircledLake, findFurthestWaypoint } from './stops/requiredStops';
 import { createYieldIfDue, SearchCancelledError, type YieldIfDue } from './yielding';
 
 const SEARCH_MARGIN_KM = 1;
@@ -23,13 +24,18 @@ const WAYPOINT_RADIUS_FACTOR = 1.3;
 export function getSearchRadiusKm(request: RouteRequest): number {
   const targetRadiusKm = Math.max(request.targetDistanceKm ?? MIN_TARGET_KM, request.bounds.minKm ?? 0) / 2;
   const waypointRadiusKm = (findFurthestWaypoint(request)?.distanceKm ?? 0) * WAYPOINT_RADIUS_FACTOR;
-  return Math.min(Math.max(targetRadiusKm, waypointRadiusKm), MAX_TARGET_KM / 2) + SEARCH_MARGIN_KM;
+  const lake = findEncircledLake(request);
+  const farShoreKm = lake ? (getDistanceM(request.start, lake) + lake.radiusM) / 1000 : 0;
+  return (
+    Math.min(Math.max(targetRadiusKm, waypointRadiusKm, farShoreKm), MAX_TARGET_KM / 2) + SEARCH_MARGIN_KM
+  );
 }
 
-async function completeOptions(
-  context: SearchContext,
-  { options: drafts, anchoredOption }: ChosenOptions,
-): Promise<RoutingResult> {
+async function completeOptions({
+  context,
+  options: drafts,
+  anchoredOption,
+}: SearchOutcome): Promise<RoutingResult> {
   const requestId = context.request.id;
   const names = await nameOptions(context, drafts);
   const nearestCarPark = findNearestCarPark(context);
@@ -67,11 +73,11 @@ async function runSearch(
   const nodeFeatures = indexNodeFeatures(snapped.network.graph);
   const context: SearchContext = { ...snapped, request, paceKmh, edgeCosts, nodeFeatures, yieldIfDue };
 
-  const outcome = await searchRoutes(context, query);
+  const outcome = await searchWithFallbacks(context, query);
   if ('reason' in outcome) return { status: 'failed', ...outcome };
   if (outcome.options.length === 0)
-    return { status: 'failed', ...(await explainFailure(context, query, outcome.stops)) };
-  return completeOptions(context, outcome);
+    return { status: 'failed', ...(await explainFailure(outcome.context, query, outcome.stops)) };
+  return completeOptions(outcome);
 }
 
 /** Finds up to three routes. The same graph and query always give the same routes. */

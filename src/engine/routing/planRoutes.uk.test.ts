@@ -37,6 +37,19 @@ describeWithUkData('routes on the UK network', () => {
     expect(option.climbM).toBeLessThan(30);
   });
 
+  it('go round Buttermere by its shore', async () => {
+    const lake = {
+      name: 'Buttermere',
+      lat: 54.531,
+      lon: -3.266,
+      radiusM: 1200,
+      kind: 'water',
+      isEncircled: true,
+    };
+    const [option] = await planFrom(54.5412, -3.2762, { targetDistanceKm: null, via: [lake] });
+    expect(option).toMatchObject({ name: 'Round Buttermere', distanceKm: expect.closeTo(7, 0) });
+  });
+
   it('reach the top of Snowdon from Llanberis', async () => {
     const destination = { name: 'Snowdon', lat: 53.0685, lon: -4.0763, radiusM: 100 };
     const [option] = await planFrom(53.121, -4.128, { targetDistanceKm: null, destination });

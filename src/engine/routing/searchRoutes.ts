@@ -8,7 +8,9 @@ import { planStops, type StopPlan } from './stops/planStops';
 /** With no target length, alternatives may be this much shorter or longer than the least-cost route. */
 const OPEN_LENGTH_RATIOS = { minRatio: 0.6, maxRatio: 1.4 };
 
-interface SearchOutcome extends ChosenOptions {
+export interface SearchOutcome extends ChosenOptions {
+  /** Holds the request and the start that `options` are for. */
+  context: SearchContext;
   stops: StopPlan;
 }
 
@@ -24,15 +26,16 @@ function listTolerances({ request, acceptClosest }: RoutingQuery): Tolerance[] {
 
 /** Searches with each tolerance that the query allows, strictest first. `options` is empty if none succeeds. */
 export async function searchRoutes(
-  context: SearchContext,
+  baseContext: SearchContext,
   query: RoutingQuery,
 ): Promise<SearchOutcome | RoutingFailure> {
+  const context = { ...baseContext, request: query.request };
   const stops = await planStops(context);
   if ('reason' in stops) return stops;
   for (const tolerance of listTolerances(query)) {
     const goal = createLengthGoal(context, stops.targetKm, tolerance);
     const chosen = await chooseOptions({ ...context, goal, stops }, query);
-    if (chosen.options.length > 0) return { ...chosen, stops };
+    if (chosen.options.length > 0) return { ...chosen, context, stops };
   }
-  return { options: [], anchoredOption: null, stops };
+  return { options: [], anchoredOption: null, context, stops };
 }

@@ -15,6 +15,8 @@ const HILLY_GRADIENT = 0.14;
 const MISSING_VERTICAL_COST = 20;
 
 const MIN_AVOID_RADIUS_M = 150;
+/** A hill is mapped as its summit, but avoiding it means keeping off its upper slopes too. */
+const MIN_AVOIDED_HILL_RADIUS_M = 400;
 const AVOIDED_START_AREA_FACTOR = 6;
 
 const DIRECT_COST_EXPONENT = 0.25;
@@ -61,7 +63,10 @@ export async function computeEdgeCosts(
     fillSurfaceCosts(graph, request, costs, edges),
   );
   for (const place of request.avoid) {
-    const radiusM = Math.max(place.radiusM, MIN_AVOID_RADIUS_M);
+    const radiusM = Math.max(
+      place.radiusM,
+      place.kind === 'hill' ? MIN_AVOIDED_HILL_RADIUS_M : MIN_AVOID_RADIUS_M,
+    );
     // A route must be able to leave an avoided place that contains its start.
     const factor = getDistanceM(request.start, place) <= radiusM ? AVOIDED_START_AREA_FACTOR : Infinity;
     for (const { edge, maxDistanceM } of listNearbyEdges(graph, place, radiusM)) {
@@ -81,7 +86,7 @@ export function scaleCosts(costs: Float32Array, arcs: number[], factor: number):
   return scaledCosts;
 }
 
-/** Costs that favour short paths over pleasant ones. Closed edges stay closed. */
+/** Costs with each edge's factor reduced towards 1, so that length dominates. Infinite costs stay infinite. */
 export function computeDirectCosts({ edgeLengthM }: PathGraph, costs: Float32Array): Float32Array {
   return costs.map((cost, edge) =>
     cost === 0 ? 0 : edgeLengthM[edge] * (cost / edgeLengthM[edge]) ** DIRECT_COST_EXPONENT,

@@ -22,19 +22,19 @@ const RULES: Partial<Record<FeatureKind, { bit: number; maxOffsetM: number }>> =
   toilets: { bit: NodeFeature.Toilets, maxOffsetM: 100 },
 };
 
-const STREAM_NAME_PATTERN =
-  /\b(allt|beck|brook|burn|dike|ditch|drain|dyke|ghyll|gill|nant|race|sike|sitch|spring|stream)\b/i;
+const MINOR_WATER_NAME_PATTERN =
+  /\b(allt|beck|brook|burn|dike|ditch|drain|dyke|fishery|ghyll|gill|nant|race|sike|sitch|spring|stream)\b/i;
 
 /** The graph has one kind for all water, but a stream is neither worth reaching nor a good name for a walk. */
-export function isStream({ kind, name }: GraphFeature): boolean {
-  return kind === 'water' && STREAM_NAME_PATTERN.test(name ?? '');
+export function isMinorWater({ kind, name }: GraphFeature): boolean {
+  return kind === 'water' && MINOR_WATER_NAME_PATTERN.test(name ?? '');
 }
 
 export function indexNodeFeatures(graph: PathGraph): Uint8Array {
   const nodeFeatures = new Uint8Array(graph.nodeCount);
   graph.features.forEach((feature) => {
     const rule = RULES[feature.kind];
-    if (rule && feature.offsetM <= rule.maxOffsetM && !isStream(feature))
+    if (rule && feature.offsetM <= rule.maxOffsetM && !isMinorWater(feature))
       nodeFeatures[feature.nodeIndex] |= rule.bit;
   });
   return nodeFeatures;

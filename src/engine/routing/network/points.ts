@@ -31,3 +31,20 @@ export function getNodeDistanceM({ graph }: Network, node: number, point: Point)
   const north = graph.nodeY[node] - point.y;
   return Math.sqrt(east * east + north * north);
 }
+
+/** The first `count` of `items` whose nodes are at least `spacingM` from those of the items taken before. */
+export function takeSpacedItems<Item>(
+  network: Network,
+  items: Item[],
+  getNode: (item: Item) => number,
+  { count, spacingM }: { count: number; spacingM: number },
+): Item[] {
+  const takenItems: Item[] = [];
+  for (const item of items) {
+    if (takenItems.length === count) break;
+    const point = getNodePoint(network, getNode(item));
+    if (takenItems.every((other) => getNodeDistanceM(network, getNode(other), point) >= spacingM))
+      takenItems.push(item);
+  }
+  return takenItems;
+}

@@ -4,6 +4,7 @@ import type { PathGraph } from '@/types/graph';
 import type { YieldIfDue } from '../yielding';
 import { buildNetwork } from './buildNetwork';
 import { createComponentClassifier, type ComponentClass } from './components';
+import { getRoadLinkWeight, isRuralMainRoad } from './mainRoads';
 import { findNearestPointOnEdge, listNearbyEdges, type EdgePoint } from './nearbyEdges';
 import type { Network } from './network';
 import { splitEdge } from './splitEdge';
@@ -12,6 +13,7 @@ const SNAP_RADII_M = [150, 2000];
 /** A start this close to a path is on it, which matters on a bridge. */
 const ON_PATH_DISTANCE_M = 10;
 const MIN_SPLIT_LENGTH_M = 5;
+const MAIN_ROAD_PENALTY_M = 100;
 /** An isolated network is used only when the connected one is much further away, as on a real island. */
 const COMPONENT_PENALTY_M: Record<ComponentClass, number> = {
   connected: 0,
@@ -39,7 +41,8 @@ function findNearestPoint(
     for (const { edge, minDistanceM } of nearbyEdges) {
       if (minDistanceM >= nearestCostM) break;
       const point = findNearestPointOnEdge(graph, edge, start);
-      const costM = point.distanceM + getPenaltyM(edge);
+      const costM =
+        point.distanceM + getPenaltyM(edge) + MAIN_ROAD_PENALTY_M * getRoadLinkWeight(graph, edge);
       if (point.distanceM > radiusM || costM >= nearestCostM) continue;
       if (point.distanceM > ON_PATH_DISTANCE_M && graph.isAcrossWater(start, point.position)) continue;
       nearest = point;
@@ -82,10 +85,8 @@ export async function snapStart(
   const classifyComponent = createComponentClassifier(snapped.network, start, graphRadiusM);
   if (classifyComponent(snapped.startNode) === 'connected') return snapped;
 
-  const usable = findNearestPoint(
-    graph,
-    start,
-    (edge) => COMPONENT_PENALTY_M[classifyComponent(graph.edgeFrom[edge])],
+  const usable = findNearestPoint(graph, start, (edge) =>
+    isRuralMainRoad(graph, edge) ? Infinity : COMPONENT_PENALTY_M[classifyComponent(graph.edgeFrom[edge])],
   );
   return usable && buildNetworkAt(graph, usable, yieldIfDue);
 }

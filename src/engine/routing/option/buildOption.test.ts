@@ -87,6 +87,14 @@ describe('the name of an option', () => {
     expect((await planSquare({ features })).name).not.toContain('Mill Beck');
   });
 
+  it('gives a river its article after "and"', async () => {
+    const features = [
+      { at: [1000, 0], kind: 'water', name: 'River Noe' },
+      { at: [0, 1000], kind: 'water', name: 'River Wye' },
+    ];
+    expect((await planSquare({ features })).name).toMatch(/^River \w+ and the River \w+$/);
+  });
+
   it('uses one name for a place that has two', async () => {
     const features = [summit, { ...summit, kind: 'viewpoint', name: 'The Beacon' }];
     expect((await planSquare({ features })).name).toBe('High Tor loop');
@@ -99,6 +107,8 @@ describe('the name of an option', () => {
 
   it.each([
     ['is well off the path', { ...summit, at: [500, 500] }],
+    ['is beside the start', { at: [0, 0], kind: 'pub', name: 'The Crown' }],
+    ['has a description for a name', { ...summit, name: 'Viewing gallery' }],
     ['has too long a name', { ...summit, name: 'Llan'.repeat(15) }],
   ])('is its direction when the only place %s', async (_description, feature) => {
     expect((await planSquare({ features: [feature] })).name).toBe('Loop to the north-east');

@@ -8,9 +8,10 @@ import { splitEdge } from '../network/splitEdge';
 import type { Candidate } from '../ranking/candidate';
 import { getPreferenceFulfilment } from '../ranking/preferences';
 import type { GoalContext } from '../searchContext';
+import { ON_ROUTE_DISTANCE_M } from '../stops/poiCatchment';
 import { measureClimbM } from './measureClimb';
 import { measureAccessMix, measurePathMix } from './mixes';
-import { listFitNotes, listGroundNotes } from './notes';
+import { listFitNotes, listHazardNotes } from './notes';
 import { traceLine } from './traceLine';
 
 /** A RouteOption without the fields that depend on the other options or are shared with them. */
@@ -33,7 +34,10 @@ function listPois({ poiVisit }: Candidate, distanceKm: number): RoutePoi[] {
   if (!poiVisit) return [];
   const { id, kind, name, lat, lon } = poiVisit.feature;
   const atKm = Math.round(distanceKm * poiVisit.progress * 1000) / 1000;
-  return [{ id, kind: kind === 'cafe' ? 'cafe' : 'pub', name, lat, lon, atKm }];
+  const poi: RoutePoi = { id, kind: kind === 'cafe' ? 'cafe' : 'pub', name, lat, lon, atKm };
+  return [
+    poiVisit.distanceM > ON_ROUTE_DISTANCE_M ? { ...poi, offRouteM: Math.round(poiVisit.distanceM) } : poi,
+  ];
 }
 
 export function buildOption(context: GoalContext, candidate: Candidate): DraftOption {
@@ -59,7 +63,7 @@ export function buildOption(context: GoalContext, candidate: Candidate): DraftOp
     poiIds: pois.map(({ id }) => id),
     notes: [
       ...listFitNotes(context, { geometry, distanceKm, estMinutes }, candidate.repeatedM),
-      ...listGroundNotes(graph, walkedArcs, elevation),
+      ...listHazardNotes(graph, walkedArcs, elevation),
     ],
     satisfiedPreferences: preferences.filter(
       (preference) => getPreferenceFulfilment(graph, path, preference) === 1,

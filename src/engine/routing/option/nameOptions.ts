@@ -2,16 +2,24 @@ import { formatCompassPoint } from '@/engine/geo/compass';
 import { getBearingDeg, getBoundingBox, toLatLon } from '@/engine/geo/measure';
 
 import type { SearchContext } from '../searchContext';
+import { findEncircledLake } from '../stops/requiredStops';
 import type { DraftOption } from './buildOption';
 import { listPassedPlaces, type PassedPlace } from './passedPlaces';
 
 /** About two lines of a card, and well inside the limit for a saved route's name. */
 const MAX_NAME_LENGTH = 44;
 
+/** Names that English gives a definite article. */
+const ARTICLE_NAME_PATTERN = /^(The|River) | (Canal|Navigation|River)$/;
+
+function formatMidSentence(name: string): string {
+  return ARTICLE_NAME_PATTERN.test(name) ? `the ${name.replace(/^The /, '')}` : name;
+}
+
 function formatPair(first: PassedPlace, second: PassedPlace): string {
-  return Math.min(...first.pointIndices) <= Math.min(...second.pointIndices)
-    ? `${first.name} and ${second.name}`
-    : `${second.name} and ${first.name}`;
+  const isInOrder = Math.min(...first.pointIndices) <= Math.min(...second.pointIndices);
+  const [earlier, later] = isInOrder ? [first, second] : [second, first];
+  return `${earlier.name} and ${formatMidSentence(later.name)}`;
 }
 
 /** A name, and a key that is the same for the same places in either order. */
@@ -30,8 +38,20 @@ function listPairNames(place: PassedPlace, others: PassedPlace[]): NameChoice[] 
     .map((other) => ({ name: formatPair(place, other), key: [place.name, other.name].sort().join('\n') }));
 }
 
+function listCircuitNames(lakeName: string, places: PassedPlace[]): NameChoice[] {
+  const suffixes = places
+    .filter(({ name }) => name !== lakeName)
+    .map(({ name }) => ` by ${formatMidSentence(name)}`);
+  return ['', ...suffixes].map((suffix) => {
+    const name = `Round ${formatMidSentence(lakeName)}${suffix}`;
+    return { name, key: name };
+  });
+}
+
 function listPlaceNames(context: SearchContext, { geometry, distanceKm, shape }: DraftOption): NameChoice[] {
   const places = listPassedPlaces(context, geometry, distanceKm * 1000);
+  const lake = findEncircledLake(context.request);
+  if (lake) return listCircuitNames(lake.name, places);
   const getSingleName = ({ name }: PassedPlace): NameChoice => ({
     name: `${name} ${shape === 'circular' ? 'loop' : 'and back'}`,
     key: name,
@@ -55,7 +75,7 @@ function getDirectionName({ geometry, shape }: DraftOption): string {
   return `${shape === 'circular' ? 'Loop' : 'There and back'} to the ${direction}`;
 }
 
-function numberIfUsed(baseName: string, usedKeys: Set<string>): NameChoice {
+function createNumberedName(baseName: string, usedKeys: Set<string>): NameChoice {
   let name = baseName;
   for (let number = 2; usedKeys.has(name); number++) name = `${baseName} ${number}`;
   return { name, key: name };
@@ -67,10 +87,13 @@ export async function nameOptions(context: SearchContext, options: DraftOption[]
   const names: string[] = [];
   for (const option of options) {
     await context.yieldIfDue();
-    const choices = listPlaceNames(context, option).filter(({ name }) => name.length <= MAX_NAME_LENGTH);
+    const directionName = getDirectionName(option);
+    const choices = [
+      ...listPlaceNames(context, option).filter(({ name }) => name.length <= MAX_NAME_LENGTH),
+      { name: directionName, key: directionName },
+    ];
     const { name, key } =
-      choices.find((choice) => !usedKeys.has(choice.key)) ??
-      numberIfUsed(choices[0]?.name ?? getDirectionName(option), usedKeys);
+      choices.find((choice) => !usedKeys.has(choice.key)) ?? createNumberedName(choices[0].name, usedKeys);
     usedKeys.add(key).add(name);
     names.push(name);
   }

@@ -3,25 +3,23 @@ import { EdgeFlag } from '@/engine/graph/edgeCodes';
 import type { PathGraph } from '@/types/graph';
 import type { RouteData, RouteNote } from '@/types/route';
 
-import { sumMatchingLengthM } from '../network/arcs';
-import { isMainRoad } from '../network/edgeClasses';
+import { NEGLIGIBLE_MAIN_ROAD_M, sumMainRoadLengthM } from '../network/mainRoads';
 import { getSizeRatio, LENGTH_TOLERANCE, MAX_REPEATED_SHARE } from '../ranking/lengthGoal';
 import type { GoalContext } from '../searchContext';
 
-const MAX_UNNOTED_MAIN_ROAD_M = 200;
-const MAX_UNNOTED_START_DISTANCE_M = 250;
+const MAX_UNNOTED_START_DISTANCE_M = 120;
 const HIGH_GROUND_M = 600;
 
-/** Notes on the ground that `arcs`, the whole route, crosses. */
-export function listGroundNotes(graph: PathGraph, arcs: number[], elevation: number[] | null): RouteNote[] {
+/** Notes on the hazards along `arcs`, which is the whole route. */
+export function listHazardNotes(graph: PathGraph, arcs: number[], elevation: number[] | null): RouteNote[] {
   const flags = arcs.map((arc) => graph.edgeFlags[arc >> 1]);
-  const mainRoadM = sumMatchingLengthM(graph, arcs, (edge) => isMainRoad(graph.edgeKind[edge]));
+  const mainRoadM = sumMainRoadLengthM(graph, arcs);
   // A ford at a node marks the edges on both sides of it.
   const fordCount = flags.filter((value, index) => value & ~(flags[index - 1] ?? 0) & EdgeFlag.Ford).length;
   const maxElevationM = Math.round(Math.max(0, ...(elevation ?? [])));
 
   const notes: RouteNote[] = [];
-  if (mainRoadM > MAX_UNNOTED_MAIN_ROAD_M) notes.push({ kind: 'main_road', lengthM: Math.round(mainRoadM) });
+  if (mainRoadM > NEGLIGIBLE_MAIN_ROAD_M) notes.push({ kind: 'main_road', lengthM: Math.round(mainRoadM) });
   if (flags.some((value) => value & EdgeFlag.Steep)) notes.push({ kind: 'steep' });
   if (fordCount > 0) notes.push({ kind: 'ford', count: fordCount });
   if (maxElevationM >= HIGH_GROUND_M) notes.push({ kind: 'high_ground', maxElevationM });

@@ -3,7 +3,7 @@ import type { LatLonTuple, NamedPoint } from '@/types/geo';
 import type { FeatureKind, GraphFeature } from '@/types/graph';
 
 import { indexLine } from '../network/indexLine';
-import { isStream } from '../network/nodeFeatures';
+import { isMinorWater } from '../network/nodeFeatures';
 import { getNodeDistanceM, projectPosition } from '../network/points';
 import type { SearchContext } from '../searchContext';
 
@@ -14,7 +14,7 @@ const NAMING_RULES: Partial<
   summit: { prominence: 8, radiusM: 60, maxOffsetM: 150 },
   water: { prominence: 4.5, radiusM: 100, maxOffsetM: 250 },
   viewpoint: { prominence: 6, radiusM: 60, maxOffsetM: 100 },
-  landmark: { prominence: 4.5, radiusM: 60, maxOffsetM: 100 },
+  landmark: { prominence: 3, radiusM: 60, maxOffsetM: 100 },
   park: { prominence: 5, radiusM: 120, maxOffsetM: 300 },
   settlement: { prominence: 5.5, radiusM: 250, maxOffsetM: 200 },
   wood: { prominence: 4.5, radiusM: 100, maxOffsetM: 250 },
@@ -30,9 +30,17 @@ const SUMMIT_PROMINENCE_PER_M = 0.01;
 /** A lake, river or wood has a feature wherever a path passes it, so a route that follows it passes many. */
 const PROMINENCE_PER_DOUBLING_OF_PASSES = 0.9;
 /** Relative to a lake. */
-const STREAM_PROMINENCE = -3;
+const MINOR_WATER_PROMINENCE = -3;
 const RIVER_PROMINENCE = -0.5;
 const RIVER_NAME_PATTERN = /\b(afon|canal|river)\b/i;
+/** Most landmarks are obscure field and farm names. These words mark the ones that people walk to. */
+const SIGHT_NAME_PATTERN =
+  /\b(abbey|bay|beach|castle|cave|cavern|circle|common|cove|edge|falls|force|fort|foss|gorge|lighthouse|monument|point|priory|rocks|sands|tower|waterfall|windmill)\b/i;
+const SIGHT_PROMINENCE = 3;
+/** "Viewing gallery", "Pond 2" and "Trigpoint;Roundhill" are a mapper's descriptions, and not names. */
+const DESCRIPTION_PATTERN = /^[a-z]| [a-z]+$|[\d;:()?]/;
+/** A place this close to the start, as a share of the route's length, is on every option and describes none. */
+const MIN_START_DISTANCE_SHARE = 0.05;
 /** Named points closer than this are one place under two names, such as Snowdon and Yr Wyddfa. */
 const SAME_PLACE_DISTANCE_M = 100;
 
@@ -49,14 +57,19 @@ export interface PassedPlace extends NameSource {
 function getExtraProminence({ network }: SearchContext, feature: GraphFeature): number {
   if (feature.kind === 'summit')
     return network.graph.nodeElevationM[feature.nodeIndex] * SUMMIT_PROMINENCE_PER_M;
-  if (isStream(feature)) return STREAM_PROMINENCE;
+  if (feature.kind === 'landmark' && SIGHT_NAME_PATTERN.test(feature.name ?? '')) return SIGHT_PROMINENCE;
+  if (isMinorWater(feature)) return MINOR_WATER_PROMINENCE;
   return feature.kind === 'water' && RIVER_NAME_PATTERN.test(feature.name ?? '') ? RIVER_PROMINENCE : 0;
 }
 
-function toNameSources(context: SearchContext, feature: GraphFeature): NameSource[] {
+function createNameSources(context: SearchContext, feature: GraphFeature): NameSource[] {
   const { name, kind, lat, lon, offsetM } = feature;
   const rule = NAMING_RULES[kind];
-  if (!name || !rule || offsetM > rule.maxOffsetM) return [];
+  if (!name || !rule || offsetM > rule.maxOffsetM || DESCRIPTION_PATTERN.test(name)) return [];
+  // The card names the requested pub, and another in the title would contradict it.
+  if (kind === 'pub' && context.request.finishPoi) return [];
+  // A lake that shares its name with the start, such as Grasmere, is still worth naming.
+  if (kind !== 'water' && context.request.startLabel.includes(name)) return [];
   const prominence = rule.prominence + getExtraProminence(context, feature);
   return [{ name, lat, lon, prominence, radiusM: offsetM + rule.radiusM }];
 }
@@ -77,7 +90,7 @@ function listNameSources(context: SearchContext, line: LatLonTuple[]): NameSourc
       feature.lon >= minLon &&
       feature.lon <= maxLon,
   );
-  return [...waypoints, ...features.flatMap((feature) => toNameSources(context, feature))];
+  return [...waypoints, ...features.flatMap((feature) => createNameSources(context, feature))];
 }
 
 function mergePasses(passes: PassedPlace[]): PassedPlace {
@@ -95,14 +108,15 @@ export function listPassedPlaces(
   line: LatLonTuple[],
   lengthM: number,
 ): PassedPlace[] {
-  const { network, request, startNode } = context;
+  const { network, startNode } = context;
   const index = indexLine(network, line);
   const passesByName = new Map<string, PassedPlace[]>();
   for (const source of listNameSources(context, line)) {
     const point = projectPosition(network, source);
     const pointIndices = index.within(point.x, point.y, source.radiusM);
-    if (pointIndices.length === 0 || request.startLabel.includes(source.name)) continue;
-    const remoteness = getNodeDistanceM(network, startNode, point) / (lengthM / 3);
+    const startDistanceM = getNodeDistanceM(network, startNode, point);
+    if (pointIndices.length === 0 || startDistanceM < lengthM * MIN_START_DISTANCE_SHARE) continue;
+    const remoteness = startDistanceM / (lengthM / 3);
     const pass = {
       ...source,
       prominence: source.prominence + REMOTENESS_PROMINENCE * remoteness,

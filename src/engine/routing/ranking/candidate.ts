@@ -13,6 +13,7 @@ export interface Candidate extends Path {
   /** Absolute difference between the route's length and the target. */
   lengthErrorM: number;
   repeatedM: number;
+  mainRoadM: number;
   /** Union of the NodeFeature bits of its nodes. */
   featureBits: number;
   poiVisit: PoiVisit | null;

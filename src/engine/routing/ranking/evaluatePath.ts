@@ -1,4 +1,5 @@
 import { reverseArcs } from '../network/arcs';
+import { MAX_MAIN_ROAD_LINK_M, sumRuralMainRoadLengthM } from '../network/mainRoads';
 import { NodeFeature } from '../network/nodeFeatures';
 import { getNodeDistanceM, getNodePoint } from '../network/points';
 import type { GoalContext } from '../searchContext';
@@ -6,22 +7,22 @@ import { findPoiVisit } from '../stops/poiVisit';
 import { BEARING_WEIGHT, getBearingDeviation } from './bearing';
 import type { Candidate, Path } from './candidate';
 import { createPathMeasurer, type MeasurePath, type PathMeasures } from './measurePath';
-import { measureLongestSideLoopM } from './measureSideLoop';
+import { measureRevisits } from './measureRevisits';
 import { getBasePenalty, getPassCount, getRoundness, getTurningPointReward } from './penalty';
 import { getPreferenceFulfilment } from './preferences';
 
-/** No route follows an A or B road for longer than this at a stretch. */
-const MAX_MAIN_ROAD_LINK_M = 800;
+/** The total on A and B roads outside built-up areas is at most the greater of these. */
+const MAX_RURAL_MAIN_ROAD = { lengthM: 1600, share: 0.12 };
 /** A right angle from the requested direction. */
 const MAX_BEARING_DEVIATION = 0.5;
 /** Typical distance from the start to the centre of a loop, as a share of its length. */
 const CENTROID_DISTANCE_SHARE = 0.12;
 
-const REPEATED_SHARE_WEIGHT = 3;
-const MAIN_ROAD_SHARE_WEIGHT = 4;
+const REPEATED_SHARE_WEIGHT = 1.5;
+const PARALLEL_SHARE_WEIGHT = 2.5;
+const MAIN_ROAD_SHARE_WEIGHT = 6;
 const SIDE_LOOP_SHARE_WEIGHT = 0.8;
 const CROSSING_PENALTY = 0.04;
-const POI_TIMING_WEIGHT = 2.5;
 const UNMET_PREFERENCE_PENALTY = 0.4;
 const PREFERENCE_SHORTFALL_WEIGHT = 0.4;
 const VIEW_REWARDS = { walk: 0.08, hike: 0.2, run: 0.04 };
@@ -45,18 +46,41 @@ function getExactBasePenalty(context: GoalContext, path: Path, measures: PathMea
   return getBasePenalty(context, lengthM * keptShare, verticalM * keptShare, cost * keptShare, compactness);
 }
 
-/** The part of the penalty that is known only once a path is traced; Infinity if it breaks a hard rule. */
-function getTracedPenalty(context: GoalContext, arcs: number[], measures: PathMeasures): number {
-  const { lengthM, repeatedM, mainRoadM, featureBits } = measures;
-  const bearingDeviation = getBearingDeviation(context, measures.centroid, lengthM * CENTROID_DISTANCE_SHARE);
-  if (repeatedM > lengthM * context.goal.maxRepeatedShare) return Infinity;
-  if (measures.longestMainRoadLinkM > MAX_MAIN_ROAD_LINK_M) return Infinity;
-  if (bearingDeviation > MAX_BEARING_DEVIATION) return Infinity;
+function getPathBearingDeviation(context: GoalContext, { centroid, lengthM }: PathMeasures): number {
+  return getBearingDeviation(context, centroid, lengthM * CENTROID_DISTANCE_SHARE);
+}
+
+/** The hard rules other than length, which `getBasePenalty` checks. */
+function meetsHardRules(context: GoalContext, arcs: number[], measures: PathMeasures): boolean {
+  const { network, goal, stops } = context;
+  const { lengthM, repeatedM, mainRoadM, longestMainRoadLinkM } = measures;
+  const maxRuralMainRoadM = Math.max(MAX_RURAL_MAIN_ROAD.lengthM, lengthM * MAX_RURAL_MAIN_ROAD.share);
   return (
-    (REPEATED_SHARE_WEIGHT * repeatedM + MAIN_ROAD_SHARE_WEIGHT * mainRoadM) / lengthM +
-    (SIDE_LOOP_SHARE_WEIGHT * measureLongestSideLoopM(context.network, arcs, lengthM)) / lengthM +
-    CROSSING_PENALTY * measures.crossingCount +
-    BEARING_WEIGHT * bearingDeviation -
+    repeatedM <= lengthM * goal.maxRepeatedShare &&
+    longestMainRoadLinkM <= MAX_MAIN_ROAD_LINK_M &&
+    (mainRoadM <= maxRuralMainRoadM || sumRuralMainRoadLengthM(network.graph, arcs) <= maxRuralMainRoadM) &&
+    getPathBearingDeviation(context, measures) <= MAX_BEARING_DEVIATION &&
+    (stops.lakeCircuit === null || stops.lakeCircuit.isEnclosedBy(arcs))
+  );
+}
+
+function getRevisitPenalty({ network }: GoalContext, arcs: number[], measures: PathMeasures): number {
+  const { lengthM, repeatedM, crossingCount } = measures;
+  const { longestSideLoopM, parallelM } = measureRevisits(network, arcs, lengthM);
+  const weightedM =
+    REPEATED_SHARE_WEIGHT * repeatedM +
+    PARALLEL_SHARE_WEIGHT * parallelM +
+    SIDE_LOOP_SHARE_WEIGHT * longestSideLoopM;
+  return weightedM / lengthM + CROSSING_PENALTY * crossingCount;
+}
+
+/** The part of the penalty that is known only once a path is traced. */
+function getTracedPenalty(context: GoalContext, arcs: number[], measures: PathMeasures): number {
+  const { lengthM, mainRoadM, featureBits } = measures;
+  return (
+    getRevisitPenalty(context, arcs, measures) +
+    (MAIN_ROAD_SHARE_WEIGHT * mainRoadM) / lengthM +
+    BEARING_WEIGHT * getPathBearingDeviation(context, measures) -
     (featureBits & NodeFeature.View ? VIEW_REWARDS[context.request.activity] : 0) -
     (featureBits & NodeFeature.Sight ? SIGHT_REWARD : 0)
   );
@@ -86,9 +110,8 @@ function assessPreferences(
 function evaluatePath(context: GoalContext, measurePath: MeasurePath, path: Path): Candidate | null {
   const { arcs, trimM } = path;
   const measures = measurePath(arcs);
-  const groundPenalty =
-    getExactBasePenalty(context, path, measures) + getTracedPenalty(context, arcs, measures);
-  if (groundPenalty === Infinity) return null;
+  const basePenalty = getExactBasePenalty(context, path, measures);
+  if (basePenalty === Infinity || !meetsHardRules(context, arcs, measures)) return null;
 
   const pathLengthM = measures.lengthM - trimM;
   const completeArcs = trimM === 0 ? arcs : arcs.slice(0, -1);
@@ -101,10 +124,15 @@ function evaluatePath(context: GoalContext, measurePath: MeasurePath, path: Path
     pathLengthM,
     lengthErrorM: Math.abs(pathLengthM * getPassCount(context) - context.goal.targetM),
     repeatedM: measures.repeatedM,
+    mainRoadM: measures.mainRoadM,
     featureBits,
     poiVisit,
     satisfiedCount: preferences.satisfiedCount,
-    penalty: groundPenalty + preferences.penalty + POI_TIMING_WEIGHT * (poiVisit?.timingError ?? 0),
+    penalty:
+      basePenalty +
+      getTracedPenalty(context, arcs, measures) +
+      preferences.penalty +
+      (poiVisit?.penalty ?? 0),
   };
 }
 

@@ -1,10 +1,8 @@
-import { EdgeFlag, EdgeKind } from '@/engine/graph/edgeCodes';
+import { EdgeKind } from '@/engine/graph/edgeCodes';
 
+import { extendRoadLinkM } from '../network/mainRoads';
 import type { Point } from '../network/points';
 import type { SearchContext } from '../searchContext';
-
-/** Metres of a main road with a pavement count for this share of their length in a link. */
-const BUILT_UP_LINK_SHARE = 0.5;
 
 export interface PathMeasures {
   lengthM: number;
@@ -41,7 +39,7 @@ function measurePath(
   mark: number,
 ): PathMeasures {
   const { arcTarget } = network;
-  const { nodeX, nodeY, edgeLengthM, edgeAscentM, edgeDescentM, edgeKind, edgeFlags } = network.graph;
+  const { nodeX, nodeY, edgeLengthM, edgeAscentM, edgeDescentM, edgeKind } = network.graph;
   const { ARoad, BRoad } = EdgeKind;
   let lengthM = 0;
   let verticalM = 0;
@@ -82,7 +80,7 @@ function measurePath(
     const kind = edgeKind[edge];
     if (kind === ARoad || kind === BRoad) {
       mainRoadM += arcLengthM;
-      mainRoadLinkM += edgeFlags[edge] & EdgeFlag.BuiltUp ? arcLengthM * BUILT_UP_LINK_SHARE : arcLengthM;
+      mainRoadLinkM = extendRoadLinkM(network.graph, mainRoadLinkM, edge);
       longestMainRoadLinkM = Math.max(longestMainRoadLinkM, mainRoadLinkM);
     } else {
       mainRoadLinkM = 0;

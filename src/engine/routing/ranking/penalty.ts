@@ -34,9 +34,17 @@ export function getPassCount({ request }: Pick<GoalContext, 'request'>): number 
   return request.shape === 'circular' ? 1 : 2;
 }
 
-function getClimbPenalty({ climbPreference, activity }: RouteRequest, gradient: number): number {
+export function getCompactnessPenalty(compactness: number): number {
+  const shortfall = IDEAL_COMPACTNESS - compactness;
+  return shortfall > 0 ? COMPACTNESS_WEIGHT * shortfall * shortfall : 0;
+}
+
+function getClimbPenalty({ climbPreference, activity, destination }: RouteRequest, gradient: number): number {
   if (climbPreference !== 'any') return CLIMB_WEIGHTS[climbPreference] * Math.log(gradient + LEVEL_GRADIENT);
-  return gradient > GENTLE_GRADIENT ? EXCESS_GRADIENT_WEIGHTS[activity] * (gradient - GENTLE_GRADIENT) : 0;
+  // A destination fixes the climb, so a penalty on the gradient would only reward a longer way.
+  return gradient > GENTLE_GRADIENT && !destination
+    ? EXCESS_GRADIENT_WEIGHTS[activity] * (gradient - GENTLE_GRADIENT)
+    : 0;
 }
 
 /**
@@ -52,11 +60,12 @@ export function getBasePenalty(
 ): number {
   const passCount = getPassCount(context);
   const error = getGoalError(context.goal, lengthM * passCount, (verticalM * passCount) / 2);
-  const compactnessShortfall = Math.max(0, IDEAL_COMPACTNESS - compactness);
+  // With no target, extra length has no value, so the total cost counts instead of the mean.
+  const referenceM = context.request.targetDistanceKm === null ? context.goal.targetM / passCount : lengthM;
   return (
-    Math.log(cost / lengthM) +
+    Math.log(cost / referenceM) +
     (TARGET_ERROR_WEIGHT + SQUARED_TARGET_ERROR_WEIGHT * error) * error +
-    COMPACTNESS_WEIGHT * compactnessShortfall * compactnessShortfall +
+    getCompactnessPenalty(compactness) +
     getClimbPenalty(context.request, verticalM / 2 / lengthM)
   );
 }

@@ -10,6 +10,7 @@ const MAX_OVERLAP = 0.68;
 const UNPENALISED_OVERLAP = 0.35;
 const OVERLAP_WEIGHT = 0.5;
 const DISPLACEMENT_PENALTY = 0.15;
+const DISPLACEMENT_MAIN_ROAD_WEIGHT = 30;
 /** A candidate this much worse than the best is not worth offering. */
 const MAX_PENALTY_GAP = 1;
 
@@ -45,18 +46,22 @@ export function isDistinct(graph: PathGraph, candidate: Candidate, edgeSet: Edge
 }
 
 /** Options are shown by closeness to the target, so a worse route that is closer would come first. */
-function getDisplacementPenalty(candidate: Candidate, leader: Candidate): number {
-  if (candidate.lengthErrorM >= leader.lengthErrorM) return 0;
-  return candidate.satisfiedCount < leader.satisfiedCount ? Infinity : DISPLACEMENT_PENALTY;
+function getDisplacementPenalty(candidate: Candidate, topCandidate: Candidate): number {
+  if (candidate.lengthErrorM >= topCandidate.lengthErrorM) return 0;
+  if (candidate.satisfiedCount < topCandidate.satisfiedCount) return Infinity;
+  const extraMainRoadShare =
+    Math.max(0, candidate.mainRoadM - topCandidate.mainRoadM) / candidate.pathLengthM;
+  const penaltyGap = Math.max(0, candidate.penalty - topCandidate.penalty);
+  return DISPLACEMENT_PENALTY + penaltyGap + DISPLACEMENT_MAIN_ROAD_WEIGHT * extraMainRoadShare;
 }
 
-function findBestDistinct(
+function findBestDistinctCandidate(
   graph: PathGraph,
   ranked: Candidate[],
   edgeSets: EdgeSet[],
-  leader?: Candidate,
+  topCandidate?: Candidate,
 ): Candidate | null {
-  const maxPenalty = leader ? leader.penalty + MAX_PENALTY_GAP : Infinity;
+  const maxPenalty = topCandidate ? topCandidate.penalty + MAX_PENALTY_GAP : Infinity;
   let best: Candidate | null = null;
   let bestPenalty = Infinity;
   for (const candidate of ranked) {
@@ -68,7 +73,7 @@ function findBestDistinct(
     const penalty =
       candidate.penalty +
       OVERLAP_WEIGHT * Math.max(0, overlap - UNPENALISED_OVERLAP) +
-      (leader ? getDisplacementPenalty(candidate, leader) : 0);
+      (topCandidate ? getDisplacementPenalty(candidate, topCandidate) : 0);
     if (overlap <= MAX_OVERLAP && penalty < bestPenalty) {
       best = candidate;
       bestPenalty = penalty;
@@ -95,7 +100,7 @@ export function selectCandidates(
   const edgeSets = [...rules.excludedEdgeSets];
   const selected: Candidate[] = [];
   while (selected.length < rules.count) {
-    const candidate = findBestDistinct(graph, ranked, edgeSets, selected[0]);
+    const candidate = findBestDistinctCandidate(graph, ranked, edgeSets, selected[0]);
     if (!candidate) break;
     ranked.splice(ranked.indexOf(candidate), 1);
     if (!rules.isValid(candidate)) continue;

@@ -1,6 +1,6 @@
 import type { Candidate } from '../ranking/candidate';
 import type { EvaluatePath } from '../ranking/evaluatePath';
-import type { Round } from './rounds';
+import type { SearchRound } from './effort';
 
 export interface SearchState {
   evaluatePath: EvaluatePath;
@@ -10,4 +10,4 @@ export interface SearchState {
 }
 
 /** Runs one round of the search for one itinerary, adding to the SearchState. */
-export type RunRound = (round: Round) => Promise<void>;
+export type RunRound = (round: SearchRound) => Promise<void>;

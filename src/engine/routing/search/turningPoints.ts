@@ -9,7 +9,7 @@ import { listNodesInRange, type PathTree } from './pathTree';
 const DETOUR_WEIGHT = 0.6;
 const TURNING_POINT_BEARING_WEIGHT = 3;
 const VIEW_REWARD = 0.1;
-const CROWDING_WEIGHT = 1.5;
+const PROXIMITY_WEIGHT = 1.5;
 /** Shares of the longest leg to a turning point. */
 const CELL_SIZE_SHARE = 0.1;
 const SPACING_SHARE = 0.8;
@@ -25,7 +25,7 @@ interface TurningPointQuery {
   usedNodes: number[];
 }
 
-/** Prefers nodes that are reached directly and on good ground. */
+/** Prefers nodes that are reached directly and at a low mean cost. */
 function rankNodes(
   context: GoalContext,
   { tree, oppositeTree, minLegM, maxLegM }: TurningPointQuery,
@@ -49,7 +49,7 @@ function rankNodes(
   });
 }
 
-/** Picks good nodes of a tree that are spread out, both from each other and from `usedNodes`. */
+/** Picks low-penalty nodes of a tree that are spread out, both from each other and from `usedNodes`. */
 export function chooseTurningPoints(context: GoalContext, query: TurningPointQuery): number[] {
   const { network } = context;
   const spacingM = query.maxLegM * SPACING_SHARE;
@@ -57,15 +57,16 @@ export function chooseTurningPoints(context: GoalContext, query: TurningPointQue
     node,
     penalty:
       penalty + TURNING_POINT_BEARING_WEIGHT * getBearingDeviation(context, getNodePoint(network, node)),
-    crowding: 0,
+    proximityPenalty: 0,
   }));
 
   function markUsed(usedNode: number): void {
     const point = getNodePoint(network, usedNode);
     entries = entries.filter((entry) => entry.node !== usedNode);
     entries.forEach((entry) => {
-      const crowding = CROWDING_WEIGHT * (1 - getNodeDistanceM(network, entry.node, point) / spacingM);
-      if (crowding > entry.crowding) entry.crowding = crowding;
+      const proximityPenalty =
+        PROXIMITY_WEIGHT * (1 - getNodeDistanceM(network, entry.node, point) / spacingM);
+      if (proximityPenalty > entry.proximityPenalty) entry.proximityPenalty = proximityPenalty;
     });
   }
 
@@ -73,7 +74,7 @@ export function chooseTurningPoints(context: GoalContext, query: TurningPointQue
   const turningPoints: number[] = [];
   while (turningPoints.length < query.count && entries.length > 0) {
     const { node } = entries.reduce((best, entry) =>
-      entry.penalty + entry.crowding < best.penalty + best.crowding ? entry : best,
+      entry.penalty + entry.proximityPenalty < best.penalty + best.proximityPenalty ? entry : best,
     );
     turningPoints.push(node);
     markUsed(node);

@@ -2,7 +2,7 @@ import type { GraphFeature } from '@/types/graph';
 import type { FinishPoi } from '@/types/route';
 
 import { NodeFeature } from '../network/nodeFeatures';
-import { getNodeDistanceM, getNodePoint } from '../network/points';
+import { getNodePoint, takeSpacedItems } from '../network/points';
 import { getBearingDeviation } from '../ranking/bearing';
 import type { PathTree } from '../search/pathTree';
 import type { SearchContext } from '../searchContext';
@@ -20,7 +20,7 @@ const UNNAMED_PENALTY_SHARE = 0.05;
 const BEARING_PENALTY_SHARE = 0.5;
 
 /** What a route of `routeLengthM` can reach. */
-export interface Reach {
+export interface StopRange {
   tree: PathTree;
   routeLengthM: number;
 }
@@ -28,7 +28,7 @@ export interface Reach {
 /** The reachable features nearest to `idealShare` of the route's length from the start, spaced apart. */
 function chooseFeatures(
   context: SearchContext,
-  { tree, routeLengthM }: Reach,
+  { tree, routeLengthM }: StopRange,
   features: GraphFeature[],
   idealShare: number,
   count: number,
@@ -48,24 +48,15 @@ function chooseFeatures(
     )
     .map((feature) => ({ feature, penalty: getPenalty(feature) }))
     .sort((a, b) => a.penalty - b.penalty);
-
-  const chosen: GraphFeature[] = [];
-  for (const { feature } of ranked) {
-    if (chosen.length === count) break;
-    const point = getNodePoint(network, feature.nodeIndex);
-    if (
-      chosen.every(
-        ({ nodeIndex }) => getNodeDistanceM(network, nodeIndex, point) >= routeLengthM * MIN_SPACING_SHARE,
-      )
-    )
-      chosen.push(feature);
-  }
-  return chosen;
+  return takeSpacedItems(network, ranked, ({ feature }) => feature.nodeIndex, {
+    count,
+    spacingM: routeLengthM * MIN_SPACING_SHARE,
+  }).map(({ feature }) => feature);
 }
 
 export function choosePois(
   context: SearchContext,
-  reach: Reach,
+  range: StopRange,
   { kind, timing }: FinishPoi,
 ): GraphFeature[] {
   const pois = context.network.graph.features.filter(
@@ -73,7 +64,7 @@ export function choosePois(
   );
   return chooseFeatures(
     context,
-    reach,
+    range,
     pois,
     timing === 'end' ? 0 : MIDWAY_SHARES[context.request.shape],
     POI_COUNT,
@@ -81,7 +72,7 @@ export function choosePois(
 }
 
 /** For each requested preference that needs a stop, the nodes that would satisfy it. */
-export function choosePreferenceStops(context: SearchContext, reach: Reach): number[][] {
+export function choosePreferenceStops(context: SearchContext, range: StopRange): number[][] {
   const { network, nodeFeatures, request } = context;
   const rules = [
     {
@@ -96,7 +87,7 @@ export function choosePreferenceStops(context: SearchContext, reach: Reach): num
     .filter(({ preference }) => request.preferences.includes(preference))
     .map(({ bit, idealShare, count }) => {
       const features = network.graph.features.filter(({ nodeIndex }) => nodeFeatures[nodeIndex] & bit);
-      return chooseFeatures(context, reach, features, idealShare, count).map(({ nodeIndex }) => nodeIndex);
+      return chooseFeatures(context, range, features, idealShare, count).map(({ nodeIndex }) => nodeIndex);
     })
     .filter((nodes) => nodes.length > 0);
 }

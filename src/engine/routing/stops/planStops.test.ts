@@ -65,6 +65,11 @@ describe('a destination', () => {
     expect(distanceKm).toBeCloseTo(5);
   });
 
+  it('is unreachable when it is a hill whose top is 170 m from any path', async () => {
+    const destination = { ...createWaypoint('The Tooth', [1125, 625], 0), kind: 'hill' };
+    expect(await planTestRoutes(grid, { destination })).toMatchObject({ reason: 'waypoint_unreachable' });
+  });
+
   it('is left by another way on a loop', async () => {
     const [option] = await planTestOptions(grid, { targetDistanceKm: null, destination: tor });
     expect(getRepeatedFraction(option)).toBe(0);
@@ -105,6 +110,25 @@ describe('a pub', () => {
       finishPoi: { ...anyPub, name: 'The Plough', position: toPosition([-1000, 750]) },
     });
     expect(option.pois).toMatchObject([{ name: 'The Plough' }]);
+  });
+
+  describe('150 m down a dead end from the start', () => {
+    const ringWays = [createWay('0,0 200,0 1000,0 1000,1000 0,1000 0,0'), createWay('0,0 0,-150')];
+    const offRoutePub = { at: [0, -150], kind: 'pub', name: 'The Crown' };
+
+    it('is marked as off the route', async () => {
+      const graph = buildTestGraph({ ways: ringWays, features: [offRoutePub] });
+      const [option] = await planTestOptions(graph, { finishPoi: anyPub });
+      expect(option.pois).toMatchObject([{ offRouteM: 150 }]);
+    });
+
+    it('ranks below one that the route passes just before the finish', async () => {
+      const features = [offRoutePub, { at: [200, 0], kind: 'pub', name: 'The Plough' }];
+      const [option] = await planTestOptions(buildTestGraph({ ways: ringWays, features }), {
+        finishPoi: anyPub,
+      });
+      expect(option.pois).toMatchObject([{ name: 'The Plough' }]);
+    });
   });
 
   it('does not count when it is near the route but far by path', async () => {

@@ -1,25 +1,28 @@
 import type { RoutingFailure } from '@/types/routing';
 
 import { sumLengthM } from '../network/arcs';
+import { NEGLIGIBLE_MAIN_ROAD_M, sumMainRoadLengthM } from '../network/mainRoads';
 import { MIN_TARGET_KM, STRICT_TOLERANCE } from '../ranking/lengthGoal';
 import { getPassCount } from '../ranking/penalty';
 import { growTree } from '../search/pathTree';
 import { findUnpaddedPath } from '../search/stems';
 import type { SearchContext } from '../searchContext';
 import { insertStop, type Itinerary } from './itineraries';
-import { choosePois, choosePreferenceStops, type Reach } from './optionalStops';
+import type { LakeCircuit } from './lakeCircuit';
+import { choosePois, choosePreferenceStops, type StopRange } from './optionalStops';
 import { findPoiCatchment, type PoiCatchment } from './poiCatchment';
 import { addPoiStop, listRequiredWaypoints, resolveRequiredStops } from './requiredStops';
 
 export interface StopPlan {
   /** The request's target or, when it has none, the length that its waypoints need. */
   targetKm: number;
-  /** The path that determined `targetKm`; empty when the request has a target. */
-  unpaddedPath: number[];
+  /** The least-cost path and the direct path through the stops; empty when the request has a target. */
+  unpaddedPaths: number[][];
   /** The stops that every route must pass. */
   requiredItinerary: Itinerary;
   /** Each tier has fewer optional stops than the last, and is searched only if options are still lacking. */
   itineraryTiers: Itinerary[][];
+  lakeCircuit: LakeCircuit | null;
   poiCatchments: PoiCatchment[];
   /** The nodes of all `poiCatchments`. */
   poiNodes: Set<number>;
@@ -27,6 +30,23 @@ export interface StopPlan {
 
 export function getRouteLengthKm(context: SearchContext, arcs: number[]): number {
   return (sumLengthM(context.network.graph, arcs) * getPassCount(context)) / 1000;
+}
+
+async function findUnpaddedPaths(context: SearchContext, itinerary: Itinerary): Promise<number[][]> {
+  return [
+    await findUnpaddedPath(context, itinerary),
+    await findUnpaddedPath(context, { ...itinerary, approach: 'direct' }),
+  ];
+}
+
+/** The length of the first of `paths`, or of a shorter one that has hardly more main road. */
+function deriveTargetKm(context: SearchContext, paths: number[][]): number {
+  const { graph } = context.network;
+  const maxMainRoadM = sumMainRoadLengthM(graph, paths[0]) + NEGLIGIBLE_MAIN_ROAD_M;
+  const lengthsKm = paths
+    .filter((arcs) => sumMainRoadLengthM(graph, arcs) <= maxMainRoadM)
+    .map((arcs) => getRouteLengthKm(context, arcs));
+  return Math.max(MIN_TARGET_KM, Math.min(...lengthsKm));
 }
 
 /** How far from the start to look for stops. */
@@ -54,14 +74,14 @@ function combineStops(context: SearchContext, base: Itinerary, stopChoices: numb
   );
 }
 
-/** A summit or toilets are given up before the pub or café is. */
+/** Later tiers drop the summit and toilet stops first, and the pub or café last. */
 function listItineraryTiers(
   context: SearchContext,
-  reach: Reach,
+  range: StopRange,
   required: Itinerary,
   optionalPois: PoiCatchment[],
 ): Itinerary[][] {
-  const preferenceStops = choosePreferenceStops(context, reach);
+  const preferenceStops = choosePreferenceStops(context, range);
   const withPoi = [...new Set(optionalPois.map((catchment) => addPoiStop(context, required, catchment)))];
   // A POI beside the start needs no stop, so `withPoi` may hold the required itinerary itself.
   const withoutPoi = withPoi.includes(required) ? [] : [required];
@@ -88,19 +108,19 @@ export async function planStops(context: SearchContext): Promise<StopPlan | Rout
   const required = resolveRequiredStops(context, tree);
   if ('reason' in required) return required;
 
-  const { itinerary, namedPoi } = required;
-  const unpaddedPath = request.targetDistanceKm === null ? await findUnpaddedPath(context, itinerary) : [];
-  const targetKm =
-    request.targetDistanceKm ?? Math.max(MIN_TARGET_KM, getRouteLengthKm(context, unpaddedPath));
-  const reach = { tree, routeLengthM: targetKm * 1000 };
-  const pois = request.finishPoi && !namedPoi ? choosePois(context, reach, request.finishPoi) : [];
+  const { itinerary, namedPoi, lakeCircuit } = required;
+  const unpaddedPaths = request.targetDistanceKm === null ? await findUnpaddedPaths(context, itinerary) : [];
+  const targetKm = request.targetDistanceKm ?? deriveTargetKm(context, unpaddedPaths);
+  const range = { tree, routeLengthM: targetKm * 1000 };
+  const pois = request.finishPoi && !namedPoi ? choosePois(context, range, request.finishPoi) : [];
   const optionalPois = pois.map((feature) => findPoiCatchment(network, feature));
   const poiCatchments = namedPoi ? [namedPoi] : optionalPois;
   return {
     targetKm,
-    unpaddedPath,
+    unpaddedPaths,
     requiredItinerary: itinerary,
-    itineraryTiers: listItineraryTiers(context, reach, itinerary, optionalPois),
+    itineraryTiers: listItineraryTiers(context, range, itinerary, optionalPois),
+    lakeCircuit,
     poiCatchments,
     poiNodes: new Set(poiCatchments.flatMap(({ distanceByNode }) => [...distanceByNode.keys()])),
   };

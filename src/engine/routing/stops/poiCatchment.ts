@@ -4,6 +4,8 @@ import { NO_ARC, type Network } from '../network/network';
 import type { SearchContext } from '../searchContext';
 
 export const MAX_POI_DISTANCE_M = 200;
+/** A POI this close to a route by path is on it. */
+export const ON_ROUTE_DISTANCE_M = 50;
 
 /** The nodes from which a pub or café is within MAX_POI_DISTANCE_M by path. */
 export interface PoiCatchment {
@@ -29,7 +31,7 @@ export function findPoiCatchment(
   return { feature, distanceByNode };
 }
 
-/** The POI's own node or, up a short dead end, the junction at its mouth, which spares the route a spur. */
+/** The POI's own node or, if that is in a short dead end, the junction that leads to it, to avoid a spur. */
 export function getPoiStopNode(
   { network, edgeCosts }: SearchContext,
   { feature, distanceByNode }: PoiCatchment,
