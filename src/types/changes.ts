@@ -110,6 +110,8 @@ export interface NamedPlaceChange {
   isRequired: boolean;
   /** A town, county or region that follows a start's name, but that the geocoder did not read as part of it. */
   qualifierText?: string;
+  /** "Round X": if X is a lake, the walk should circle it. */
+  isEncircled?: boolean;
 }
 
 export type PlaceChange =

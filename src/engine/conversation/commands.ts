@@ -8,6 +8,7 @@ import { EMPTY_CONVERSATION, pushUndoEntry } from './conversationState';
 import { listConstraints } from './listConstraints';
 import { joinNewPhrases } from './reply/describePlan';
 import { FIRST_REQUEST_PROMPT, joinList } from './reply/sentences';
+import { getTypedUnits } from './request/applyLength';
 import { searchOptions } from './searchOptions';
 import { NEVER_CANCELLED, type TurnContext, TurnFailure } from './turn';
 
@@ -23,19 +24,22 @@ const SELECTION_KEYS: Record<
   hilliest: (option) => -(option.climbM ?? 0),
 };
 
+/** When the message also plans, the plan's own description replaces `sentence`. */
+function confirmCommand(context: TurnContext, sentence: string): void {
+  if (!context.changes.some(isPlanningChange)) context.sentences.push(sentence);
+}
+
 export function resetConversation(context: TurnContext): void {
   const { sunsetNoteDate } = context.state;
   context.state = { ...EMPTY_CONVERSATION, sunsetNoteDate, undoHistory: pushUndoEntry(context.state) };
-  if (!context.changes.some(isPlanningChange))
-    context.sentences.push('Starting again. What sort of walk would you like?');
+  confirmCommand(context, 'Starting again. What sort of walk would you like?');
 }
 
 export async function undoLastPlan(context: TurnContext): Promise<void> {
   const undoHistory = [...context.state.undoHistory];
   const entry = undoHistory.pop();
-  const isOnlyChange = !context.changes.some(isPlanningChange);
   if (!entry) {
-    if (isOnlyChange) context.sentences.push("There's nothing to undo.");
+    confirmCommand(context, "There's nothing to undo.");
     return;
   }
   const { request } = entry;
@@ -43,10 +47,13 @@ export async function undoLastPlan(context: TurnContext): Promise<void> {
     entry.options.length > 0
       ? entry
       : await searchOptions(context, { request, acceptClosest: true }, NEVER_CANCELLED);
-  if (isOnlyChange) {
-    const phrases = joinNewPhrases(context, request, listConstraints(request, context.settings.units));
-    context.sentences.push(phrases ? `Back to how it was: ${phrases}.` : 'Back to how it was.');
-  }
+
+  const phrases = joinNewPhrases(
+    context,
+    request,
+    listConstraints(request, context.settings.units, getTypedUnits(context)),
+  );
+  confirmCommand(context, phrases ? `Back to how it was: ${phrases}.` : 'Back to how it was.');
   context.state = {
     ...context.state,
     request,
@@ -64,10 +71,8 @@ function findOptionIndex(options: RouteOption[], selector: OptionSelector): numb
 
 export function applySelection(context: TurnContext, selector: OptionSelector): void {
   const { options } = context.state;
-  const isOnlyChange = !context.changes.some(isPlanningChange);
   if (options.length === 0) {
-    if (isOnlyChange)
-      context.sentences.push(`There are no walks to choose from yet. ${FIRST_REQUEST_PROMPT}`);
+    confirmCommand(context, `There are no walks to choose from yet. ${FIRST_REQUEST_PROMPT}`);
     return;
   }
   const index = findOptionIndex(options, selector);
@@ -77,8 +82,9 @@ export function applySelection(context: TurnContext, selector: OptionSelector): 
     );
   }
   context.state = { ...context.state, selectedOptionId: options[index].id };
-  if (isOnlyChange && !hasChange(context.changes, 'question', 'place_question', 'caveat'))
-    context.sentences.push(
+  if (!hasChange(context.changes, 'question', 'place_question', 'caveat'))
+    confirmCommand(
+      context,
       `That's ${OPTION_LETTERS[index]}, ${options[index].name}. Tap “Use this route” to save it, or tell me what to change.`,
     );
 }

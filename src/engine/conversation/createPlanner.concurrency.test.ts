@@ -36,7 +36,7 @@ test('a newer message that fails does not lose the search that it cancelled', as
   expect(turn.newOptions).toHaveLength(3);
 });
 
-test('an older message that fails does not spoil a newer one', async () => {
+test('an older message that fails does not affect a newer one', async () => {
   const turns = await sendAtOnce('8 km from here', 'make it 90 km', 'shorter');
   expect(summariseRequest(turns[2])).toBe('5.6 km');
 });

@@ -116,7 +116,7 @@ describe('a missing start', () => {
 });
 
 describe('namesakes', () => {
-  test('that are a toss-up get a question with a chip each', async () => {
+  test('that are ambiguous get a question with a chip each', async () => {
     const { reply, state } = await runMessages('6 km from Newton');
     expect(reply).toMatch(/^Which Newton/);
     expect(state.chips).toEqual(['Newton, Cheshire', 'Newton, Suffolk']);

@@ -115,12 +115,19 @@ test('a follow-up leaves the fields that it does not mention alone', async () =>
 
 test('two refinements in one message do what they do in two', async () => {
   const length = fc.constantFrom('a bit longer', 'cut 2 km', 'an hour', '6 km max', 'over 7 km');
-  const wish = fc.constantFrom('less climbing', 'more hills', 'a pub', 'fewer roads', 'from Hope', 'a loop');
+  const constraint = fc.constantFrom(
+    'less climbing',
+    'more hills',
+    'a pub',
+    'fewer roads',
+    'from Hope',
+    'a loop',
+  );
   const { state } = await runMessages('8 km from here');
   await checkProperty(
     40,
     length,
-    wish,
+    constraint,
     fc.constantFrom(' and ', ', ', ' but '),
     fc.boolean(),
     async (first, second, link, isSwapped) => {

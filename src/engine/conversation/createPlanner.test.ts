@@ -52,6 +52,19 @@ describe('a first request', () => {
     expect(reply).toContain("I don't know of a station there");
   });
 
+  test.each(['4 km round Mermaid Pool', 'a circuit of Mermaid Pool from Edale'])(
+    '"%s" asks to circle the lake',
+    async (text) => {
+      expect((await runMessages(text)).state.request.via).toMatchObject([
+        { name: 'Mermaid Pool', isEncircled: true },
+      ]);
+    },
+  );
+
+  test('only starts at a lake that is too large to circle', async () => {
+    expect(summariseRequest(await runMessages('2 km round Mermaid Pool'))).toBe('From Mermaid Pool, 2 km');
+  });
+
   test('converts a duration at the pace setting', async () => {
     const planner = createTestPlanner({ getSettings: () => ({ ...DEFAULT_SETTINGS, paceWalk: 3 }) });
     expect((await sendMessages(planner, 'two hours from here')).state.request.targetDistanceKm).toBe(6);
@@ -123,6 +136,10 @@ describe('a refinement', () => {
     const turn = await runMessages('8 km from Edale via Mam Tor ending at the Bull', 'a 10 km run from Hope');
     expect(summariseRequest(turn)).toBe('From Hope, 10 km, Run, Finishing at a pub');
     expect(turn.reply).toContain("I've dropped “Via Mam Tor”.");
+  });
+
+  test('to a length outside a range drops the whole range', async () => {
+    expect(summariseRequest(await runMessages('6-9 km from here', '4 km'))).toBe('4 km');
   });
 
   test('to a destination keeps a time limit', async () => {
@@ -232,6 +249,7 @@ describe('a question', () => {
     ['is the second one hilly?', /^B climbs \d+ m\.$/],
     ['does it go through Ambleside?', /^Ambleside is 4.2 km from the start.*isn't on these walks/],
     ['is the pub open?', /can't check for opening times/],
+    ['how far is Hope?', /^Hope is 3 km from the start/],
     ['compare them', /^A is [\d.]+ km and climbs \d+ m\. B is/],
     ["I think we're lost", /call 999/],
     ['help', /^Tell me how far and from where/],

@@ -78,7 +78,7 @@ export function createPlanner(
     };
   }
 
-  /** One search serves the superseded inputs and this one. If it fails, each runs alone, so none spoils another. */
+  /** One search serves this input and the superseded ones. If it fails, each runs alone, so one failure affects no other. */
   async function runInput(input: PlannerInput, signal: CancellationSignal): Promise<PlannerTurn> {
     if (supersededTurns.length === 0) return runSingleInput(input, signal);
     const earlierChanges = supersededTurns[supersededTurns.length - 1].changes;

@@ -23,7 +23,7 @@ const PREFERENCE_WORDING: Record<RoutePreference, [label: string, phrase: string
   coast: ['By the coast', 'by the coast'],
   woods: ['Woods', 'through woods'],
   green: ['Green space', 'through green space'],
-  views: ['Views', 'past a summit or viewpoint'],
+  views: ['Views', 'taking in a summit or viewpoint'],
   fewer_roads: ['Fewer roads', 'mostly off roads'],
   rights_of_way: ['Rights of way', 'favouring rights of way'],
   paved: ['Hard surfaces', 'favouring hard surfaces'],

@@ -80,6 +80,7 @@ const FIRST_MESSAGES = {
   '4 to 6 km': [
     '4-6 km',
     '4–6km',
+    '4\u20116 k\u200bm',
     'between 4 and 6 km',
     'four to six k',
     'over 4 km but under 6 km',
@@ -136,7 +137,7 @@ const FIRST_MESSAGES = {
   '6 km': ['3 km out, 3 km back'],
   '6 km, Run': ['6 km trial run'],
   '6 km, Views': ['6 km with views of Mam Tor', '6 km overlooking Hope'],
-  '6 km, Fewer roads': ['6 km, at most 500 m on roads'],
+  '6 km, Fewer roads': ['6 km, at most 500 m on roads', '6 km away from the M62'],
   '6 km, Stopping at a pub': ['6 km with a 45 minute lunch stop', '6 km, stop at a pub at 4 km'],
   '6 km, Heading north-west': ['6 km, further north-west', '6 km heading north-west', '6 km NW'],
   '6 km, To Mam Tor': [

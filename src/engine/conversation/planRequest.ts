@@ -7,7 +7,7 @@ import { getSelectedOption, pushUndoEntry } from './conversationState';
 import { describePlan } from './reply/describePlan';
 import { listUnmetConstraints } from './reply/listUnmetConstraints';
 import { getLastLengthUnit } from './request/applyLength';
-import { buildRequest } from './request/buildRequest';
+import { buildRequest, hasNewDestination } from './request/buildRequest';
 import { type SearchQuery, searchOptions } from './searchOptions';
 import type { TurnContext } from './turn';
 
@@ -56,11 +56,13 @@ export async function planRequest(context: TurnContext, signal: CancellationSign
   }
 
   const query = createQuery(context, request);
-  const result = await searchOptions(context, query, signal);
-  context.sentences.unshift(...describePlan(context, query, result));
+  const acceptOutAndBack = hasNewDestination(context, request) && !hasChange(changes, 'shape');
+  const result = await searchOptions(context, { ...query, acceptOutAndBack }, signal);
+  const plannedRequest = { ...request, shape: result.options[0].shape };
+  context.sentences.unshift(...describePlan(context, { ...query, request: plannedRequest }, result));
   context.state = {
     ...previous,
-    request,
+    request: plannedRequest,
     options: result.options,
     selectedOptionId: result.anchoredOptionId,
     undoHistory: pushUndoEntry(previous),

@@ -20,7 +20,7 @@ import { listResponses } from './reply/listResponses';
 import { joinSentences } from './reply/sentences';
 import { TurnCancellation, type TurnContext, type TurnOutcome } from './turn';
 
-/** With nothing planned yet, even a constraint that cannot be checked ("no cows") asks for a walk. */
+/** With nothing planned yet, even a caveat ("no cows") asks for a walk. */
 function needsPlan(request: RouteRequest | null, changes: Change[]): boolean {
   const isFirstConstraint =
     !request && filterChanges(changes, 'caveat').some(({ caveat }) => !isAdvice(caveat));

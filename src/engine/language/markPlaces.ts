@@ -1,5 +1,5 @@
 import { correctTokens, matchTerms } from './matchTerms';
-import { type PlaceCue, type PlaceMention, type Term } from './meaning';
+import { getTopicType, type PlaceCue, type PlaceMention, type Term } from './meaning';
 import { getSourceText, type Message, type PlaceContext } from './message';
 import { isOutOfVocabulary } from './placeCandidates';
 import { findAnswerSpan, findCuedSpan, findUncuedSpan, type PlaceSpan } from './placeSpans';
@@ -13,7 +13,11 @@ function insertPlace(message: Message, terms: Term[], span: PlaceSpan | null): T
   if (!span) return terms;
   const { startIndex, endIndex, cue, kind, isRequired } = span;
   const text = getSourceText(message, span);
-  const place: PlaceMention = { change: { type: 'place', role: cue.role, text, isRequired }, cue, kind };
+  const place: PlaceMention = {
+    change: { type: 'place', role: cue.role, text, isRequired, isEncircled: cue.isEncircled },
+    cue,
+    kind,
+  };
   const before = terms.filter((term) => term.endIndex <= startIndex);
   const after = terms.filter((term) => term.startIndex >= endIndex);
   return before.concat(
@@ -24,10 +28,12 @@ function insertPlace(message: Message, terms: Term[], span: PlaceSpan | null): T
   );
 }
 
-/** The previous term can change a cue: "via X and Y" has two vias, and "the nearest station to X" no destination. */
+/** The previous term can change a cue: "via X and Y", "a circuit of X", "the nearest station to X". */
 function getCue(term: Term, previous: Term | undefined): PlaceCue | undefined {
   const followsVia = previous?.place?.cue.role === 'via';
   if (followsVia && ['and', ',', 'then'].includes(term.text)) return { role: 'via', strength: 'possible' };
+  if (term.text === 'of' && getTopicType(previous) === 'shape')
+    return { role: 'area', strength: 'possible', isEncircled: true };
   const followsNearest = /^(nearest|closest)/.test(previous?.text ?? '');
   return followsNearest && term.text === 'to' ? { role: 'area', strength: 'likely' } : term.cue;
 }

@@ -13,6 +13,7 @@ export interface PlaceCue {
   strength: 'certain' | 'likely' | 'possible';
   /** Set when the place need not be on the walk: "staying in X", "coming from X", "views of X". */
   relation?: 'residence' | 'origin' | 'view';
+  isEncircled?: boolean;
 }
 
 export interface PlaceMention {

@@ -6,7 +6,7 @@ import type { PlaceContext } from './message';
 import { assignPlaceRoles } from './rules/assignPlaceRoles';
 import { mergeQuantities } from './rules/mergeQuantities';
 import { readChanges } from './rules/readChanges';
-import { tokenise } from './tokenise';
+import { normaliseText, tokenise } from './tokenise';
 
 export interface ParseContext extends PlaceContext {
   /** True when there are options to ask about; otherwise "is there a pub walk?" is a request. */
@@ -14,7 +14,7 @@ export interface ParseContext extends PlaceContext {
 }
 
 export async function parseMessage(rawText: string, context: ParseContext): Promise<Change[]> {
-  const text = rawText.normalize('NFC').replace(/\s+/g, ' ');
+  const text = normaliseText(rawText);
   const tokens = tokenise(text);
   if (tokens.length === 0) return [];
   const standaloneChanges = matchStandalonePhrase(tokens);

@@ -64,7 +64,16 @@ function isJoiningHyphen(token: Token, previous: Token | undefined, next: Token 
   );
 }
 
-/** `text` must have single spaces. Emoji, quotation marks and other scripts yield no token. */
+/** Collapses whitespace, and removes the invisible characters and hyphen variants of pasted text. */
+export function normaliseText(text: string): string {
+  return text
+    .normalize('NFC')
+    .replace(/[\u00ad\u200b\u2060]/g, '')
+    .replace(/[\u2010-\u2012\u2212]/g, '-')
+    .replace(/\s+/g, ' ');
+}
+
+/** `text` must come from `normaliseText`. Emoji, quotation marks and other scripts yield no token. */
 export function tokenise(text: string): Token[] {
   const tokens = [...text.matchAll(TOKEN_PATTERN)].map((match): Token => {
     const type = TOKEN_TYPES[match.slice(1).findIndex(Boolean)];

@@ -7,7 +7,7 @@ import { matchName, type NameMatches } from './matchName';
 import { countWordsBeforeSeparator } from './nameKeys';
 import { isMinorPlace } from './namesakeRules';
 import type { Gazetteer, PlaceRecord } from './openGazetteer';
-import { isSettlement, isTownOrCity, isVenue, SETTLEMENT_KINDS } from './placeKinds';
+import { BASE_PROMINENCE, isSettlement, isTownOrCity, isVenue, SETTLEMENT_KINDS } from './placeKinds';
 import { type Candidate, getDistancePenalty } from './rankCandidates';
 import { CONNECTORS, type Relation, splitLeadingPhrase } from './vocabulary';
 
@@ -108,9 +108,14 @@ async function filterByQualifier(
   );
 }
 
-export async function isAreaOrTown(gazetteer: Gazetteer, words: string[]): Promise<boolean> {
+/** True when `words` are the exact name of an area, or of a place at least as prominent as `minProminence`. */
+export async function isKnownQualifier(
+  gazetteer: Gazetteer,
+  words: string[],
+  minProminence: number,
+): Promise<boolean> {
   const { entries, records } = await matchName(gazetteer, words, 0);
-  return entries.some((entry) => entry.area) || records.some(({ place }) => isTownOrCity(place.kind));
+  return entries.some((entry) => entry.area) || records.some(({ prominence }) => prominence >= minProminence);
 }
 
 /**
@@ -134,7 +139,8 @@ export async function applyQualifiers(
     const qualifierEditCount = remainingWords.length === 0 ? editCount : 0;
     const nameWords = qualifierWords.slice(0, length);
     // "Buxton" is not a misspelling of Euxton.
-    if (qualifierEditCount > 0 && (await isAreaOrTown(gazetteer, nameWords))) continue;
+    if (qualifierEditCount > 0 && (await isKnownQualifier(gazetteer, nameWords, BASE_PROMINENCE.village)))
+      continue;
     const qualifier = await matchName(gazetteer, nameWords, qualifierEditCount);
     const filtered = await filterByQualifier(gazetteer, candidates, qualifier, connector?.value ?? 'in');
     const qualified = await applyQualifiers(gazetteer, filtered, remainingWords, editCount);

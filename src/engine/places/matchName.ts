@@ -61,6 +61,8 @@ export async function matchName(
         : await findCorrections(gazetteer, reading.words, editCount);
 
     for (const { key, minProminence } of lookups) {
+      // Two edits that include the first letter make a different name.
+      if (editCount > 1 && key[0] !== joinNameKey(words)[0]) continue;
       const entry = await gazetteer.names.get(key);
       if (!entry) continue;
       if (reading.kinds === null) matches.entries.push(entry);

@@ -1,11 +1,11 @@
 import type { PlaceQuery, PlaceSearchResult } from '@/types/places';
 
-import { applyQualifiers, isAreaOrTown } from './applyQualifiers';
+import { applyQualifiers, isKnownQualifier } from './applyQualifiers';
 import { matchName, satisfiesQuery } from './matchName';
 import { ARTICLE, countWordsBeforeSeparator } from './nameKeys';
 import { removeOutrankedVenues } from './namesakeRules';
 import type { Gazetteer, PlaceRecord } from './openGazetteer';
-import { isVenue } from './placeKinds';
+import { BASE_PROMINENCE, isVenue } from './placeKinds';
 import { type Candidate, rankCandidates } from './rankCandidates';
 import { NOT_FOUND, OUTSIDE_UK } from './searchResults';
 import { selectUnqualifiedRecords } from './selectUnqualifiedRecords';
@@ -34,7 +34,9 @@ function toCandidates(records: PlaceRecord[], words: string[]): Candidate[] {
 
 /** A cheap test that spares the spelling search for a split that cannot succeed. */
 async function mayBeQualifier(gazetteer: Gazetteer, words: string[]): Promise<boolean> {
-  return splitLeadingPhrase(words, CONNECTORS) !== null || isAreaOrTown(gazetteer, words);
+  return (
+    splitLeadingPhrase(words, CONNECTORS) !== null || isKnownQualifier(gazetteer, words, BASE_PROMINENCE.town)
+  );
 }
 
 /** Resolves a name and any qualifiers after it, taking the longest name that fits. */

@@ -58,6 +58,10 @@ describe('typos', () => {
     expect(await resolveText('Kendall')).toBe('Kendal, Cumbria');
   });
 
+  it('does not make two edits that include the first letter', async () => {
+    expect(await resolveText('Vrkewell')).toBe('not_found');
+  });
+
   it('corrects nothing when exactOnly is set', async () => {
     expect(await resolveText('Amblside', { exactOnly: true })).toBe('not_found');
   });
@@ -118,7 +122,7 @@ describe('namesakes', () => {
     expect(await resolveText('Newport', { near: { lat: 52.77, lon: -2.38 } })).toBe('Newport, Shropshire');
   });
 
-  it('reports a toss-up with labels that tell the candidates apart', async () => {
+  it('reports an ambiguous name with labels that tell the candidates apart', async () => {
     expect(await resolveText('Newton')).toEqual([
       'Newton near Clitheroe, Lancashire',
       'Newton near Kirkham, Lancashire',
@@ -192,7 +196,10 @@ describe('places described by kind', () => {
   });
 
   it('falls back to the place itself where no car park is mapped', async () => {
-    expect(await resolveText('the car park in Kendal')).toBe('Kendal, Cumbria');
+    expect(await geocoder.search('the car park in Kendal', { near: EDALE })).toMatchObject({
+      place: { label: 'Kendal, Cumbria' },
+      missingKind: 'car_park',
+    });
   });
 
   it('needs a position to find the nearest of a kind', async () => {

@@ -78,7 +78,7 @@ describeWithUkData('the UK gazetteer', () => {
     expect(describeResult(await geocoder.search(text, { near: null }))).toBe(expected);
   });
 
-  it('reports Newton as a toss-up', async () => {
+  it('reports Newton as ambiguous', async () => {
     expect((await geocoder.search('Newton', { near: null })).status).toBe('ambiguous');
   });
 

@@ -35,6 +35,7 @@ const PLACE_ROWS: [string, PlaceKind, Offset][] = [
   ['Peak District', 'region', [2500, -2500]],
   ['Potters Bar', 'town', [1000, 3000]],
   ['An Cnoc', 'village', [1000, -3000]],
+  ['Mermaid Pool', 'water', [-750, 750]],
   ['Deal', 'town', [-2000, 1000]],
   ['Shirley', 'village', [-2000, -1000]],
   ['Mam Tor', 'hill', [500, -1500]],
@@ -48,7 +49,7 @@ const PLACE_ROWS: [string, PlaceKind, Offset][] = [
 
 export const TEST_PLACES: (Place & { at: Offset })[] = PLACE_ROWS.map(([label, kind, at]) => {
   const [name, county = null] = label.split(', ');
-  return { ...toPosition(at), at, name, county, label, kind, radiusM: 100 };
+  return { ...toPosition(at), at, name, county, label, kind, radiusM: kind === 'water' ? 600 : 100 };
 });
 
 async function search(

@@ -5,7 +5,7 @@ import { joinList } from './sentences';
 /** Each completes "I can't check for…", so that several share one sentence. */
 const UNCHECKED_NOUNS: Record<UncheckedCaveat, string[]> = {
   dogs: ['dog restrictions'],
-  livestock: ['cows', 'other livestock'],
+  livestock: ['cows', 'sheep', 'other livestock'],
   mud: ['mud'],
   stiles: ['stiles', 'gates'],
   vegetation: ['overgrown paths'],
@@ -33,8 +33,7 @@ const ADVICE_SENTENCES: Record<AdviceCaveat, string> = {
     "I can't promise that a route is safe. Follow local signs, check conditions, and carry a map and compass on high ground.",
   saving: 'Tap “Use this route” on a walk to save it. You can then download its map, share it or follow it.',
   lost: "If you're in danger, call 999 and ask for the police, then mountain rescue. To see where you are, open your walk in Routes and start navigation.",
-  signal:
-    "I can't check phone signal. Download the map before you go, and carry a paper one and a compass on high ground.",
+  signal: 'Signal can be patchy, so download the map first. On high ground, carry a paper map and compass.',
   units: 'You can switch between km and miles in Settings.',
   pace: 'Times use your pace in Settings.',
 };

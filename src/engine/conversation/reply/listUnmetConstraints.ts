@@ -8,7 +8,7 @@ import { formatPoiName, joinList } from './sentences';
 
 /** A constraint that some or all of the options do not meet. */
 interface UnmetConstraint {
-  /** The key of its Constraint. */
+  /** The key of its Constraint, if it has one. */
   key: string;
   sentence: string;
 }
@@ -55,7 +55,7 @@ function describeUnmetLength(
     : null;
 }
 
-function describeUnmetShape(options: RouteOption[]): string | null {
+function describePathReuse(options: RouteOption[]): string | null {
   const isRetracing = options.every(({ notes }) => notes.some(({ kind }) => kind === 'repeated_path'));
   return isRetracing ? 'The paths there only make a loop by retracing part of it.' : null;
 }
@@ -89,7 +89,7 @@ export function listUnmetConstraints(
 ): UnmetConstraint[] {
   return [
     { key: 'length', sentence: describeUnmetLength(request, options, units) },
-    { key: 'shape', sentence: describeUnmetShape(options) },
+    { key: 'path_reuse', sentence: describePathReuse(options) },
     { key: 'poi', sentence: describeUnmetPoi(request, options) },
     ...request.preferences.map((preference) => ({
       key: `preference:${preference}`,

@@ -138,8 +138,12 @@ export function createDistantPlaceFailure(
   change: NamedPlaceChange,
   request: RouteRequest,
 ): TurnFailure {
+  // The known "Deer Park" may not be the one that "the deer park" means.
+  const reply = /^the /i.test(change.text)
+    ? `I couldn't find ${quoteText(change.text)} within walking reach of ${request.startLabel}.`
+    : `${quoteText(change.text)} is too far from ${request.startLabel} to walk there and back.`;
   return new TurnFailure(
-    `${quoteText(change.text)} is too far from ${request.startLabel} to walk there and back.`,
+    reply,
     [createWaypointStartChip(context.changes, change)],
     createPendingCorrection(context, change),
   );

@@ -1,4 +1,5 @@
 import { getDistanceM } from '@/engine/geo/measure';
+import { isLengthChange } from '@/engine/language/changeKinds';
 import { listResultPlaces } from '@/engine/places/searchResults';
 import type { NamedPlaceChange } from '@/types/changes';
 import type { LatLon } from '@/types/geo';
@@ -13,12 +14,13 @@ import {
 } from '../reply/placeFailures';
 import { quoteText } from '../reply/sentences';
 import { type TurnContext, TurnFailure } from '../turn';
-import { lookUpNearby } from './lookUpPlace';
+import { lookUpNearby, searchNearby } from './lookUpPlace';
 
 const MAX_WAYPOINT_COUNT = 5;
 const SAME_PLACE_TOLERANCE_M = 50;
 /** Beyond this, a pub of the same name is not the one that "the Castle" means. */
 const MAX_PREFERRED_VENUE_DISTANCE_M = 5000;
+const MAX_IMPLIED_LAKE_RADIUS_M = 1200;
 
 function isSamePlace(first: LatLon | null | undefined, second: LatLon): boolean {
   return Boolean(first && getDistanceM(first, second) < SAME_PLACE_TOLERANCE_M);
@@ -32,6 +34,10 @@ function removePlace(request: RouteRequest, place: Place): RouteRequest {
     destination: isSamePlace(request.destination, place) ? null : request.destination,
     finishPoi: isSamePlace(request.finishPoi?.position, place) ? null : request.finishPoi,
   };
+}
+
+function convertToWaypoint({ kind, name, lat, lon, radiusM }: Place): Waypoint {
+  return { kind, name, lat, lon, radiusM };
 }
 
 function appendWaypoint(waypoints: Waypoint[], waypoint: Waypoint): Waypoint[] {
@@ -79,7 +85,7 @@ function addPlace(
 ): RouteRequest {
   const request = removePlace(previous, place);
   const { kind, name, lat, lon, radiusM } = place;
-  const waypoint: Waypoint = { name, lat, lon, radiusM };
+  const waypoint = convertToWaypoint(place);
   const containsStart = getDistanceM(request.start, place) <= radiusM;
 
   if (role === 'avoid') {
@@ -100,6 +106,30 @@ function addPlace(
   if (role !== 'via' && (containsStart || kind === 'region')) return request;
   if (role === 'finish') context.sentences.push(...describeCaveats(['one_way']));
   return { ...request, via: appendWaypoint(request.via, waypoint) };
+}
+
+/** Returns `request` with a circuit of the lake that `change` names, or null if it does not mean one. */
+export async function applyLakeCircuit(
+  context: TurnContext,
+  request: RouteRequest,
+  change: NamedPlaceChange,
+): Promise<RouteRequest | null> {
+  if (!change.isEncircled) return null;
+  const [place] = listResultPlaces(await searchNearby(context, change.text, request.start));
+  const [lake] = listResultPlaces(await searchNearby(context, change.text, request.start, ['water']));
+  if (!place || !lake) return null;
+  // Buttermere and Windermere are each a village too. The lake is meant only if it is small and no length is given.
+  const isLakeMeant =
+    place.kind === 'water' ||
+    (lake.name === place.name &&
+      lake.radiusM <= MAX_IMPLIED_LAKE_RADIUS_M &&
+      !context.changes.some(isLengthChange));
+  if (!isLakeMeant) return null;
+  const remaining = removePlace(request, lake);
+  return {
+    ...remaining,
+    via: appendWaypoint(remaining.via, { ...convertToWaypoint(lake), isEncircled: true }),
+  };
 }
 
 /** Adds a place other than the start to the request. Rejects with TurnFailure if a required one is not in reach. */

@@ -9,12 +9,12 @@ import {
 import { getPaceKmh } from '@/engine/routing/estimateMinutes';
 import type { Change } from '@/types/changes';
 import type { LatLon } from '@/types/geo';
-import type { RouteRequest } from '@/types/route';
+import type { RouteRequest, Waypoint } from '@/types/route';
 
 import type { TurnContext } from '../turn';
 import { applyDeadline } from './applyDeadline';
 import { applyLength, DEFAULT_DISTANCE_KM } from './applyLength';
-import { applyWaypoint, removeWaypoint } from './applyWaypoint';
+import { applyLakeCircuit, applyWaypoint, removeWaypoint } from './applyWaypoint';
 import { applyConstraint } from './applyConstraint';
 import { assertValidLength } from './lengthLimits';
 import { createDurationTarget } from './lengthTargets';
@@ -24,6 +24,8 @@ import { findStartChange, resolveStart, type Start } from './resolveStart';
 const SAME_START_TOLERANCE_M = 500;
 /** The reach of a request whose waypoints, and not a target, decide its length. */
 const OPEN_LENGTH_REACH_KM = 8;
+/** Even a narrow lake is twice its diameter round. */
+const MIN_CIRCUIT_LENGTH_IN_RADII = 4;
 
 const DEFAULT_FIELDS: Omit<RouteRequest, keyof Start | 'id' | 'createdAt'> = {
   shape: 'circular',
@@ -63,18 +65,30 @@ async function applyChange(
   context: TurnContext,
   request: RouteRequest,
   change: Change,
+  startChange: Change | undefined,
 ): Promise<Partial<RouteRequest>> {
   if (isConstraintChange(change)) return applyConstraint(request, change);
   if (isLengthChange(change)) return applyLength(context, request, change);
   if (change.type === 'remove_place') return removeWaypoint(context, request, change.text);
-  return change.type === 'place' && change.role !== 'start' ? applyWaypoint(context, request, change) : {};
+  if (change.type !== 'place' || change.role === 'start') return {};
+  const circuit = await applyLakeCircuit(context, request, change);
+  return circuit ?? (change === startChange ? {} : applyWaypoint(context, request, change));
+}
+
+export function hasNewDestination({ state }: TurnContext, { destination }: RouteRequest): boolean {
+  return destination !== null && destination.name !== state.request?.destination?.name;
+}
+
+/** "3 km round Ullswater" cannot circle the lake, so the lake only says where to start. */
+function isStartOnly({ start, targetDistanceKm }: RouteRequest, waypoint: Waypoint): boolean {
+  if (!waypoint.isEncircled || targetDistanceKm === null || getDistanceM(start, waypoint) > 0) return false;
+  return targetDistanceKm * 1000 < MIN_CIRCUIT_LENGTH_IN_RADII * waypoint.radiusM;
 }
 
 function completeLength(context: TurnContext, request: RouteRequest): Partial<RouteRequest> {
-  const { state, changes, settings } = context;
+  const { changes, settings } = context;
   const { destination, via, targetMinutes, targetDistanceKm } = request;
-  const hasNewDestination = destination !== null && destination.name !== state.request?.destination?.name;
-  if (hasNewDestination && !changes.some(isLengthChange)) {
+  if (hasNewDestination(context, request) && !changes.some(isLengthChange)) {
     const { maxKm, maxMinutes } = request.bounds;
     return { targetDistanceKm: null, targetMinutes: null, bounds: { maxKm, maxMinutes } };
   }
@@ -99,10 +113,11 @@ export async function buildRequest(context: TurnContext): Promise<RouteRequest> 
   };
 
   // A timing can precede its pub ("finish at a pub"), so timings apply last.
-  const otherChanges = changes.filter((change) => change !== startChange && change.type !== 'poi_timing');
+  const otherChanges = changes.filter((change) => change.type !== 'poi_timing');
   for (const change of [...otherChanges, ...filterChanges(changes, 'poi_timing')]) {
-    request = { ...request, ...(await applyChange(context, request, change)) };
+    request = { ...request, ...(await applyChange(context, request, change, startChange)) };
   }
+  request = { ...request, via: request.via.filter((waypoint) => !isStartOnly(request, waypoint)) };
   request = { ...request, ...completeLength(context, request) };
   const deadline = findLastChange(changes, 'deadline');
   if (deadline) request = { ...request, ...applyDeadline(context, request, deadline) };

@@ -18,15 +18,16 @@ export function createDurationTarget(minutes: number, paceKmh: number): Target {
   return { ...createDistanceTarget((minutes / MINUTES_PER_HOUR) * paceKmh), targetMinutes: minutes };
 }
 
-/** Returns `bounds` without those that `target` breaks. */
+/** Returns `bounds` without those that `target` breaks. A broken range goes whole. */
 export function filterBounds(bounds: LengthBounds, target: Target, paceKmh: number): LengthBounds {
   const km = target.targetDistanceKm;
   const minutes = target.targetMinutes ?? (km / paceKmh) * MINUTES_PER_HOUR;
-  const isSatisfied = (name: string, bound: number): boolean => {
-    const value = name.endsWith('Km') ? km : minutes;
-    return name.startsWith('min') ? value > bound : value < bound;
-  };
-  return Object.fromEntries(Object.entries(bounds).filter(([name, bound]) => isSatisfied(name, bound)));
+  const { minKm = 0, maxKm = Infinity, minMinutes = 0, maxMinutes = Infinity } = bounds;
+  const isSatisfied = (name: string): boolean =>
+    name.endsWith('Km') ? km > minKm && km < maxKm : minutes > minMinutes && minutes < maxMinutes;
+  return Object.fromEntries(
+    Object.entries(bounds).filter(([name, bound]) => bound !== undefined && isSatisfied(name)),
+  );
 }
 
 /** The middle of a distance range, or else just inside its one bound. */

@@ -20,7 +20,7 @@ export function listPrecedingTerms(terms: Term[], index: number): Term[] {
   return endIndex < 0 ? preceding : preceding.slice(0, endIndex);
 }
 
-/** The nearest preceding term, ignoring the padding of "a maximum of about 5 km". */
+/** The nearest preceding term, ignoring the function words of "a maximum of about 5 km". */
 function findModifier(preceding: Term[]): Term | undefined {
   return preceding.find((term) => !term.isHedge && !term.grammar && term.text !== 'of' && term.text !== 'is');
 }

@@ -114,6 +114,7 @@ export const COMMAND_VOCABULARY: VocabularyEntry[] = [
     'tell me more? about',
     'tell me more',
     'how long|far',
+    'how far away? is',
     'how many miles|km|kilometres|hours|minutes',
     'how much time',
     'whats|what is? the total? distance|length|time',

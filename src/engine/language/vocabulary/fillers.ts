@@ -51,7 +51,7 @@ const FILLER_WORDS = `
   beat tiny modest fair solid strong weak heavy active healthy injured pregnant retired aged
   bank january february april june july august september october november december noon midday
   coat bag rucksack pack packed sandwiches flask camera shoes poles kit gear lad lads girls boys guys folks
-  tmrw tomoz tomorow date junction shorts whatsoever poss killing watch suns blowing sky skies daft gie fussed
+  realised tmrw tomoz tomorow date junction shorts whatsoever poss killing watch suns blowing sky skies daft gie fussed
   ourselves yourself colleagues neighbour neighbours uncle aunt grandparents laws missus hubby somebody nobody
 `;
 

@@ -65,7 +65,8 @@ export const PLACE_VOCABULARY: VocabularyEntry[] = [
     `${START}|park|parking from? there`,
   ),
   defineCue('area', 'likely', `${TRAVEL} up|down|over|out|across? to`),
-  defineCue('area', 'likely', 'near|nr|round|around|outside', 'close|next|near to', 'not too? far from'),
+  definePhrases({ cue: { role: 'area', strength: 'likely', isEncircled: true } }, 'round|around'),
+  defineCue('area', 'likely', 'near|nr|outside', 'close|next|near to', 'not too? far from'),
   defineCue(
     'area',
     'possible',
@@ -102,6 +103,7 @@ export const PLACE_VOCABULARY: VocabularyEntry[] = [
     'via',
     'possible',
     'over|along|alongside|across|include|includes|including|incl|add|see|follow|following',
+    'how far away? is',
   ),
   defineCue(
     'avoid',

@@ -3,6 +3,8 @@ import type { RoutePreference } from '@/types/route';
 
 import { createTopic, definePhrases, type Meaning, type VocabularyEntry } from '../meaning';
 
+/** Without "the", these are Manchester's postcode districts. */
+const MOTORWAYS = Array.from({ length: 90 }, (_, index) => `m${index + 1}`).join('|');
 const PATHS = 'path|paths|footpath|footpaths|trail|trails|track|tracks';
 
 export function createPreferenceChange(preference: RoutePreference, isEnabled = true): Change {
@@ -98,6 +100,7 @@ export const PREFERENCE_VOCABULARY: VocabularyEntry[] = [
     'main|busy|big|major|fast road|roads',
     'road|street walking|sections|crossings',
     'dual carriageway',
+    `the ${MOTORWAYS}`,
   ),
   definePhrases(
     createSoughtMeaning('fewer_roads', 'surface'),
