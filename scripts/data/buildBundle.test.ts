@@ -49,6 +49,18 @@ it('refuses a directory with other contents, even if it has a manifest.json', as
   expect(readFileSync(resolvePath('bundle/manifest.json'), 'utf8')).toContain('A web app');
 });
 
+it('refuses an extract of another country', async () => {
+  const paris = { lat: 48.85, lon: 2.35 };
+  const filePath = resolvePath('map.osm.pbf');
+  writeFileSync(
+    filePath,
+    encodeTestMap({ origin: paris, ways: [createWay({ highway: 'tertiary' }, [0, 0], [900, 0])] }),
+  );
+  await expect(
+    ensureBundle({ sourceFiles: { osm: [filePath] }, outputDirectory: resolvePath('bundle') }),
+  ).rejects.toThrow(/No walkable UK ways/);
+});
+
 describe('with an existing bundle', () => {
   let bundleFiles: [string, Buffer][] | undefined;
 

@@ -1,3 +1,6 @@
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
+
 import { BUNDLE_FORMAT_VERSION } from '@/engine/bundle/blockFormat';
 import type { BundleManifest } from '@/types/bundle';
 
@@ -31,6 +34,8 @@ export async function ensureBundle(
   const existingManifest = await findIntactBundle(outputDirectory, bundleId);
   if (existingManifest) return { manifest: existingManifest, wasBuilt: false };
 
+  // An unusable output path fails now, not after minutes of compiling.
+  mkdirSync(path.dirname(outputDirectory), { recursive: true });
   assertReplaceable(outputDirectory);
   const files = await compiler.run({ sourceFiles, isSynthetic }, onProgress);
   const manifest = {

@@ -2,15 +2,16 @@ import { statSync } from 'node:fs';
 import path from 'node:path';
 
 import { ensureBundle } from './buildBundle';
-import { DataBuildError } from './DataBuildError';
+import { DataBuildError, isSystemError } from './DataBuildError';
 import { DOWNLOAD_DIRECTORY } from './directories';
 import { downloadSources } from './download/downloadSources';
 import { PUBLISHER_ORIGINS } from './download/listDownloads';
 import { parseOptions, USAGE, type CommandOptions } from './parseOptions';
 import { runWithProgressBar } from './runWithProgressBar';
-import { findSourceFiles, listMissingFileNames, type SourceFiles } from './sources/sourceFiles';
+import { findSourceFiles, isDirectory, listMissingFileNames, type SourceFiles } from './sources/sourceFiles';
 
 const BYTES_PER_MEGABYTE = 1e6;
+const SIGINT_EXIT_CODE = 130;
 
 async function prepareSourceFiles({
   regions,
@@ -22,6 +23,9 @@ async function prepareSourceFiles({
     await runWithProgressBar((onProgress) =>
       downloadSources({ regions, directory, origins: PUBLISHER_ORIGINS, onProgress }),
     );
+  }
+  if (sourceDirectory !== null && !isDirectory(sourceDirectory)) {
+    throw new DataBuildError(`--sources ${sourceDirectory} does not exist or is not a directory.`);
   }
   const sourceFiles = findSourceFiles(sourceDirectory === null ? undefined : [sourceDirectory]);
   if (osmFiles.length > 0) return { ...sourceFiles, osm: osmFiles };
@@ -51,7 +55,10 @@ async function runCommand(args: string[]): Promise<void> {
   console.log(`${wasBuilt ? 'Built' : 'Already up to date:'} ${outputDirectory} (${summary})`);
 }
 
+// A listener runs only between tasks, so Ctrl-C cannot interrupt the synchronous replacement of a bundle.
+process.once('SIGINT', () => process.exit(SIGINT_EXIT_CODE));
+
 runCommand(process.argv.slice(2)).catch((error: unknown) => {
-  console.error(error instanceof DataBuildError ? error.message : error);
+  console.error(error instanceof DataBuildError || isSystemError(error) ? error.message : error);
   process.exitCode = 1;
 });

@@ -33,6 +33,10 @@ function simplifyEdge(edges: EdgeList, edge: number, elevationsM: Float32Array):
   return retainedIndexes.map((index) => line[index]);
 }
 
+function writeDeltas(deltas: number[], writer: PbfWriter): void {
+  for (const delta of deltas) writer.writeSVarint(delta);
+}
+
 /** Appends the edge's simplified shape to `writer`. The summary describes that shape, as the app will draw it. */
 export function encodeEdgeShape(
   edges: EdgeList,
@@ -60,6 +64,6 @@ export function encodeEdgeShape(
       riseM,
     );
   }
-  writer.writeRawMessage((values) => values.forEach((value) => writer.writeSVarint(value)), deltas);
+  writer.writeRawMessage(writeDeltas, deltas);
   return { lengthM, undulationM: Math.min(ascentM, descentM) };
 }

@@ -1,6 +1,6 @@
-type NumericArray = Float64Array | Int32Array | Uint8Array;
+type NumericArray = Float64Array | Int32Array | Uint16Array | Uint8Array;
 
-const MIN_CAPACITY = 1024;
+const MIN_CAPACITY = 16;
 
 /** A growable typed array. Its contents live outside the JavaScript heap, which a national build would exceed. */
 export class TypedList<Values extends NumericArray> {
@@ -18,6 +18,16 @@ export class TypedList<Values extends NumericArray> {
   push(value: number): void {
     if (this.length === this.values.length) this.grow(this.length);
     this.values[this.length++] = value;
+  }
+
+  /**
+   * Appends `count` zeros and returns the index of the first. Filling them through `values` is faster than
+   * `push`, whose one store instruction serves every array type.
+   */
+  extend(count: number): number {
+    if (this.length + count > this.values.length) this.grow(this.length + count);
+    this.length += count;
+    return this.length - count;
   }
 
   /** Extends the list with zeros if `index` is past its end. */

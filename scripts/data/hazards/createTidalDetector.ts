@@ -19,13 +19,14 @@ const EMBANKED_KINDS = new Set<number>([
   EdgeKind.ARoad,
 ]);
 
-function createLandMask(landPolygons: LatLonTuple[][][], bufferM: number): AreaMask {
-  const builder = new AreaMaskBuilder();
+function createCoastlineMasks(landPolygons: LatLonTuple[][][]): { land: AreaMask; shore: AreaMask } {
+  const land = new AreaMaskBuilder();
+  const shore = new AreaMaskBuilder();
   for (const rings of landPolygons) {
-    builder.addPolygon(rings);
-    for (const ring of rings) builder.addLine(ring, bufferM);
+    land.addPolygon(rings);
+    for (const ring of rings) shore.addLine(ring, COASTLINE_TOLERANCE_M);
   }
-  return builder.build();
+  return { land: land.build(), shore: shore.build() };
 }
 
 /** Detects each run of low vertices outside the coastline that reaches well out to sea. */
@@ -34,8 +35,7 @@ export function createTidalDetector(
   landPolygons: LatLonTuple[][][],
   elevationsM: Float32Array,
 ): HazardDetector {
-  const landMask = createLandMask(landPolygons, 0);
-  const inshoreMask = createLandMask(landPolygons, COASTLINE_TOLERANCE_M);
+  const { land, shore } = createCoastlineMasks(landPolygons);
 
   function isLowAndOutside(mask: AreaMask, sequenceIndex: number): boolean {
     const vertex = edges.getVertex(sequenceIndex);
@@ -44,17 +44,15 @@ export function createTidalDetector(
     return !mask.contains(lat, lon);
   }
 
-  return (edge) => {
-    const unsafeIndexes: number[] = [];
+  return (edge, markUnsafe) => {
     const isExempt =
       edges.hasAnyBit(edge, EdgeTrait.Structure) || EMBANKED_KINDS.has(getKind(edges.getAttributes(edge)));
-    if (isExempt) return unsafeIndexes;
+    if (isExempt) return;
     for (let index = edges.getFirstIndex(edge); index <= edges.getLastIndex(edge); index++) {
-      if (!isLowAndOutside(landMask, index)) continue;
+      if (!isLowAndOutside(land, index)) continue;
       const run = [index];
-      while (index < edges.getLastIndex(edge) && isLowAndOutside(landMask, index + 1)) run.push(++index);
-      if (run.some((runIndex) => isLowAndOutside(inshoreMask, runIndex))) unsafeIndexes.push(...run);
+      while (index < edges.getLastIndex(edge) && isLowAndOutside(land, index + 1)) run.push(++index);
+      if (run.some((runIndex) => isLowAndOutside(shore, runIndex))) run.forEach(markUnsafe);
     }
-    return unsafeIndexes;
   };
 }

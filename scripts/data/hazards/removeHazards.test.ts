@@ -1,8 +1,10 @@
 import { EdgeFlag } from '@/engine/graph/edgeCodes';
 
 import { compileTestGraph, type TestLandscape } from '../../../test/support/paths/compileTestMap';
-import { findPath, getFlaggedLengthM } from '../../../test/support/paths/graphQueries';
-import { createRectangle, createWay, type Tags } from '../../../test/support/paths/testMap';
+import { findPath, getFlaggedLengthM, getTotalLengthM } from '../../../test/support/paths/graphQueries';
+import { createRectangle, createWay, type Point, type Tags } from '../../../test/support/paths/testMap';
+
+const CAT_BELLS = { lat: 54.5684, lon: -3.1707 };
 
 /** Whether a path that runs 1 km east from the origin survives whole. */
 async function isPathRetained(landscape: Partial<TestLandscape>, tags: Tags = {}) {
@@ -28,6 +30,20 @@ describe('on a mountain, a path', () => {
     expect(await isPathRetained({ getElevationM: (_, y) => 900 - Math.max(y, 0) })).toBe(true);
   });
 
+  it('is kept over a pointed summit', async () => {
+    const getElevationM = (x: number, y: number) => 900 - Math.abs(y) * (Math.abs(x - 500) < 30 ? 0.8 : 0.3);
+    const summit = { point: [500, 0] as Point, tags: { natural: 'peak' } };
+    expect(await isPathRetained({ getElevationM, nodes: [summit] })).toBe(true);
+  });
+
+  it('is kept on a listed walking route that is graded T3', async () => {
+    const graph = await compileTestGraph({
+      origin: CAT_BELLS,
+      ways: [createWay({ highway: 'path', sac_scale: 'demanding_mountain_hiking' }, [0, 0], [0, 300])],
+    });
+    expect(getTotalLengthM(graph)).toBeCloseTo(300, -1);
+  });
+
   it('is removed where it climbs a face', async () => {
     expect(
       await isPathRetained({ getElevationM: (x) => 500 + Math.min(Math.max(x - 450, 0), 100) * 0.9 }),
@@ -45,6 +61,31 @@ describe('on a mountain, a path', () => {
   it('is removed in a listed zone, even with no terrain data and a walking grade', async () => {
     const stridingEdge = { lat: 54.5256, lon: -3.015 };
     expect(await isPathRetained({ origin: stridingEdge }, { sac_scale: 'hiking' })).toBe(false);
+  });
+});
+
+describe('a 1 km path that leads only to a hazard', () => {
+  const approach = createWay({ highway: 'path' }, [0, 0], [1000, 0]);
+  const sands = createWay({ highway: 'path', tidal: 'yes' }, [1000, 0], [1200, 0]);
+
+  it('stops 400 m short of a tagged one', async () => {
+    expect(getTotalLengthM(await compileTestGraph({ ways: [approach, sands] }))).toBeCloseTo(600, -2);
+  });
+
+  it('stops 400 m short of one in the terrain', async () => {
+    const graph = await compileTestGraph({
+      ways: [approach],
+      getElevationM: (x, y) => (x > 990 ? 900 - Math.abs(y) : 900),
+    });
+    expect(getTotalLengthM(graph)).toBeCloseTo(600, -2);
+  });
+
+  it('is kept as far as a viewpoint', async () => {
+    const graph = await compileTestGraph({
+      ways: [approach, sands],
+      nodes: [{ point: [900, 5], tags: { tourism: 'viewpoint' } }],
+    });
+    expect(getTotalLengthM(graph)).toBeCloseTo(900, -2);
   });
 });
 

@@ -1,22 +1,29 @@
 import type { EdgeList } from '../network/EdgeList';
-import { EdgeTrait } from '../rules/edgeAttributes';
+import { VertexMark } from '../network/VertexList';
 
-/** Lists the sequence indexes of the vertices of `edge` that are unsafe to walk through. */
-export type HazardDetector = (edge: number) => number[];
+/** Calls `markUnsafe` with the sequence index of each vertex of `edge` that is unsafe to walk through. */
+export type HazardDetector = (edge: number, markUnsafe: (sequenceIndex: number) => void) => void;
 
-/** Removes the segments on both sides of every unsafe vertex, and marks what is left of those edges. */
+/** Removes the segments on both sides of every unsafe vertex, and marks their ends with `HazardEnd`. */
 export function removeHazards(edges: EdgeList, detectors: HazardDetector[]): EdgeList {
+  const isUnsafe = new Uint8Array(edges.sequence.length);
+  function markUnsafe(sequenceIndex: number): void {
+    isUnsafe[sequenceIndex] = 1;
+  }
+
   const result = edges.createEmpty();
   for (let edge = 0; edge < edges.count; edge++) {
-    const unsafeIndexes: number[] = [];
-    for (const detectHazards of detectors) unsafeIndexes.push(...detectHazards(edge));
-    const attributes = edges.getAttributes(edge) | (unsafeIndexes.length > 0 ? EdgeTrait.HazardApproach : 0);
+    for (const detectHazards of detectors) detectHazards(edge, markUnsafe);
+    const lastIndex = edges.getLastIndex(edge);
     let start = edges.getFirstIndex(edge);
-    for (const unsafeIndex of unsafeIndexes.sort((first, second) => first - second)) {
-      if (unsafeIndex - 1 > start) result.add(start, unsafeIndex - 1, attributes);
-      start = unsafeIndex + 1;
+    for (let index = start; index < lastIndex; index++) {
+      if (!isUnsafe[index] && !isUnsafe[index + 1]) continue;
+      edges.vertices.addMark(edges.getVertex(index), VertexMark.HazardEnd);
+      edges.vertices.addMark(edges.getVertex(index + 1), VertexMark.HazardEnd);
+      if (index > start) result.add(start, index, edges.getAttributes(edge));
+      start = index + 1;
     }
-    if (edges.getLastIndex(edge) > start) result.add(start, edges.getLastIndex(edge), attributes);
+    if (lastIndex > start) result.add(start, lastIndex, edges.getAttributes(edge));
   }
   return result;
 }

@@ -38,6 +38,14 @@ export class Adjacency {
     return edges;
   }
 
+  /** Like `listEdges(vertex).some(isMatch)`, without the array. */
+  hasMatchingEdge(vertex: number, isMatch: (edge: number) => boolean): boolean {
+    for (let link = this.heads[vertex]; link !== 0; link = this.links[link - 1]) {
+      if (isMatch((link - 1) >> 1)) return true;
+    }
+    return false;
+  }
+
   /** Dijkstra's algorithm, limited to `maxDistanceM`. The search does not continue past a terminal vertex. */
   findShortestPaths(
     source: number,

@@ -1,41 +1,44 @@
 import { TypedList } from '../collections/TypedList';
 import type { VertexList } from './VertexList';
 
+/** Offsets within an edge's record. */
+const FIRST_INDEX = 0;
+const LAST_INDEX = 1;
+const ATTRIBUTES = 2;
+const RECORD_LENGTH = 3;
+
 /**
  * The edges of the network. Each is an inclusive range of indexes into a sequence of vertices, so lists
  * that are derived by splitting or filtering share that sequence and copy no geometry.
  */
 export class EdgeList {
-  private readonly firstIndexes: TypedList<Int32Array>;
-  private readonly lastIndexes: TypedList<Int32Array>;
-  private readonly attributes: TypedList<Int32Array>;
+  private readonly records: TypedList<Int32Array>;
 
   constructor(
     readonly vertices: VertexList,
     readonly sequence = new TypedList(Int32Array),
     initialCapacity = 0,
   ) {
-    this.firstIndexes = new TypedList(Int32Array, initialCapacity);
-    this.lastIndexes = new TypedList(Int32Array, initialCapacity);
-    this.attributes = new TypedList(Int32Array, initialCapacity);
+    this.records = new TypedList(Int32Array, initialCapacity * RECORD_LENGTH);
   }
 
   get count(): number {
-    return this.attributes.length;
+    return this.records.length / RECORD_LENGTH;
   }
 
   add(firstIndex: number, lastIndex: number, attributes: number): void {
-    this.firstIndexes.push(firstIndex);
-    this.lastIndexes.push(lastIndex);
-    this.attributes.push(attributes);
+    const offset = this.records.extend(RECORD_LENGTH);
+    this.records.values[offset + FIRST_INDEX] = firstIndex;
+    this.records.values[offset + LAST_INDEX] = lastIndex;
+    this.records.values[offset + ATTRIBUTES] = attributes;
   }
 
   getFirstIndex(edge: number): number {
-    return this.firstIndexes.values[edge];
+    return this.records.values[edge * RECORD_LENGTH + FIRST_INDEX];
   }
 
   getLastIndex(edge: number): number {
-    return this.lastIndexes.values[edge];
+    return this.records.values[edge * RECORD_LENGTH + LAST_INDEX];
   }
 
   getVertex(sequenceIndex: number): number {
@@ -76,6 +79,15 @@ export class EdgeList {
     return this.vertices.getDistanceM(this.getVertex(sequenceIndex), this.getVertex(sequenceIndex + 1));
   }
 
+  /** Distance from `vertex` to the segment that starts at `sequenceIndex`. */
+  getDistanceToSegmentM(vertex: number, sequenceIndex: number): number {
+    return this.vertices.getDistanceToSegmentM(
+      vertex,
+      this.getVertex(sequenceIndex),
+      this.getVertex(sequenceIndex + 1),
+    );
+  }
+
   getLengthM(edge: number): number {
     let lengthM = 0;
     for (let index = this.getFirstIndex(edge); index < this.getLastIndex(edge); index++) {
@@ -84,21 +96,34 @@ export class EdgeList {
     return lengthM;
   }
 
+  /** Removes whole segments from the end at `vertex`, up to `lengthM`, which must be less than the edge's length. */
+  trim(edge: number, vertex: number, lengthM: number): void {
+    const isAtStart = this.getStartVertex(edge) === vertex;
+    const getEndSegmentLengthM = (): number =>
+      this.getSegmentLengthM(isAtStart ? this.getFirstIndex(edge) : this.getLastIndex(edge) - 1);
+    let remainingM = lengthM;
+    while (getEndSegmentLengthM() <= remainingM) {
+      remainingM -= getEndSegmentLengthM();
+      if (isAtStart) this.records.values[edge * RECORD_LENGTH + FIRST_INDEX]++;
+      else this.records.values[edge * RECORD_LENGTH + LAST_INDEX]--;
+    }
+  }
+
   getAttributes(edge: number): number {
-    return this.attributes.values[edge];
+    return this.records.values[edge * RECORD_LENGTH + ATTRIBUTES];
   }
 
   setAttributes(edge: number, attributes: number): void {
-    this.attributes.values[edge] = attributes;
+    this.records.values[edge * RECORD_LENGTH + ATTRIBUTES] = attributes;
   }
 
   /** `bits` are EdgeFlag or EdgeTrait values. */
   hasAnyBit(edge: number, bits: number): boolean {
-    return (this.attributes.values[edge] & bits) !== 0;
+    return (this.records.values[edge * RECORD_LENGTH + ATTRIBUTES] & bits) !== 0;
   }
 
   addBits(edge: number, bits: number): void {
-    this.attributes.values[edge] |= bits;
+    this.records.values[edge * RECORD_LENGTH + ATTRIBUTES] |= bits;
   }
 
   /** An empty list over the same vertices. Spare capacity is free, since untouched memory is never committed. */

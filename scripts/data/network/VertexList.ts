@@ -10,23 +10,25 @@ export const VertexMark = {
   Ford: 1 << 1,
   /** An excluded way joins here. Simplification keeps the vertex so that the line never strays onto that way. */
   ExcludedJunction: 1 << 2,
+  /** A removed scramble or tidal crossing ends here. */
+  HazardEnd: 1 << 3,
 } as const;
 
 /** Every point of the network, in integer units. */
 export class VertexList {
-  private readonly latUnits = new TypedList(Int32Array);
-  private readonly lonUnits = new TypedList(Int32Array);
+  /** Latitude, then longitude, for each vertex. */
+  private readonly coordinates = new TypedList(Int32Array);
   private readonly marks = new TypedList(Uint8Array);
 
   get count(): number {
-    return this.latUnits.length;
+    return this.marks.length;
   }
 
   add(latUnits: number, lonUnits: number): number {
-    this.latUnits.push(latUnits);
-    this.lonUnits.push(lonUnits);
-    this.marks.push(0);
-    return this.count - 1;
+    const offset = this.coordinates.extend(2);
+    this.coordinates.values[offset] = latUnits;
+    this.coordinates.values[offset + 1] = lonUnits;
+    return this.marks.extend(1);
   }
 
   addMark(vertex: number, mark: number): void {
@@ -38,23 +40,15 @@ export class VertexList {
   }
 
   getLatUnits(vertex: number): number {
-    return this.latUnits.values[vertex];
+    return this.coordinates.values[vertex * 2];
   }
 
   getLonUnits(vertex: number): number {
-    return this.lonUnits.values[vertex];
+    return this.coordinates.values[vertex * 2 + 1];
   }
 
   getPosition(vertex: number): LatLon {
     return { lat: toDegrees(this.getLatUnits(vertex)), lon: toDegrees(this.getLonUnits(vertex)) };
-  }
-
-  getEastOffsetM(from: number, to: number): number {
-    return (this.getLonUnits(to) - this.getLonUnits(from)) * getMetresPerLonUnit(this.getLatUnits(from));
-  }
-
-  getNorthOffsetM(from: number, to: number): number {
-    return (this.getLatUnits(to) - this.getLatUnits(from)) * METRES_PER_LAT_UNIT;
   }
 
   getDistanceM(from: number, to: number): number {
@@ -68,10 +62,13 @@ export class VertexList {
   }
 
   getDistanceToSegmentM(vertex: number, start: number, end: number): number {
-    const x = this.getEastOffsetM(start, vertex);
-    const y = this.getNorthOffsetM(start, vertex);
-    const endX = this.getEastOffsetM(start, end);
-    const endY = this.getNorthOffsetM(start, end);
+    const startLat = this.getLatUnits(start);
+    const startLon = this.getLonUnits(start);
+    const metresPerLonUnit = getMetresPerLonUnit(startLat);
+    const x = (this.getLonUnits(vertex) - startLon) * metresPerLonUnit;
+    const y = (this.getLatUnits(vertex) - startLat) * METRES_PER_LAT_UNIT;
+    const endX = (this.getLonUnits(end) - startLon) * metresPerLonUnit;
+    const endY = (this.getLatUnits(end) - startLat) * METRES_PER_LAT_UNIT;
     const fraction = Math.min(Math.max((x * endX + y * endY) / (endX * endX + endY * endY || 1), 0), 1);
     const eastM = x - fraction * endX;
     const northM = y - fraction * endY;

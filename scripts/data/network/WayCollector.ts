@@ -1,8 +1,9 @@
 import { getCumulativeDistancesM, toLatLon } from '@/engine/geo/measure';
 
 import { TypedList } from '../collections/TypedList';
+import { isOnWalkingRoute } from '../hazards/isOnWalkingRoute';
 import { isBlockingBarrier } from '../rules/access';
-import { classifyWay } from '../rules/classifyWay';
+import { classifyWay, isTaggedHazard, type WayContext } from '../rules/classifyWay';
 import { isFord } from '../rules/hazardTags';
 import { isInScotland } from '../rules/isInScotland';
 import type { OsmElementType, OsmHandler, OsmNode, OsmTags, OsmWay } from '../sources/osmTypes';
@@ -33,12 +34,12 @@ export class WayCollector implements OsmHandler {
   }
 
   handleWay(way: OsmWay): void {
-    const attributes = classifyWay(way.tags, {
-      getLengthM: () => getCumulativeDistancesM(way.points)[way.points.length - 1],
-      isInScotland: isInScotland(toLatLon(way.points[way.points.length >> 1])),
-    });
+    const context = this.createContext(way);
+    const attributes = classifyWay(way.tags, context);
     if (attributes === null) {
-      for (const nodeIndex of way.nodeIndexes) this.markNode(nodeIndex, VertexMark.ExcludedJunction);
+      const marks =
+        VertexMark.ExcludedJunction | (isTaggedHazard(way.tags, context) ? VertexMark.HazardEnd : 0);
+      for (const nodeIndex of way.nodeIndexes) this.markNode(nodeIndex, marks);
       return;
     }
     let start = 0;
@@ -49,6 +50,14 @@ export class WayCollector implements OsmHandler {
       start = index + 1;
     });
     this.addSection(way, start, way.points.length, attributes);
+  }
+
+  private createContext({ points }: OsmWay): WayContext {
+    return {
+      getLengthM: () => getCumulativeDistancesM(points)[points.length - 1],
+      isListedWalk: () => points.map(toLatLon).every(isOnWalkingRoute),
+      isInScotland: isInScotland(toLatLon(points[points.length >> 1])),
+    };
   }
 
   private findVertex(nodeIndex: number): number {

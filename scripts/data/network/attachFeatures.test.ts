@@ -43,6 +43,18 @@ it('a pub over 200 m from any path is omitted', async () => {
   expect(features).toEqual([]);
 });
 
+it.each([
+  ['above', 1],
+  ['below', -1],
+])('a summit far %s the nearest path is omitted', async (_, gradient) => {
+  const { features } = await compileTestGraph({
+    ways: [LANE],
+    nodes: [{ point: [190, 80], tags: { natural: 'peak' } }],
+    getElevationM: (_x, y) => 700 + y * gradient,
+  });
+  expect(features).toEqual([]);
+});
+
 it('a pub attaches to its own bank, although the path on the far bank is nearer', async () => {
   const graph = await compileTestGraph({
     ways: [

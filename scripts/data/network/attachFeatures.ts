@@ -3,7 +3,9 @@ import { crossesAnySegment, type PlanePoint } from '@/engine/graph/crossesAnySeg
 import type { FeatureKind } from '@/types/graph';
 
 import { EdgeTrait } from '../rules/edgeAttributes';
+import type { Terrain } from '../sources/readTerrain';
 import { PointGrid } from '../spatial/PointGrid';
+import { toDegrees } from '../spatial/units';
 import { countDegrees } from './Adjacency';
 import type { EdgeList } from './EdgeList';
 import type { FeaturePoint } from './FeatureCollector';
@@ -23,6 +25,9 @@ interface AttachmentRule {
 
 const DESTINATION_RULE: AttachmentRule = { maxOffsetM: 200, splitPenaltyM: 10 };
 const SCENERY_RULE: AttachmentRule = { maxOffsetM: 120, splitPenaltyM: 120 };
+
+/** A path further below or above a summit does not reach it, and the ground between may be a scramble. */
+const MAX_SUMMIT_HEIGHT_DIFFERENCE_M = 20;
 
 const RULE_BY_KIND: Record<FeatureKind, AttachmentRule> = {
   pub: DESTINATION_RULE,
@@ -66,11 +71,24 @@ function isAcrossWater(
   return [from, to].some((end) => crossesAnySegment(from, to, waterways.getSegments(getCellAddress(...end))));
 }
 
+function isOffSummitHeight(
+  point: FeaturePoint,
+  vertex: number,
+  vertices: VertexList,
+  terrain: Terrain,
+): boolean {
+  if (point.kind !== 'summit') return false;
+  const { lat, lon } = vertices.getPosition(vertex);
+  const summitElevationM = terrain.getElevationM(toDegrees(point.latUnits), toDegrees(point.lonUnits));
+  return Math.abs(summitElevationM - terrain.getElevationM(lat, lon)) > MAX_SUMMIT_HEIGHT_DIFFERENCE_M;
+}
+
 /** Pins the nearest vertex on each feature's own bank. Features with no path nearby are dropped. */
 export function attachFeatures(
   edges: EdgeList,
   points: FeaturePoint[],
   waterways: WaterwayIndex,
+  terrain: Terrain,
 ): AttachedFeature[] {
   const { vertices } = edges;
   const grid = indexGroundVertices(edges);
@@ -93,10 +111,12 @@ export function attachFeatures(
   }
 
   return points.flatMap((point) => {
-    const isOnSameBank = (vertex: number): boolean => !isAcrossWater(point, vertex, vertices, waterways);
-    // The water test is slow and rarely fails, so it is first applied to the nearest vertex alone.
+    const isReachable = (vertex: number): boolean =>
+      !isAcrossWater(point, vertex, vertices, waterways) &&
+      !isOffSummitHeight(point, vertex, vertices, terrain);
+    // This test is slow and rarely fails, so it is first applied to the nearest vertex alone.
     let vertex = findNearestVertex(point, () => true);
-    if (vertex >= 0 && !isOnSameBank(vertex)) vertex = findNearestVertex(point, isOnSameBank);
+    if (vertex >= 0 && !isReachable(vertex)) vertex = findNearestVertex(point, isReachable);
     if (vertex < 0) return [];
     vertices.addMark(vertex, VertexMark.Pinned);
     return { point, vertex };

@@ -1,12 +1,15 @@
 import { EdgeFlag } from '@/engine/graph/edgeCodes';
 import type { LatLonTuple } from '@/types/geo';
 
+import { createHighSpeedRoadPredicate } from '../hazards/createHighSpeedRoadPredicate';
+import { createRestrictedWayPredicate } from '../hazards/createRestrictedWayPredicate';
 import { createScrambleDetector } from '../hazards/createScrambleDetector';
 import { createTidalDetector } from '../hazards/createTidalDetector';
 import { createZoneDetector } from '../hazards/createZoneDetector';
 import { removeHazards } from '../hazards/removeHazards';
 import { clearTraits } from '../rules/edgeAttributes';
 import type { Terrain } from '../sources/readTerrain';
+import type { AreaMask } from '../spatial/AreaMask';
 import { markSteepEdges } from '../terrain/gradient';
 import { markFormerRailways, markTowpaths } from '../terrain/markLevelEdges';
 import { sampleElevations } from '../terrain/sampleElevations';
@@ -15,7 +18,7 @@ import { attachFeatures, type AttachedFeature } from './attachFeatures';
 import { createCoastMask } from './createCoastMask';
 import type { EdgeList } from './EdgeList';
 import { markShortLinks } from './markShortLinks';
-import { markEdgesInside, markFords, markSettlementRoads } from './markSurroundings';
+import { markFords, markLandCover, markSettlementRoads } from './markSurroundings';
 import { mergeEdges } from './mergeEdges';
 import type { OsmLayers } from './readOsmLayers';
 import { reclassifyPavements } from './reclassifyPavements';
@@ -40,27 +43,42 @@ export interface Network {
   waterways: WaterwayIndex;
 }
 
+function removeForbiddenEdges(edges: EdgeList, sources: NetworkSources, builtUpMask: AreaMask): EdgeList {
+  const isRestricted = createRestrictedWayPredicate(edges, sources.restrictedSites);
+  const isHighSpeedRoad = createHighSpeedRoadPredicate(edges, builtUpMask);
+  return edges.filter((edge) => !isRestricted(edge) && !isHighSpeedRoad(edge));
+}
+
 function removeUnsafeSections(
   edges: EdgeList,
-  { terrain, landPolygons }: NetworkSources,
+  { terrain, landPolygons, featurePoints }: NetworkSources,
   elevationsM: Float32Array,
 ): EdgeList {
-  const detectors = [createZoneDetector(edges), createScrambleDetector(edges, terrain, elevationsM)];
+  const detectors = [
+    createZoneDetector(edges),
+    createScrambleDetector(edges, terrain, elevationsM, featurePoints),
+  ];
   if (landPolygons.length > 0) detectors.push(createTidalDetector(edges, landPolygons, elevationsM));
   return removeHazards(edges, detectors);
 }
 
 /** The order matters: pavements depend on the land cover, and former railways on the pavements. */
-function annotateEdges(edges: EdgeList, { landCover: { masks }, landPolygons }: NetworkSources): void {
-  markEdgesInside(edges, createCoastMask(landPolygons), EdgeFlag.Coastal | EdgeFlag.Waterside);
-  markEdgesInside(edges, masks.water.build(), EdgeFlag.Waterside);
-  markEdgesInside(edges, masks.wood.build(), EdgeFlag.Woodland);
-  markEdgesInside(edges, masks.park.build(), EdgeFlag.Park);
-  markEdgesInside(edges, masks.builtUp.build(), EdgeFlag.BuiltUp);
+function annotateEdges(
+  edges: EdgeList,
+  { ways, landCover: { masks }, landPolygons }: NetworkSources,
+  builtUpMask: AreaMask,
+): void {
+  markLandCover(edges, [
+    { mask: createCoastMask(landPolygons), flags: EdgeFlag.Coastal | EdgeFlag.Waterside },
+    { mask: masks.water.build(), flags: EdgeFlag.Waterside },
+    { mask: masks.wood.build(), flags: EdgeFlag.Woodland },
+    { mask: masks.park.build(), flags: EdgeFlag.Park },
+    { mask: builtUpMask, flags: EdgeFlag.BuiltUp },
+  ]);
   markSettlementRoads(edges);
   markFords(edges);
   markTowpaths(edges, masks.canal.build());
-  reclassifyPavements(edges);
+  reclassifyPavements(edges, ways);
   markFormerRailways(edges);
 }
 
@@ -68,20 +86,22 @@ function annotateEdges(edges: EdgeList, { landCover: { masks }, landPolygons }: 
 export function compileNetwork(sources: NetworkSources, onProgress?: (fraction: number) => void): Network {
   const { vertices } = sources.ways;
   const { waterways } = sources.landCover;
+  const builtUpMask = sources.landCover.masks.builtUp.build();
   const elevationsM = sampleElevations(vertices, sources.terrain);
   onProgress?.(0.2);
 
   let edges = mergeEdges(removeDuplicateEdges(splitAtJunctions(sources.ways)));
+  edges = removeForbiddenEdges(edges, sources, builtUpMask);
   edges = removeFragments(removeUnsafeSections(edges, sources, elevationsM), sources.landPolygons);
   markShortLinks(edges);
   onProgress?.(0.4);
 
-  const features = attachFeatures(edges, sources.featurePoints, waterways);
+  const features = attachFeatures(edges, sources.featurePoints, waterways, sources.terrain);
   edges = splitAtVertices(edges, (vertex) => vertices.hasMark(vertex, VertexMark.Pinned));
   edges = splitLongEdges(mergeEdges(removeDeadEnds(edges)));
   onProgress?.(0.6);
 
-  annotateEdges(edges, sources);
+  annotateEdges(edges, sources, builtUpMask);
   onProgress?.(0.8);
 
   markSteepEdges(edges, elevationsM);

@@ -1,4 +1,3 @@
-import { Adjacency } from './Adjacency';
 import type { EdgeList } from './EdgeList';
 
 export interface Components {
@@ -9,29 +8,45 @@ export interface Components {
   sampleEdges: number[];
 }
 
+/** Union-find with path halving. `parents` holds each vertex's parent plus one, so that zero marks a root. */
+function findRoot(parents: Int32Array, vertex: number): number {
+  let root = vertex;
+  while (parents[root] !== 0) {
+    parents[root] = parents[parents[root] - 1] || parents[root];
+    root = parents[root] - 1;
+  }
+  return root;
+}
+
 /** The connected components of the included edges. */
 export function findComponents(
   edges: EdgeList,
   isIncluded: (edge: number) => boolean = () => true,
 ): Components {
-  const adjacency = new Adjacency(edges, isIncluded);
+  const parents = new Int32Array(edges.vertices.count);
+  for (let edge = 0; edge < edges.count; edge++) {
+    if (!isIncluded(edge)) continue;
+    const startRoot = findRoot(parents, edges.getStartVertex(edge));
+    const endRoot = findRoot(parents, edges.getEndVertex(edge));
+    if (startRoot !== endRoot) parents[Math.max(startRoot, endRoot)] = Math.min(startRoot, endRoot) + 1;
+  }
+
+  const componentByRoot = new Map<number, number>();
   const componentByEdge = new Int32Array(edges.count).fill(-1);
   const lengthsM: number[] = [];
   const sampleEdges: number[] = [];
-  for (let seedEdge = 0; seedEdge < edges.count; seedEdge++) {
-    if (componentByEdge[seedEdge] >= 0 || !isIncluded(seedEdge)) continue;
-    let lengthM = 0;
-    const pendingVertices = [edges.getStartVertex(seedEdge)];
-    for (let vertex = pendingVertices.pop(); vertex !== undefined; vertex = pendingVertices.pop()) {
-      for (const edge of adjacency.listEdges(vertex)) {
-        if (componentByEdge[edge] >= 0) continue;
-        componentByEdge[edge] = lengthsM.length;
-        lengthM += edges.getLengthM(edge);
-        pendingVertices.push(edges.getOppositeVertex(edge, vertex));
-      }
+  for (let edge = 0; edge < edges.count; edge++) {
+    if (!isIncluded(edge)) continue;
+    const root = findRoot(parents, edges.getStartVertex(edge));
+    let component = componentByRoot.get(root);
+    if (component === undefined) {
+      component = lengthsM.length;
+      componentByRoot.set(root, component);
+      lengthsM.push(0);
+      sampleEdges.push(edge);
     }
-    lengthsM.push(lengthM);
-    sampleEdges.push(seedEdge);
+    componentByEdge[edge] = component;
+    lengthsM[component] += edges.getLengthM(edge);
   }
   return { componentByEdge, lengthsM, sampleEdges };
 }

@@ -36,9 +36,10 @@ export function mergeEdges(edges: EdgeList): EdgeList {
       const first = edges.getFirstIndex(edge);
       const last = edges.getLastIndex(edge);
       const isForward = edges.getVertex(first) === vertex;
+      const offset = result.sequence.extend(last - first);
       for (let step = 1; step <= last - first; step++) {
         vertex = edges.getVertex(isForward ? first + step : last - step);
-        result.sequence.push(vertex);
+        result.sequence.values[offset + step - 1] = vertex;
       }
     }
     result.add(firstIndex, result.sequence.length - 1, edges.getAttributes(firstEdge));

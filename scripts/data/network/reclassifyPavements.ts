@@ -8,8 +8,8 @@ import {
   isPublicRoad,
   replaceClass,
 } from '../rules/edgeAttributes';
-import { PointGrid } from '../spatial/PointGrid';
 import type { EdgeList } from './EdgeList';
+import { indexSegments } from './indexSegments';
 import { MAX_SEGMENT_LENGTH_M } from './WayCollector';
 
 /** The furthest that a pavement lies from a road's centre line. */
@@ -22,24 +22,14 @@ const MIN_MAIN_ROAD_PAVEMENT_M = 60;
 /** Returns the highest EdgeKind of the roads beside a vertex, or -1 if there are none. */
 type RoadFinder = (vertex: number) => number;
 
-function createRoadFinder(edges: EdgeList): RoadFinder {
-  const { vertices } = edges;
-  // A segment is identified by the sequence index of its first vertex, and located by its midpoint.
-  const grid = new PointGrid(edges.sequence.length);
-  const segmentKinds = new Uint8Array(edges.sequence.length);
-  for (let edge = 0; edge < edges.count; edge++) {
-    const kind = getKind(edges.getAttributes(edge));
-    if (!isPublicRoad(kind)) continue;
-    for (let index = edges.getFirstIndex(edge); index < edges.getLastIndex(edge); index++) {
-      const from = edges.getVertex(index);
-      const to = edges.getVertex(index + 1);
+function createRoadFinder(ways: EdgeList): RoadFinder {
+  const { vertices } = ways;
+  const grid = indexSegments(ways, (way) => isPublicRoad(getKind(ways.getAttributes(way))));
+  const segmentKinds = new Uint8Array(ways.sequence.length);
+  for (let way = 0; way < ways.count; way++) {
+    const kind = getKind(ways.getAttributes(way));
+    for (let index = ways.getFirstIndex(way); index < ways.getLastIndex(way); index++)
       segmentKinds[index] = kind;
-      grid.add(
-        index,
-        (vertices.getLatUnits(from) + vertices.getLatUnits(to)) >> 1,
-        (vertices.getLonUnits(from) + vertices.getLonUnits(to)) >> 1,
-      );
-    }
   }
 
   const searchRadiusM = MAX_MAIN_ROAD_OFFSET_M + MAX_SEGMENT_LENGTH_M / 2;
@@ -52,11 +42,7 @@ function createRoadFinder(edges: EdgeList): RoadFinder {
       (index) => {
         const kind = segmentKinds[index];
         if (kind <= roadKind) return;
-        const offsetM = vertices.getDistanceToSegmentM(
-          vertex,
-          edges.getVertex(index),
-          edges.getVertex(index + 1),
-        );
+        const offsetM = ways.getDistanceToSegmentM(vertex, index);
         if (offsetM <= (isMainRoad(kind) ? MAX_MAIN_ROAD_OFFSET_M : MAX_STREET_OFFSET_M)) roadKind = kind;
       },
     );
@@ -88,10 +74,11 @@ function findParallelRoadKind(edges: EdgeList, edge: number, findRoadKind: RoadF
 
 /**
  * Most pavements are mapped as plain footways. One beside a street becomes a Pavement. One beside an A or B
- * road takes that road's kind, exactly as if the road were tagged with a sidewalk.
+ * road takes that road's kind, exactly as if the road were tagged with a sidewalk. `sourceWays` still has the
+ * roads that were removed as unsafe.
  */
-export function reclassifyPavements(edges: EdgeList): void {
-  const findRoadKind = createRoadFinder(edges);
+export function reclassifyPavements(edges: EdgeList, sourceWays: EdgeList): void {
+  const findRoadKind = createRoadFinder(sourceWays);
   for (let edge = 0; edge < edges.count; edge++) {
     const attributes = edges.getAttributes(edge);
     const roadKind = isPossiblePavement(attributes) ? findParallelRoadKind(edges, edge, findRoadKind) : -1;

@@ -23,10 +23,11 @@ export function removeDuplicateEdges(edges: EdgeList): EdgeList {
   return edges.filter((edge) => {
     const start = edges.getStartVertex(edge);
     const isPreferredCopy = (otherEdge: number): boolean =>
+      otherEdge !== edge &&
       edges.getOppositeVertex(otherEdge, start) === edges.getEndVertex(edge) &&
       isPreferred(edges, otherEdge, edge) &&
       isStraight(edges, otherEdge) &&
       isStraight(edges, edge);
-    return !adjacency.listEdges(start).some(isPreferredCopy);
+    return !adjacency.hasMatchingEdge(start, isPreferredCopy);
   });
 }

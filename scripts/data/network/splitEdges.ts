@@ -36,21 +36,26 @@ function getPieceCount(lengthM: number, isLoop: boolean): number {
 /** Cuts long edges and self-loops into pieces of about equal length. */
 export function splitLongEdges(edges: EdgeList): EdgeList {
   const result = edges.createEmpty();
+  function addPiece(edge: number, firstIndex: number, lastIndex: number): void {
+    const isLoop = edges.getVertex(firstIndex) === edges.getVertex(lastIndex);
+    if (!isLoop) result.add(firstIndex, lastIndex, edges.getAttributes(edge));
+  }
+
   for (let edge = 0; edge < edges.count; edge++) {
     const lengthM = edges.getLengthM(edge);
     const isLoop = edges.getStartVertex(edge) === edges.getEndVertex(edge);
     const pieceCount = getPieceCount(lengthM, isLoop);
     const lastIndex = edges.getLastIndex(edge);
+    let start = edges.getFirstIndex(edge);
     let distanceM = 0;
-    for (let piece = 1, start = edges.getFirstIndex(edge), index = start + 1; index <= lastIndex; index++) {
+    for (let piece = 1, index = start + 1; piece < pieceCount && index < lastIndex; index++) {
       distanceM += edges.getSegmentLengthM(index - 1);
-      const isPieceComplete = piece < pieceCount && distanceM >= (lengthM * piece) / pieceCount;
-      if (index < lastIndex && !isPieceComplete) continue;
-      if (edges.getVertex(start) !== edges.getVertex(index))
-        result.add(start, index, edges.getAttributes(edge));
+      if (distanceM < (lengthM * piece) / pieceCount) continue;
+      addPiece(edge, start, index);
       start = index;
       piece++;
     }
+    addPiece(edge, start, lastIndex);
   }
   return result;
 }

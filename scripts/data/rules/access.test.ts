@@ -73,6 +73,7 @@ describe('access', () => {
     { highway: 'motorway_link' },
     { highway: 'trunk', motorroad: 'yes' },
     { highway: 'primary', tunnel: 'yes' },
+    { highway: 'unclassified', tunnel: 'yes' },
     { route: 'ferry', foot: 'yes' },
     { highway: 'construction', designation: 'public_footpath' },
     { highway: 'proposed' },
@@ -85,6 +86,8 @@ describe('access', () => {
     { ...PUBLIC_FOOTPATH, sac_scale: 'demanding_mountain_hiking' },
     { highway: 'path', sac_scale: 'alpine_hiking' },
     { highway: 'path', name: 'Climbers path (scramble)' },
+    { highway: 'footway', name: "Climber's Path" },
+    { highway: 'footway', name: 'Suspension bridge (unsafe)' },
     { ...PUBLIC_FOOTPATH, tidal: 'yes' },
     { highway: 'footway', name: 'Coast path (LOW TIDE)' },
   ])('is forbidden on %j', async (tags) => {

@@ -1,9 +1,7 @@
 import { EdgeAccess, EdgeKind } from '@/engine/graph/edgeCodes';
 
-import type { OsmTags } from '../sources/osmTypes';
+import type { OsmTags, TagValues } from '../sources/osmTypes';
 import { isPublicRoad } from './edgeAttributes';
-
-type TagValues = ReadonlySet<string | undefined>;
 
 /** Matches one whole item of a semicolon-separated `designation`. */
 const RIGHT_OF_WAY_PATTERN =
@@ -46,6 +44,15 @@ function hasFootPermission(tags: OsmTags): boolean {
   return GRANTED_VALUES.has(tags.foot) || isRightOfWay(tags);
 }
 
+function hasGeneralPermission(tags: OsmTags): boolean {
+  if (GRANTED_VALUES.has(tags.access)) return true;
+  return tags.designation !== undefined && OPEN_DESIGNATION_PATTERN.test(tags.designation);
+}
+
+export function isTaggedOpen(tags: OsmTags): boolean {
+  return hasFootPermission(tags) || hasGeneralPermission(tags);
+}
+
 /** Ways that are closed to walkers unless tagged otherwise, purpose-built mountain bike trails included. */
 function isForVehiclesOnly(tags: OsmTags): boolean {
   const isBikeTrail = tags['mtb:scale:imba'] !== undefined || tags['mtb:type'] === 'downhill';
@@ -68,10 +75,8 @@ export function getWayAccess(tags: OsmTags, kind: number, isInScotland: boolean)
   if (isPrivate(tags) || isForVehiclesOnly(tags)) return null;
   if ((tags.foot ?? tags.access) === 'customers') return EdgeAccess.Unconfirmed;
   if (isPublicRoad(kind) || kind === EdgeKind.Pavement) return EdgeAccess.Open;
-  if (GRANTED_VALUES.has(tags.access) || OPEN_DESIGNATION_PATTERN.test(tags.designation ?? '')) {
-    return EdgeAccess.Open;
-  }
-  if (RESTRICTED_NAME_PATTERN.test(tags.name ?? '')) return null;
+  if (hasGeneralPermission(tags)) return EdgeAccess.Open;
+  if (tags.name !== undefined && RESTRICTED_NAME_PATTERN.test(tags.name)) return null;
   // Scottish access rights exclude the ground around a house.
   return isInScotland && !isDriveway(tags) ? EdgeAccess.Open : EdgeAccess.Unconfirmed;
 }

@@ -1,8 +1,8 @@
 import { EdgeFlag, EdgeKind } from '@/engine/graph/edgeCodes';
 
 import type { OsmTags } from '../sources/osmTypes';
-import { getWayAccess, isDriveway } from './access';
-import { EdgeTrait, isMainRoad, isOffRoad, isPublicRoad, packAttributes } from './edgeAttributes';
+import { getWayAccess, isDriveway, isTaggedOpen } from './access';
+import { EdgeTrait, isOffRoad, isPublicRoad, packAttributes } from './edgeAttributes';
 import {
   hasWarningName,
   isBridge,
@@ -12,28 +12,26 @@ import {
   isTaggedTidal,
   isTunnel,
 } from './hazardTags';
+import { hasSidewalk, isHighSpeedRoad, isTrafficTunnel } from './trafficTags';
 import { getWayKind } from './wayKind';
 
 const LEVEL_NAME_PATTERN = /\b(tow(ing)? ?path|railway (path|walk|line|trail)|(old|disused) railway)\b/i;
 const POSSIBLE_RAILWAY_NAME_PATTERN = /\b(trail|line|greenway|railway|tramway|link|track)\b/i;
 const FORMER_RAILWAY_PATTERN = /^(abandoned|disused|dismantled|razed)$/;
-const SIDEWALK_PATTERN = /^(yes|both|left|right|separate)$/;
-/** A longer tunnel on a main road is a traffic tunnel, not a passage under a railway. */
-const MAX_MAIN_ROAD_TUNNEL_M = 150;
 
-interface WayContext {
-  /** Lazy, because only fords and tunnels need it. */
+/** What the rules need from a way's geometry. The functions are lazy, because few ways need them. */
+export interface WayContext {
   getLengthM(): number;
+  /** Whether the whole way lies in `WALKING_ROUTE_ZONES`. */
+  isListedWalk(): boolean;
   isInScotland: boolean;
 }
 
-function hasSidewalk(tags: OsmTags): boolean {
-  const values = [tags.sidewalk, tags['sidewalk:both'], tags['sidewalk:left'], tags['sidewalk:right']];
-  return values.some((value) => value !== undefined && SIDEWALK_PATTERN.test(value));
-}
-
-function isTrafficTunnel(tags: OsmTags, kind: number, getLengthM: () => number): boolean {
-  return isMainRoad(kind) && isTunnel(tags) && getLengthM() > MAX_MAIN_ROAD_TUNNEL_M && !hasSidewalk(tags);
+/** Whether the tags or name describe a scramble, a tidal crossing or another danger. */
+export function isTaggedHazard(tags: OsmTags, { getLengthM, isListedWalk }: WayContext): boolean {
+  if (isTaggedScramble(tags, isListedWalk) || isTaggedTidal(tags, getLengthM)) return true;
+  const kind = getWayKind(tags);
+  return kind !== null && isOffRoad(kind) && hasWarningName(tags);
 }
 
 function getAlignmentTrait(tags: OsmTags, kind: number): number {
@@ -47,14 +45,13 @@ function getAlignmentTrait(tags: OsmTags, kind: number): number {
 }
 
 /** Returns the packed attributes of a walkable way, or null for a way that must stay out of the network. */
-export function classifyWay(tags: OsmTags, { getLengthM, isInScotland }: WayContext): number | null {
+export function classifyWay(tags: OsmTags, context: WayContext): number | null {
+  const { getLengthM, isInScotland } = context;
   const kind = getWayKind(tags);
   if (kind === null) return null;
   const access = getWayAccess(tags, kind, isInScotland);
   if (access === null) return null;
-  if (isTaggedScramble(tags) || isTaggedTidal(tags, getLengthM) || isTrafficTunnel(tags, kind, getLengthM))
-    return null;
-  if (isOffRoad(kind) && hasWarningName(tags)) return null;
+  if (isTaggedHazard(tags, context) || isTrafficTunnel(tags, kind, getLengthM)) return null;
 
   let attributes = packAttributes(kind, access) | getAlignmentTrait(tags, kind);
   if (isFord(tags)) attributes |= EdgeFlag.Ford;
@@ -62,5 +59,7 @@ export function classifyWay(tags: OsmTags, { getLengthM, isInScotland }: WayCont
   if (isBridge(tags) || isTunnel(tags)) attributes |= EdgeTrait.Structure;
   if (isDriveway(tags)) attributes |= EdgeTrait.Driveway;
   if (isGradedAsWalk(tags)) attributes |= EdgeTrait.GradedAsWalk;
+  if (!isPublicRoad(kind) && isTaggedOpen(tags)) attributes |= EdgeTrait.TaggedOpen;
+  if (isHighSpeedRoad(tags, kind, getLengthM)) attributes |= EdgeTrait.HighSpeed;
   return attributes;
 }

@@ -18,8 +18,10 @@ export const EdgeTrait = {
   Driveway: 8 << TRAIT_SHIFT,
   /** Its `sac_scale` says that it is a walk, which outranks estimates from the terrain. */
   GradedAsWalk: 16 << TRAIT_SHIFT,
-  /** The remainder of an edge that had a scramble or tidal section removed. */
-  HazardApproach: 32 << TRAIT_SHIFT,
+  /** Its own tags admit walkers, which outranks the site that it crosses. */
+  TaggedOpen: 32 << TRAIT_SHIFT,
+  /** A road too fast to walk on. It is collected only to identify the pavements beside it. */
+  HighSpeed: 64 << TRAIT_SHIFT,
 } as const;
 
 export function packAttributes(kind: number, access: number): number {

@@ -1,10 +1,8 @@
 import type { FeatureKind } from '@/types/graph';
 
-import type { OsmTags } from '../sources/osmTypes';
+import type { OsmTags, TagValues } from '../sources/osmTypes';
 import { isPrivate } from './access';
 import { getAreaCover, getWaterway } from './landCover';
-
-type TagValues = ReadonlySet<string | undefined>;
 
 const SETTLEMENT_PLACES: TagValues = new Set(['city', 'town', 'village', 'hamlet', 'suburb']);
 const ROADSIDE_PARKING: TagValues = new Set(['street_side', 'lane', 'on_kerb', 'garage_boxes', 'carports']);

@@ -1,4 +1,4 @@
-import type { OsmTags } from '../sources/osmTypes';
+import type { OsmTags, TagValues } from '../sources/osmTypes';
 import { isTunnel } from './hazardTags';
 
 type AreaCover = 'water' | 'wood' | 'park' | 'builtUp';
@@ -14,13 +14,8 @@ const COVER_BY_LANDUSE = new Map<string | undefined, AreaCover>([
   ['commercial', 'builtUp'],
   ['industrial', 'builtUp'],
 ]);
-const PARK_LEISURE_VALUES = new Set<string | undefined>([
-  'park',
-  'common',
-  'nature_reserve',
-  'recreation_ground',
-]);
-const UTILITY_WATER_VALUES = new Set<string | undefined>(['wastewater', 'sewage', 'basin', 'ditch', 'drain']);
+const PARK_LEISURE_VALUES: TagValues = new Set(['park', 'common', 'nature_reserve', 'recreation_ground']);
+const UTILITY_WATER_VALUES: TagValues = new Set(['wastewater', 'sewage', 'basin', 'ditch', 'drain']);
 
 export function getAreaCover(tags: OsmTags): AreaCover | null {
   if (tags.natural === 'water') return UTILITY_WATER_VALUES.has(tags.water) ? null : 'water';

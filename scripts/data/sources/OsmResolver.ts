@@ -6,7 +6,7 @@ import type { OsmHandler, OsmTags } from './osmTypes';
 import type { RawRelation, RawWay } from './primitiveBlock';
 
 /** OSM's own precision, which fits 32 bits. */
-const UNITS_PER_DEGREE = 1e7;
+const OSM_UNITS_PER_DEGREE = 1e7;
 
 /** The ids that the accepted ways and relations refer to. */
 export interface OsmSelection {
@@ -37,8 +37,8 @@ export class OsmResolver {
   addNode(id: number, lat: number, lon: number, tags: OsmTags | null): void {
     const nodeIndex = this.selection.nodeIds.indexOf(id);
     if (nodeIndex >= 0) {
-      this.lats[nodeIndex] = Math.round(lat * UNITS_PER_DEGREE);
-      this.lons[nodeIndex] = Math.round(lon * UNITS_PER_DEGREE);
+      this.lats[nodeIndex] = Math.round(lat * OSM_UNITS_PER_DEGREE);
+      this.lons[nodeIndex] = Math.round(lon * OSM_UNITS_PER_DEGREE);
       this.isNodeLoaded[nodeIndex] = 1;
     }
     if (tags === null || this.handledNodeIds.has(id)) return;
@@ -74,19 +74,24 @@ export class OsmResolver {
 
   /** A clipped extract omits nodes. Joining across the gap would invent a straight path. */
   private splitAtMissingNodes(nodeIds: number[]): number[][] {
-    const runs: number[][] = [[]];
-    for (const nodeId of nodeIds) {
-      const nodeIndex = this.selection.nodeIds.indexOf(nodeId);
-      if (nodeIndex >= 0 && this.isNodeLoaded[nodeIndex]) runs[runs.length - 1].push(nodeIndex);
-      else runs.push([]);
+    const nodeIndexes = nodeIds.map((nodeId) => this.selection.nodeIds.indexOf(nodeId));
+    const runs: number[][] = [];
+    for (let start = 0, end = 0; end <= nodeIndexes.length; end++) {
+      if (end < nodeIndexes.length && this.hasPosition(nodeIndexes[end])) continue;
+      if (end - start > 1) runs.push(nodeIndexes.slice(start, end));
+      start = end + 1;
     }
-    return runs.filter((run) => run.length > 1);
+    return runs;
+  }
+
+  private hasPosition(nodeIndex: number): boolean {
+    return nodeIndex >= 0 && this.isNodeLoaded[nodeIndex] === 1;
   }
 
   private getPoints(nodeIndexes: number[]): LatLonTuple[] {
     return nodeIndexes.map((index) => [
-      this.lats[index] / UNITS_PER_DEGREE,
-      this.lons[index] / UNITS_PER_DEGREE,
+      this.lats[index] / OSM_UNITS_PER_DEGREE,
+      this.lons[index] / OSM_UNITS_PER_DEGREE,
     ]);
   }
 

@@ -1,6 +1,8 @@
 import type { LatLon, LatLonTuple } from '@/types/geo';
 
 export type OsmTags = Readonly<Record<string, string | undefined>>;
+/** Includes `undefined` so that `has` accepts an absent tag. */
+export type TagValues = ReadonlySet<string | undefined>;
 export type OsmElementType = 'node' | 'way' | 'relation';
 
 export interface OsmNode extends LatLon {

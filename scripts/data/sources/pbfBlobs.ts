@@ -33,7 +33,7 @@ function readExactRange(filePath: string, offset: number, length: number): Uint8
 function readBlobHeader(filePath: string, offset: number): BlobLocation {
   const headerLength = Buffer.from(readExactRange(filePath, offset, LENGTH_PREFIX_BYTES)).readUInt32BE();
   if (headerLength === 0 || headerLength > MAX_BLOB_HEADER_BYTES) {
-    throw new Error(`invalid PBF blob header at byte ${offset}`);
+    throw new Error(offset === 0 ? 'not in OSM PBF format' : `invalid PBF blob header at byte ${offset}`);
   }
   const headerOffset = offset + LENGTH_PREFIX_BYTES;
   return new PbfReader(readExactRange(filePath, headerOffset, headerLength)).readFields(

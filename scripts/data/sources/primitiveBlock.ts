@@ -14,9 +14,9 @@ const WAY_MEMBER_TYPE = 1;
 const DEFAULT_GRANULARITY = 100;
 const NANODEGREES_PER_DEGREE = 1e9;
 
-/** A block whose groups are still encoded, so that each pass decodes only the element type that it needs. */
+/** A block whose strings and groups are still encoded, so that each pass decodes only the element type that it needs. */
 export interface PrimitiveBlock {
-  strings: string[];
+  stringTable: Uint8Array;
   granularity: number;
   latOffset: number;
   lonOffset: number;
@@ -49,9 +49,8 @@ function addGroup(block: PrimitiveBlock, group: Uint8Array): void {
 }
 
 function readBlockField(field: number, block: PrimitiveBlock, reader: PbfReader): void {
-  if (field === BlockField.StringTable) {
-    reader.readMessage((_, strings) => strings.push(reader.readString()), block.strings);
-  } else if (field === BlockField.Group) addGroup(block, reader.readBytes());
+  if (field === BlockField.StringTable) block.stringTable = reader.readBytes();
+  else if (field === BlockField.Group) addGroup(block, reader.readBytes());
   else if (field === BlockField.Granularity) block.granularity = reader.readVarint();
   else if (field === BlockField.LatOffset) block.latOffset = reader.readVarint(true);
   else if (field === BlockField.LonOffset) block.lonOffset = reader.readVarint(true);
@@ -59,7 +58,7 @@ function readBlockField(field: number, block: PrimitiveBlock, reader: PbfReader)
 
 export function parsePrimitiveBlock(bytes: Uint8Array): PrimitiveBlock {
   return new PbfReader(bytes).readFields<PrimitiveBlock>(readBlockField, {
-    strings: [],
+    stringTable: new Uint8Array(0),
     granularity: DEFAULT_GRANULARITY,
     latOffset: 0,
     lonOffset: 0,
@@ -67,6 +66,13 @@ export function parsePrimitiveBlock(bytes: Uint8Array): PrimitiveBlock {
     wayGroups: [],
     relationGroups: [],
   });
+}
+
+function readStrings({ stringTable }: PrimitiveBlock): string[] {
+  return new PbfReader(stringTable).readFields<string[]>(
+    (_, strings, reader) => strings.push(reader.readString()),
+    [],
+  );
 }
 
 function readDeltas(reader: PbfReader): number[] {
@@ -91,7 +97,8 @@ function forEachMessage(groups: Uint8Array[], readElement: (reader: PbfReader, e
 
 /** Passes null `tags` for an untagged node, and allocates nothing for it. */
 export function forEachNode(block: PrimitiveBlock, visitNode: NodeVisitor): void {
-  const { strings, granularity, latOffset, lonOffset } = block;
+  const { granularity, latOffset, lonOffset } = block;
+  const strings = readStrings(block);
   forEachMessage(block.nodeGroups, (reader, end) => {
     let ids: number[] = [];
     let lats: number[] = [];
@@ -118,6 +125,7 @@ export function forEachNode(block: PrimitiveBlock, visitNode: NodeVisitor): void
 }
 
 export function forEachWay(block: PrimitiveBlock, visitWay: (way: RawWay) => void): void {
+  const strings = readStrings(block);
   forEachMessage(block.wayGroups, (reader, end) => {
     let id = 0;
     let nodeIds: number[] = [];
@@ -129,11 +137,12 @@ export function forEachWay(block: PrimitiveBlock, visitWay: (way: RawWay) => voi
       else if (field === ElementField.Values) reader.readPackedVarint(values);
       else if (field === WayField.NodeIds) nodeIds = readDeltas(reader);
     }
-    visitWay({ id, tags: createTags(block.strings, keys, values), nodeIds });
+    visitWay({ id, tags: createTags(strings, keys, values), nodeIds });
   });
 }
 
 export function forEachRelation(block: PrimitiveBlock, visitRelation: (relation: RawRelation) => void): void {
+  const strings = readStrings(block);
   forEachMessage(block.relationGroups, (reader, end) => {
     let id = 0;
     let memberIds: number[] = [];
@@ -150,8 +159,8 @@ export function forEachRelation(block: PrimitiveBlock, visitRelation: (relation:
       else if (field === RelationField.MemberTypes) reader.readPackedVarint(memberTypes);
     }
     const wayMembers = memberIds
-      .map((memberId, index) => ({ id: memberId, role: block.strings[roles[index]] }))
+      .map((memberId, index) => ({ id: memberId, role: strings[roles[index]] }))
       .filter((_, index) => memberTypes[index] === WAY_MEMBER_TYPE);
-    visitRelation({ id, tags: createTags(block.strings, keys, values), wayMembers });
+    visitRelation({ id, tags: createTags(strings, keys, values), wayMembers });
   });
 }

@@ -1,5 +1,4 @@
-import { IdIndex } from '../collections/IdIndex';
-import { TypedList } from '../collections/TypedList';
+import { IdIndexBuilder } from '../collections/IdIndex';
 import { createCorruptSourceError } from '../DataBuildError';
 import { OsmResolver, type OsmSelection } from './OsmResolver';
 import type { OsmHandler } from './osmTypes';
@@ -65,6 +64,7 @@ async function indexFiles(
   await runPass(blobs, (block, blob) => {
     if (block.nodeGroups.length > 0) index.nodeBlobs.push(blob);
     if (block.wayGroups.length > 0) index.wayBlobs.push(blob);
+    if (block.relationGroups.length === 0) return;
     forEachRelation(block, (relation) => {
       const isArea = relation.tags.type === 'multipolygon' || relation.tags.type === 'boundary';
       if (isArea && handlers.some((handler) => handler.acceptsElement(relation.tags, 'relation'))) {
@@ -85,19 +85,20 @@ async function selectElements(
   handlers: OsmHandler[],
   runPass: PassRunner,
 ): Promise<OsmSelection> {
-  const members = [...index.relations.values()].flatMap((relation) => relation.wayMembers);
-  const memberWayIds = new IdIndex(Float64Array.from(members, (member) => member.id));
-  const wayIds = new TypedList(Float64Array);
-  const nodeIds = new TypedList(Float64Array);
+  const memberIds = new IdIndexBuilder();
+  index.relations.forEach(({ wayMembers }) => wayMembers.forEach(({ id }) => memberIds.add(id)));
+  const memberWayIds = memberIds.build();
+  const wayIds = new IdIndexBuilder();
+  const nodeIds = new IdIndexBuilder();
   await runPass(index.wayBlobs, (block) =>
     forEachWay(block, (way) => {
       const isAccepted = handlers.some((handler) => handler.acceptsElement(way.tags, 'way'));
       if (!isAccepted && memberWayIds.indexOf(way.id) < 0) return;
-      wayIds.push(way.id);
-      for (const nodeId of way.nodeIds) nodeIds.push(nodeId);
+      wayIds.add(way.id);
+      for (const nodeId of way.nodeIds) nodeIds.add(nodeId);
     }),
   );
-  return { memberWayIds, wayIds: new IdIndex(wayIds.toArray()), nodeIds: new IdIndex(nodeIds.toArray()) };
+  return { memberWayIds, wayIds: wayIds.build(), nodeIds: nodeIds.build() };
 }
 
 /**

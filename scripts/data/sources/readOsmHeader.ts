@@ -1,9 +1,8 @@
-import { statSync } from 'node:fs';
-
 import { PbfReader } from 'pbf';
 
 import { createCorruptSourceError, DataBuildError } from '../DataBuildError';
 import { listBlobs, readBlob } from './pbfBlobs';
+import { isFile } from './sourceFiles';
 
 /** Field numbers from the OSM PBF schema, osmformat.proto. */
 const HeaderField = { WritingProgram: 16, ReplicationUrl: 34 } as const;
@@ -15,7 +14,7 @@ export interface OsmHeader {
 }
 
 export async function readOsmHeader(filePath: string): Promise<OsmHeader> {
-  if (!statSync(filePath, { throwIfNoEntry: false })?.isFile()) {
+  if (!isFile(filePath)) {
     throw new DataBuildError(`${filePath} does not exist or is not a file.`);
   }
   try {

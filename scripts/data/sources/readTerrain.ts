@@ -63,12 +63,14 @@ export function readTerrain(filePath: string): Terrain {
   }
 
   function getSampleDm(column: number, row: number): number {
-    const tileIndex =
-      Math.floor(row / SAMPLES_PER_SIDE) * TILE_COLUMN_COUNT + Math.floor(column / SAMPLES_PER_SIDE);
+    const tileRow = Math.floor(row / SAMPLES_PER_SIDE);
+    const tileColumn = Math.floor(column / SAMPLES_PER_SIDE);
+    const tileIndex = tileRow * TILE_COLUMN_COUNT + tileColumn;
     if (tiles[tileIndex] === undefined) tiles[tileIndex] = loadTile(tileIndex);
     const tile = tiles[tileIndex];
-    const rowFromNorth = SAMPLES_PER_SIDE - 1 - (row % SAMPLES_PER_SIDE);
-    return tile ? tile[rowFromNorth * SAMPLES_PER_SIDE + (column % SAMPLES_PER_SIDE)] : NaN;
+    const rowFromNorth = (tileRow + 1) * SAMPLES_PER_SIDE - 1 - row;
+    const columnFromWest = column - tileColumn * SAMPLES_PER_SIDE;
+    return tile ? tile[rowFromNorth * SAMPLES_PER_SIDE + columnFromWest] : NaN;
   }
 
   function getGridElevationM(easting: number, northing: number): number {

@@ -1,4 +1,4 @@
-import { existsSync, readdirSync, statSync } from 'node:fs';
+import { readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { DOWNLOAD_DIRECTORY, SNAPSHOT_DIRECTORY } from '../directories';
@@ -22,8 +22,16 @@ export const SOURCE_FILE_NAMES = {
 
 const DEFAULT_SOURCE_DIRECTORIES = [DOWNLOAD_DIRECTORY, SNAPSHOT_DIRECTORY];
 
+export function isDirectory(filePath: string): boolean {
+  return statSync(filePath, { throwIfNoEntry: false })?.isDirectory() ?? false;
+}
+
+export function isFile(filePath: string): boolean {
+  return statSync(filePath, { throwIfNoEntry: false })?.isFile() ?? false;
+}
+
 function listOsmFiles(directory: string): string[] {
-  if (!statSync(directory, { throwIfNoEntry: false })?.isDirectory()) return [];
+  if (!isDirectory(directory)) return [];
   return readdirSync(directory)
     .filter((fileName) => fileName.endsWith('.osm.pbf'))
     .sort()
@@ -33,7 +41,7 @@ function listOsmFiles(directory: string): string[] {
 /** Takes each source from the first of `directories` that has it. `osm` is empty if none has an extract. */
 export function findSourceFiles(directories = DEFAULT_SOURCE_DIRECTORIES): SourceFiles {
   const findFile = (fileName: string): string | undefined =>
-    directories.map((directory) => path.resolve(directory, fileName)).find(existsSync);
+    directories.map((directory) => path.resolve(directory, fileName)).find(isFile);
   return {
     osm: directories.map(listOsmFiles).find((filePaths) => filePaths.length > 0) ?? [],
     terrain: findFile(SOURCE_FILE_NAMES.terrain),

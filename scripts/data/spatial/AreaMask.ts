@@ -48,9 +48,40 @@ export class AreaMask {
   }
 }
 
+/** A counting sort, which leaves only short rows to sort by comparison. The results hold the columns alone. */
+function groupByRow(packedRuns: Float64Array): { runs: Float64Array; rowEnds: Int32Array } {
+  const rowStride = COLUMN_COUNT ** 2;
+  const cursors = new Int32Array(ROW_COUNT + 1);
+  for (let index = 0; index < packedRuns.length; index++)
+    cursors[Math.floor(packedRuns[index] / rowStride) + 1]++;
+  for (let row = 0; row < ROW_COUNT; row++) cursors[row + 1] += cursors[row];
+  const runs = new Float64Array(packedRuns.length);
+  for (let index = 0; index < packedRuns.length; index++) {
+    const row = Math.floor(packedRuns[index] / rowStride);
+    runs[cursors[row]++] = packedRuns[index] - row * rowStride;
+  }
+  return { runs, rowEnds: cursors };
+}
+
+function appendMergedRuns(sortedRuns: Float64Array, boundaries: TypedList<Int32Array>): void {
+  let end = -1;
+  for (let index = 0; index < sortedRuns.length; index++) {
+    const run = sortedRuns[index];
+    const first = Math.floor(run / COLUMN_COUNT);
+    const overlapsPrevious = first <= end;
+    end = Math.max(end, run - first * COLUMN_COUNT + 1);
+    if (overlapsPrevious) {
+      boundaries.set(boundaries.length - 1, end);
+    } else {
+      boundaries.push(first);
+      boundaries.push(end);
+    }
+  }
+}
+
 export class AreaMaskBuilder {
   /** Row, first column and last column, packed so that numeric order is raster order. */
-  private readonly runs = new TypedList(Float64Array);
+  private runs = new TypedList(Float64Array);
   /** Each row's latest run is held back, since the next segment of a line usually extends it. */
   private readonly pendingFirsts = new Int32Array(ROW_COUNT);
   private readonly pendingLasts = new Int32Array(ROW_COUNT).fill(-1);
@@ -70,7 +101,7 @@ export class AreaMaskBuilder {
         }
       }
     }
-    const sorted = Float64Array.from(crossings).sort();
+    const sorted = new Float64Array(crossings).sort();
     for (let index = 0; index < sorted.length; index += 2) {
       const row = Math.floor(sorted[index] / COLUMN_COUNT);
       this.addRun(row, sorted[index] - row * COLUMN_COUNT, sorted[index + 1] - row * COLUMN_COUNT);
@@ -102,26 +133,19 @@ export class AreaMaskBuilder {
     }
   }
 
+  /** Empties the builder, which frees the unmerged runs. */
   build(): AreaMask {
     for (let row = 0; row < ROW_COUNT; row++) this.flushRun(row);
+    const { runs, rowEnds } = groupByRow(this.runs.toArray());
+    this.runs = new TypedList(Float64Array);
+
     const rowOffsets = new Int32Array(ROW_COUNT + 1);
     const boundaries = new TypedList(Int32Array);
-    let currentRow = -1;
-    for (const run of this.runs.toArray().sort()) {
-      const rowAndFirst = Math.floor(run / COLUMN_COUNT);
-      const row = Math.floor(rowAndFirst / COLUMN_COUNT);
-      const first = rowAndFirst - row * COLUMN_COUNT;
-      const end = run - rowAndFirst * COLUMN_COUNT + 1;
-      const lastIndex = boundaries.length - 1;
-      if (row === currentRow && first <= boundaries.values[lastIndex]) {
-        boundaries.values[lastIndex] = Math.max(boundaries.values[lastIndex], end);
-        continue;
-      }
-      while (currentRow < row) rowOffsets[++currentRow] = boundaries.length;
-      boundaries.push(first);
-      boundaries.push(end);
+    for (let row = 0, start = 0; row < ROW_COUNT; start = rowEnds[row++]) {
+      if (rowEnds[row] > start) appendMergedRuns(runs.subarray(start, rowEnds[row]).sort(), boundaries);
+      rowOffsets[row + 1] = boundaries.length;
     }
-    return new AreaMask(rowOffsets.fill(boundaries.length, currentRow + 1), boundaries.toArray());
+    return new AreaMask(rowOffsets, boundaries.toArray());
   }
 
   private addRun(row: number, first: number, last: number): void {

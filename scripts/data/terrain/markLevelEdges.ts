@@ -2,7 +2,7 @@ import { EdgeKind } from '@/engine/graph/edgeCodes';
 
 import type { EdgeList } from '../network/EdgeList';
 import { findComponents } from '../network/findComponents';
-import { isMostlyInside } from '../network/markSurroundings';
+import { getCoverFlags } from '../network/markSurroundings';
 import { EdgeTrait, getKind, isOffRoad } from '../rules/edgeAttributes';
 import type { AreaMask } from '../spatial/AreaMask';
 
@@ -11,11 +11,10 @@ const MAX_RAILWAY_SINUOSITY = 1.08;
 const MIN_RAILWAY_LENGTH_M = 2000;
 
 export function markTowpaths(edges: EdgeList, canalMask: AreaMask): void {
+  const layers = [{ mask: canalMask, flags: EdgeTrait.Level }];
   for (let edge = 0; edge < edges.count; edge++) {
     const kind = getKind(edges.getAttributes(edge));
-    if (isOffRoad(kind) && kind !== EdgeKind.Steps && isMostlyInside(edges, edge, canalMask)) {
-      edges.addBits(edge, EdgeTrait.Level);
-    }
+    if (isOffRoad(kind) && kind !== EdgeKind.Steps) edges.addBits(edge, getCoverFlags(edges, edge, layers));
   }
 }
 

@@ -46,25 +46,36 @@ function getWeightedQuantile(sortedSamples: WeightedSample[], quantile: number):
   return sortedSamples[index].value;
 }
 
-/** A median filter along the line removes the hillsides that it cuts through, and keeps a steady incline. */
-function filterLevelNodes(edges: EdgeList, levelEdges: Adjacency, elevationsM: Float32Array): void {
-  // A node stands for the length of line beside it, except where that is above or below the ground.
+/** A node's weight is the length of line beside it, except where that is above or below the ground. */
+function sampleLevelNodes(edges: EdgeList, elevationsM: Float32Array): Map<number, WeightedSample> {
   const samples = new Map<number, WeightedSample>();
-  for (let vertex = 0; vertex < elevationsM.length; vertex++) {
-    if (!levelEdges.hasEdges(vertex) || Number.isNaN(elevationsM[vertex])) continue;
-    const groundEdges = levelEdges
-      .listEdges(vertex)
-      .filter((edge) => !edges.hasAnyBit(edge, EdgeTrait.Structure));
-    const weight = groundEdges.reduce((sum, edge) => sum + edges.getLengthM(edge), 0);
-    samples.set(vertex, { value: elevationsM[vertex], weight });
+  for (let edge = 0; edge < edges.count; edge++) {
+    if (!edges.hasAnyBit(edge, EdgeTrait.Level)) continue;
+    const lengthM = edges.hasAnyBit(edge, EdgeTrait.Structure) ? 0 : edges.getLengthM(edge);
+    for (const vertex of [edges.getStartVertex(edge), edges.getEndVertex(edge)]) {
+      const weight = (samples.get(vertex)?.weight ?? 0) + lengthM;
+      if (!Number.isNaN(elevationsM[vertex])) samples.set(vertex, { value: elevationsM[vertex], weight });
+    }
   }
-  for (const vertex of samples.keys()) {
+  return samples;
+}
+
+/** A median filter along the line removes the hillsides that it cuts through, and keeps a steady incline. */
+function filterLevelNodes(edges: EdgeList, elevationsM: Float32Array): void {
+  const levelEdges = new Adjacency(edges, (edge) => edges.hasAnyBit(edge, EdgeTrait.Level));
+  const samples = sampleLevelNodes(edges, elevationsM);
+  const windows = [...samples.keys()].map((vertex) => {
     const neighbours = [...levelEdges.findShortestPaths(vertex, LEVEL_WINDOW_M).keys()];
-    const windowSamples = neighbours
-      .flatMap((neighbour) => samples.get(neighbour) ?? [])
-      .sort((first, second) => first.value - second.value);
-    const spreadM = getWeightedQuantile(windowSamples, 0.75) - getWeightedQuantile(windowSamples, 0.25);
-    if (spreadM <= MAX_LEVEL_SPREAD_M) elevationsM[vertex] = getWeightedQuantile(windowSamples, 0.5);
+    const windowSamples = neighbours.map((neighbour) => samples.get(neighbour));
+    return { vertex, windowSamples: windowSamples.filter((sample) => sample !== undefined) };
+  });
+  for (let pass = 0; pass < LEVEL_PASS_COUNT; pass++) {
+    for (const [vertex, sample] of samples) sample.value = elevationsM[vertex];
+    for (const { vertex, windowSamples } of windows) {
+      windowSamples.sort((first, second) => first.value - second.value);
+      const spreadM = getWeightedQuantile(windowSamples, 0.75) - getWeightedQuantile(windowSamples, 0.25);
+      if (spreadM <= MAX_LEVEL_SPREAD_M) elevationsM[vertex] = getWeightedQuantile(windowSamples, 0.5);
+    }
   }
 }
 
@@ -92,8 +103,7 @@ function interpolateStructureNodes(edges: EdgeList, elevationsM: Float32Array): 
 
 /** Turns ground elevations into path elevations, in place. Edges share vertices, so they agree at every node. */
 export function smoothElevations(edges: EdgeList, elevationsM: Float32Array): void {
-  const levelEdges = new Adjacency(edges, (edge) => edges.hasAnyBit(edge, EdgeTrait.Level));
-  for (let pass = 0; pass < LEVEL_PASS_COUNT; pass++) filterLevelNodes(edges, levelEdges, elevationsM);
+  filterLevelNodes(edges, elevationsM);
   interpolateStructureNodes(edges, elevationsM);
   for (let edge = 0; edge < edges.count; edge++) {
     if (edges.hasAnyBit(edge, EdgeTrait.Level | EdgeTrait.Structure))

@@ -1,0 +1,10 @@
+import type { LatLon } from '@/types/geo';
+
+import { createZoneMask } from './createZoneMask';
+import { WALKING_ROUTE_ZONES } from './hazardZones';
+
+const WALKING_ROUTE_MASK = createZoneMask(WALKING_ROUTE_ZONES);
+
+export function isOnWalkingRoute({ lat, lon }: LatLon): boolean {
+  return WALKING_ROUTE_MASK.contains(lat, lon);
+}
