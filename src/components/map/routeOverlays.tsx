@@ -6,6 +6,7 @@ import type { PoiKind, RouteData, RoutePoi } from '@/types/route';
 
 import type { IconName } from '../layout/Icon';
 import { MapBadge, type MapBadgeProps } from './MapBadge';
+import { MAP_PIN_SIZE, MapPin } from './MapPin';
 
 export const POI_ICONS: Record<PoiKind, IconName> = { pub: 'beer-outline', cafe: 'cafe-outline' };
 
@@ -53,8 +54,8 @@ export function createStartMarker(position: LatLon): MapMarker {
 }
 
 export function createPoiMarker(poi: RoutePoi): MapMarker {
-  const badge = { icon: POI_ICONS[poi.kind], color: LIGHT_COLORS.amberText, size: MARKER_SIZE };
-  return createBadgeMarker(`poi-${poi.id}`, poi, badge);
+  const view = <MapPin icon={POI_ICONS[poi.kind]} color={LIGHT_COLORS.amberText} />;
+  return { id: `poi-${poi.id}`, position: poi, size: MAP_PIN_SIZE, view };
 }
 
 export function createLetterMarker(letter: string, color: string, position: LatLon): MapMarker {

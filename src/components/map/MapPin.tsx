@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { IconName } from '../layout/Icon';
+import { MapBadge } from './MapBadge';
+
+const HEAD_SIZE = 26;
+const STEM_HEIGHT = 12;
+
+/** Side of the square view; the tip of the stem is at its centre. */
+export const MAP_PIN_SIZE = 2 * (HEAD_SIZE + STEM_HEIGHT);
+
+/** A badge raised above its position, so that a marker at the same position does not hide it. */
+export function MapPin({ icon, color }: { icon: IconName; color: string }): ReactElement {
+  return (
+    <View style={styles.container}>
+      <MapBadge icon={icon} color={color} size={HEAD_SIZE} />
+      <View style={[styles.stem, { backgroundColor: color }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { width: MAP_PIN_SIZE, height: MAP_PIN_SIZE, alignItems: 'center' },
+  stem: { width: 3, height: STEM_HEIGHT },
+});
