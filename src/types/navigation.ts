@@ -36,7 +36,7 @@ export interface ProgressState {
   /** The fix that ended the last step. */
   anchor: UsableFix;
   isAnchorOnRoute: boolean;
-  /** The fix farthest from `anchor` since that step. */
+  /** The fix farthest from `anchor` since that step, counting its accuracy as distance. */
   farthestFix: UsableFix;
   /** The longest gap in fixes since that step; 0 if there was none. */
   gapMs: number;

@@ -17,8 +17,9 @@ const WALK_COUNT = 200;
 const START_RADIUS_M = 3000;
 const PUB_FINISH = { kind: 'pub', name: null, position: null, timing: 'end' } as const;
 
+type ReplayRoute = Pick<RouteOption, 'geometry' | 'estMinutes'>;
+
 interface ReplayResult {
-  routeName: string;
   falseAlertCount: number;
   /** Fixes between the third qualifying fix of the stray and its first alert. */
   alertDelay: number;
@@ -29,11 +30,13 @@ interface ReplayResult {
   hasArrived: boolean;
 }
 
-async function planWalks(
+/** Plans 200 routes of 3 to 10 km near `centers` with the real router. */
+export async function planWalks(
   bundle: BundleReader,
   centers: LatLon[],
-  random: () => number,
+  seed: number,
 ): Promise<RouteOption[]> {
+  const random = randomLcg(seed);
   const pathSource = createPathSource(bundle);
   const options: RouteOption[] = [];
   while (options.length < WALK_COUNT) {
@@ -55,7 +58,7 @@ async function planWalks(
   return options.slice(0, WALK_COUNT);
 }
 
-function findThirdQualifyingIndex(option: RouteOption, { fixes, samples }: WalkScenario): number {
+function findThirdQualifyingIndex(option: ReplayRoute, { fixes, samples }: WalkScenario): number {
   let consecutiveCount = 0;
   return fixes.findIndex((fix, index) => {
     const isQualifying = samples[index].isStraying && getDistanceToLineM(option.geometry, fix) > 50;
@@ -64,7 +67,7 @@ function findThirdQualifyingIndex(option: RouteOption, { fixes, samples }: WalkS
   });
 }
 
-function replayWalk(option: RouteOption, scenario: WalkScenario): ReplayResult {
+function replayWalk(option: ReplayRoute, scenario: WalkScenario): ReplayResult {
   const route = createRouteIndex(option);
   const alertIndexes: number[] = [];
   let tracker = INITIAL_TRACKER_STATE;
@@ -81,7 +84,6 @@ function replayWalk(option: RouteOption, scenario: WalkScenario): ReplayResult {
     );
   });
   return {
-    routeName: option.name,
     falseAlertCount: alertIndexes.filter((index) => !scenario.samples[index].isStraying).length,
     alertDelay: alertIndexes[0] - findThirdQualifyingIndex(option, scenario),
     maxRemainingErrorM,
@@ -90,13 +92,8 @@ function replayWalk(option: RouteOption, scenario: WalkScenario): ReplayResult {
   };
 }
 
-/** Plans 200 routes of 3 to 10 km near `centers` with the real router, and tracks a simulated walk of each. */
-export async function replayPlannedWalks(
-  bundle: BundleReader,
-  centers: LatLon[],
-  seed: number,
-): Promise<ReplayResult[]> {
+/** Tracks a simulated walk of each route. */
+export function replayWalks(routes: ReplayRoute[], seed: number): ReplayResult[] {
   const random = randomLcg(seed);
-  const options = await planWalks(bundle, centers, random);
-  return options.map((option) => replayWalk(option, createWalkScenario(option.geometry, random)));
+  return routes.map((route) => replayWalk(route, createWalkScenario(route.geometry, random)));
 }

@@ -5,7 +5,14 @@ import { advanceHypotheses, FINISH_SECTION_M, MAX_OVERRUN_M, mayBeAtStart } from
 import { ON_ROUTE_DISTANCE_M } from './offRoute';
 import type { RouteIndex } from './routeIndex';
 import { findMatches, findNearestMatch } from './routeMatches';
-import { GAP_MATCH_RADIUS_M, isStepComplete, isTurningPoint, measureStep, type Step } from './steps';
+import {
+  GAP_MATCH_RADIUS_M,
+  getMaxDistanceM,
+  isStepComplete,
+  isTurningPoint,
+  measureStep,
+  type Step,
+} from './steps';
 
 /** A route joined within this distance of its start, along the line, also finishes at its start. */
 const START_SECTION_M = 250;
@@ -137,7 +144,9 @@ export function updateProgress(
   if (isStepComplete(anchor, fix) || isReachingFinish(route, progress, fix)) {
     return completeStep(route, progress, fix);
   }
-  if (getDistanceM(anchor, fix) > getDistanceM(anchor, farthestFix)) return { ...progress, farthestFix: fix };
+  if (getMaxDistanceM(anchor, fix) > getMaxDistanceM(anchor, farthestFix)) {
+    return { ...progress, farthestFix: fix };
+  }
   if (!isTurningPoint(farthestFix, fix)) return progress;
   return completeStep(route, applyStep(route, progress, farthestFix), fix);
 }

@@ -59,13 +59,18 @@ export function isTurningPoint(farthestFix: UsableFix, fix: UsableFix): boolean 
   );
 }
 
+/** How far from `anchor` the user may have been at `fix`, given its accuracy. */
+export function getMaxDistanceM(anchor: UsableFix, fix: UsableFix): number {
+  return getDistanceM(anchor, fix) + fix.accuracyM;
+}
+
 /** The length of route that stays within the step's radius, which on switchbacks far exceeds that radius. */
 function getWindingLengthM(route: RouteIndex, progress: ProgressState, fix: UsableFix): number {
-  const { anchor, originM, hypotheses } = progress;
+  const { anchor, farthestFix, originM, hypotheses } = progress;
   const startM = originM + hypotheses[0].signedProgressM;
   const direction = hypotheses[0].signedProgressM < 0 ? -1 : 1;
   const start = toLatLon(getPointAt(route, startM));
-  const radiusM = getDistanceM(anchor, fix) + fix.accuracyM;
+  const radiusM = Math.max(getMaxDistanceM(anchor, fix), getMaxDistanceM(anchor, farthestFix));
   const maxWalkableM = Math.min(
     route.lengthM,
     MAX_LENGTH_FACTOR * getExpectedDistanceM(route, fix.ts - anchor.ts),
@@ -98,13 +103,15 @@ export function measureStep(route: RouteIndex, progress: ProgressState, fix: Usa
   const alongRouteM = hasGap
     ? getExpectedDistanceM(route, progress.gapMs)
     : getWindingLengthM(route, progress, fix);
-  const expectedM = progress.unmatchedM + Math.max(straightLineM, followsRoute ? alongRouteM : 0);
+  const expectedM = Math.max(straightLineM, followsRoute ? alongRouteM : 0);
+  // A detour raises only the limit, because most return to where they left the route.
+  const coveredM = progress.unmatchedM + expectedM;
   return {
     matches,
     accuracyM: fix.accuracyM,
     straightLineM,
     expectedM,
-    maxM: expectedM * (hasGap ? GAP_MAX_LENGTH_FACTOR : MAX_LENGTH_FACTOR) + LENGTH_TOLERANCE_M,
+    maxM: coveredM * (hasGap ? GAP_MAX_LENGTH_FACTOR : MAX_LENGTH_FACTOR) + LENGTH_TOLERANCE_M,
     followsRoute,
     endsOnRoute,
     hasGap,

@@ -71,6 +71,11 @@ describe('departures from the plan', () => {
     expect(Math.min(...remainingHistoryM)).toBeGreaterThan(3000);
   });
 
+  test('a detour shortly before the turning point keeps to the outward leg', () => {
+    const { remainingHistoryM } = walkRoute(OUT_AND_BACK, '0,0 0,1000 850,1000 850,1200 850,1000');
+    expect(Math.min(...remainingHistoryM)).toBeGreaterThan(2100);
+  });
+
   test('turning back and then carrying on returns to the outward leg', () => {
     expectNear(walkRoute(OUT_AND_BACK, '0,0 0,800 0,500 0,900').guidance.remainingM, 3100);
   });
