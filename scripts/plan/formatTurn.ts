@@ -2,23 +2,17 @@ import { DEFAULT_SETTINGS } from '@/constants/settings';
 import {
   describePoi,
   describeRouteNote,
-  formatEstimatedTime,
+  listRouteFigures,
   OPTION_LETTERS,
   SHAPE_LABELS,
 } from '@/engine/format/routeText';
-import { formatDistance, formatHeight } from '@/engine/format/units';
 import type { RouteOption } from '@/types/route';
 import type { Units } from '@/types/settings';
 
 import type { TurnRecord } from './runConversation';
 
 function formatOptionLines(option: RouteOption, index: number, units: Units): string[] {
-  const figures = [
-    SHAPE_LABELS[option.shape],
-    formatDistance(option.distanceKm, units),
-    option.climbM === null ? 'climb unknown' : `${formatHeight(option.climbM, units)} climb`,
-    formatEstimatedTime(option),
-  ];
+  const figures = [SHAPE_LABELS[option.shape], ...listRouteFigures(option, units)];
   const details = [
     figures.join(' · '),
     ...option.pois.map((poi) => describePoi(poi, option.distanceKm, units)),

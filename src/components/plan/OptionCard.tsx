@@ -5,11 +5,10 @@ import { type ColorToken, RADII, ROUTE_COLORS, SPACING } from '@/constants/theme
 import {
   describePoi,
   describeRouteNote,
-  formatEstimatedTime,
+  listRouteFigures,
   OPTION_LETTERS,
   SHAPE_LABELS,
 } from '@/engine/format/routeText';
-import { formatDistance, formatHeight } from '@/engine/format/units';
 import { useSettings } from '@/hooks/useAppContext';
 import { createStylesHook } from '@/hooks/useTheme';
 import type { RouteOption } from '@/types/route';
@@ -51,8 +50,7 @@ function DetailLine({
 export function OptionCard({ option, index, isSelected, onPress }: OptionCardProps): ReactElement {
   const styles = useStyles();
   const { units } = useSettings();
-  const climb = option.climbM === null ? 'climb unknown' : `${formatHeight(option.climbM, units)} climb`;
-  const figures = [formatDistance(option.distanceKm, units), climb, formatEstimatedTime(option)];
+  const figures = listRouteFigures(option, units);
   const terrain = [SHAPE_LABELS[option.shape], `${option.pathMix.road}% on lanes and roads`];
   const pois = option.pois.map((poi) => describePoi(poi, option.distanceKm, units));
   const notes = option.notes.map((note) => describeRouteNote(note, units));

@@ -1,8 +1,17 @@
-import { describePoi, describeRouteNote, formatEstimatedTime } from './routeText';
+import { describePoi, describeRouteNote, formatEstimatedTime, listRouteFigures } from './routeText';
 
 describe('formatEstimatedTime', () => {
   it('labels the time as approximate when the climb is unknown', () => {
     expect(formatEstimatedTime({ estMinutes: 130, climbM: null })).toBe('approx. 2 h 10 min');
+  });
+});
+
+describe('listRouteFigures', () => {
+  it.each([
+    [240, ['8 km', '240 m climb', '2 h 10 min']],
+    [null, ['8 km', 'climb unknown', 'approx. 2 h 10 min']],
+  ])('lists distance, climb and time when climbM is %s', (climbM, expected) => {
+    expect(listRouteFigures({ distanceKm: 8, estMinutes: 130, climbM }, 'km')).toEqual(expected);
   });
 });
 

@@ -17,6 +17,15 @@ export function formatEstimatedTime(route: Pick<RouteData, 'estMinutes' | 'climb
   return `${route.climbM === null ? 'approx. ' : ''}${formatDuration(route.estMinutes)}`;
 }
 
+/** ["8 km", "240 m climb", "2 h 10 min"]. */
+export function listRouteFigures(
+  route: Pick<RouteData, 'distanceKm' | 'estMinutes' | 'climbM'>,
+  units: Units,
+): string[] {
+  const climb = route.climbM === null ? 'climb unknown' : `${formatHeight(route.climbM, units)} climb`;
+  return [formatDistance(route.distanceKm, units), climb, formatEstimatedTime(route)];
+}
+
 function describePoiTiming({ atKm }: RoutePoi, routeDistanceKm: number, units: Units): string {
   const remainingKm = routeDistanceKm - atKm;
   if (remainingKm <= FINISH_TOLERANCE_KM) return 'at the finish';
