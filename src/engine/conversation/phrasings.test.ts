@@ -308,3 +308,17 @@ describe(`after "${FOLLOW_UP_CONTEXT}"`, () => {
     expect(summariseRequest(await sendMessages(createTestPlanner({}, state), text))).toBe(expected);
   });
 });
+
+describe('a name made of keywords, with no "from"', () => {
+  test.each([
+    ['Ten Mile Bank 4 miles', 'From Ten Mile Bank, 6.4 km'],
+    ['4 miles, Ten Mile Bank', 'From Ten Mile Bank, 6.4 km'],
+    ['Amble 6km', 'From Amble, 6 km'],
+  ])('is the start in "%s"', async (text, expected) => {
+    expect(summariseRequest(await runMessages(text))).toBe(expected);
+  });
+
+  test.each(['a gentle amble, 6km', '6km amble', 'steep 6km'])('is not read into "%s"', async (text) => {
+    expect((await runMessages(text)).reply).toBe('Where would you like to start?');
+  });
+});

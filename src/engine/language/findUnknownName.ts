@@ -1,21 +1,23 @@
 import { getTopicType, type PlaceCue, type Term } from './meaning';
 import { type Candidate, isOutOfVocabulary } from './placeCandidates';
 
-/** True for keywords that make no sense as keywords after "from": "Loop Head", "Short Cross". */
+const STREET_NAME_PATTERN = /. (road|street|lane)$/;
+
+/** True for keywords that make no sense as keywords after "from": "Loop Head", "Short Cross", "Circular Road". */
 function isKeywordName(terms: Term[], { terms: nameTerms, article, endIndex }: Candidate): boolean {
   const next = terms.find((term) => term.startIndex >= endIndex);
+  if (article || next?.text === 'to') return false;
+  if (STREET_NAME_PATTERN.test(nameTerms.map(({ text }) => text).join(' '))) return true;
   const [first, ...rest] = nameTerms;
   const isPlainWord = (term: Term): boolean => !term.topic && !term.number && !term.unit && !term.isHedge;
   return (
-    !article &&
     ['shape', 'size', 'climb'].includes(getTopicType(first) ?? '') &&
     rest.length > 0 &&
-    rest.every(isPlainWord) &&
-    next?.text !== 'to'
+    rest.every(isPlainWord)
   );
 }
 
-function namesStart(term: Term): boolean {
+export function namesStart(term: Term): boolean {
   return term.place !== undefined || term.cue?.role === 'start' || getTopicType(term) === 'start_here';
 }
 

@@ -1,3 +1,4 @@
+import { findKeywordSpan } from './findKeywordSpan';
 import { correctTokens, matchTerms } from './matchTerms';
 import { getTopicType, type PlaceCue, type PlaceMention, type Term } from './meaning';
 import { getSourceText, type Message, type PlaceContext } from './message';
@@ -62,5 +63,5 @@ export async function markPlaces(text: string, tokens: Token[], context: PlaceCo
     terms = insertPlace(message, terms, span);
     index = terms.findIndex((other) => other.startIndex === span.startIndex);
   }
-  return terms;
+  return insertPlace(message, terms, await findKeywordSpan(message, terms));
 }

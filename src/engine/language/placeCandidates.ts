@@ -25,7 +25,7 @@ const CUE_WORDS_IN_NAMES = ['end', 'over', 'pass', 'start'];
 const CONNECTOR_WORDS = ['the', 'a', 'an', 'and', 'of', 'in', 'on', 'at', 'by', 'near'];
 /** "Co. Down" ends in a keyword, but is a county. */
 const COUNTY_PREFIXES = ['co', 'county'];
-const MAJOR_SETTLEMENT_KINDS: PlaceMatch['kind'][] = ['city', 'town', 'village'];
+export const MAJOR_SETTLEMENT_KINDS: PlaceMatch['kind'][] = ['city', 'town', 'village'];
 /** Kinds that are so often named with everyday words that one word is no evidence of them. */
 const MINOR_KINDS: PlaceMatch['kind'][] = ['pub', 'cafe', 'car_park', 'wood'];
 

@@ -27,9 +27,8 @@ export function describeMissingPlace(text: string): string {
 }
 
 export function describeUnknownWords(changes: Change[]): string | null {
-  const quotes = filterChanges(changes, 'unknown')
-    .slice(0, MAX_QUOTED_RUN_COUNT)
-    .map(({ text }) => quoteText(text));
+  const texts = new Set(filterChanges(changes, 'unknown').map(({ text }) => text));
+  const quotes = [...texts].slice(0, MAX_QUOTED_RUN_COUNT).map(quoteText);
   return quotes.length > 0 ? `I didn't understand ${joinList(quotes, 'or')}.` : null;
 }
 

@@ -23,12 +23,14 @@ const COUNT_INTRODUCERS = [
   'shes',
   'hes',
   'junction',
+  'number',
 ];
 const POSITION_PREPOSITIONS = ['at', 'after', 'in', 'into', 'from', 'before', 'every'];
 
-/** A number with no unit counts other things as often as length: "2 dogs", "a group of 6". */
+/** A number with no unit counts other things as often as length: "2 dogs", "a group of 6", "bus 27". */
 function isCount(previous: Term | undefined, next: Term | undefined): boolean {
   if (previous && COUNT_INTRODUCERS.includes(previous.text)) return true;
+  if (getTopicType(previous) === 'caveat') return true;
   if (!next || next.isHedge || next.trailingBound || next.trailingSign || next.cue?.role === 'start')
     return false;
   const nextType = getTopicType(next);

@@ -98,6 +98,13 @@ function isBound({ preceding, following: [next, afterNext] }: Quantity): boolean
   return bound === 'min' || bound === 'max';
 }
 
+/** True when a unit or a word marks the number as a length: "6 km", "make it 6", "under 6", "2 longer". */
+function isExplicitLength({ amount, preceding, following: [next] }: Quantity): boolean {
+  if (amount.unit !== null || next?.isPercent || next?.trailingSign) return true;
+  const words = preceding.filter(({ text }) => /[a-z]/.test(text));
+  return words.some(({ sign, bound, text }) => sign || bound || text.startsWith('make'));
+}
+
 function addUnit(quantity: Quantity, defaultUnit: Amount['unit']): Quantity {
   const amounts = quantity.amounts.map(({ value, unit }) => ({ value, unit: unit ?? defaultUnit }));
   return { ...quantity, amount: amounts[0], amounts };
@@ -115,10 +122,14 @@ function readLength(quantities: Quantity[], defaultUnit: Amount['unit']): Change
 
 /**
  * Reads each amount as a target, a bound, a range or a relative change, from the words around it. Amounts with a
- * unit take precedence over bare numbers, and those over secondary amounts.
+ * unit take precedence over bare numbers, and those over secondary amounts. Among unknown words, a bare number
+ * could mean anything and is ignored.
  */
 export function readQuantities(terms: Term[]): Change[] {
-  const quantities = listQuantities(terms);
+  const hasUnknownWords = terms.some((term) => term.match === 'unknown');
+  const quantities = listQuantities(terms).filter(
+    (quantity) => !hasUnknownWords || isExplicitLength(quantity),
+  );
   const lengths = quantities.filter((quantity) => !readUnsupportedMeasure(quantity));
   const primary = lengths.filter((quantity) => !isSecondaryAmount(quantity));
   const statedUnit = lengths.find((quantity) => quantity.amount.unit && !isOtherMeasure(quantity))?.amount
