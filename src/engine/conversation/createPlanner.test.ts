@@ -102,7 +102,7 @@ describe('a constraint that is not met', () => {
 
   test('a distance is not promised when the time limit cuts it', async () => {
     expect((await runMessages('12 km in an hour from here')).reply).toMatch(
-      /: taking up to 1 h\. Only about [\d.]+ km fits/,
+      /, taking up to 1 h\. Only about [\d.]+ km fits/,
     );
   });
 
@@ -281,14 +281,16 @@ describe('daylight', () => {
 
   test('a walk that would end after sunset gets the note once', async () => {
     const planner = createWinterPlanner('15:00');
-    expect((await sendMessages(planner, '8 km from here')).reply).toContain('take a torch');
-    expect((await sendMessages(planner, '2 km', '10 km')).reply).not.toContain('torch');
+    expect((await sendMessages(planner, '8 km from here')).reply).toContain(
+      'it would be getting dark before you were back',
+    );
+    expect((await sendMessages(planner, '2 km', '10 km')).reply).not.toContain('Sunset');
   });
 
   test('the note comes again on another day', async () => {
     const { state } = await sendMessages(createWinterPlanner('15:00'), '8 km from here');
     const planner = createTestPlanner({ getCurrentTime: () => new Date('2026-12-22T15:00Z') }, state);
-    expect((await sendMessages(planner, 'longer')).reply).toContain('take a torch');
+    expect((await sendMessages(planner, 'longer')).reply).toContain('Sunset');
   });
 
   test('a walk that ends in daylight gets no note', async () => {

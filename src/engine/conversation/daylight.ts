@@ -23,7 +23,9 @@ export function addSunsetNote(context: TurnContext): void {
   const sunset = getSunset(now, request.start);
   if (options.every((option) => option.estMinutes <= sunset.diff(now, 'minute'))) return;
   context.sentences.push(
-    `Sunset ${sunset.isBefore(now) ? 'was' : 'is'} at ${formatClockTime(sunset)}, so take a torch if you go now.`,
+    sunset.isBefore(now)
+      ? `Sunset was at ${formatClockTime(sunset)}, so it would be dark if you set off now.`
+      : `Sunset is at ${formatClockTime(sunset)}, so it would be getting dark before you were back.`,
   );
   context.state = { ...context.state, sunsetNoteDate: today };
 }

@@ -105,9 +105,11 @@ function listBoundConstraints(
 function listPlaceConstraints({ destination, via, avoid, bearingDeg }: RouteRequest): (Constraint | null)[] {
   return [
     destination && createConstraint('destination', `to ${destination.name}`, { destination: null }),
-    ...via.map((place) =>
-      createConstraint(`via:${place.name}`, `via ${place.name}`, { via: omitItem(via, place) }),
-    ),
+    ...via.map((place) => {
+      const preposition = place.isEncircled ? 'round' : 'via';
+      const removal = { via: omitItem(via, place) };
+      return createConstraint(`${preposition}:${place.name}`, `${preposition} ${place.name}`, removal);
+    }),
     ...avoid.map((place) =>
       createConstraint(`avoid:${place.name}`, `avoiding ${place.name}`, { avoid: omitItem(avoid, place) }),
     ),

@@ -12,14 +12,29 @@ import { joinList, quoteText } from './sentences';
 
 const COUNT_PHRASES = ['is one', 'are two', 'are three'];
 /** The opening words of a full description already state these. */
-const OPENING_KEY_PATTERN = /^(start|shape|activity)/;
+const OPENING_KEY_PATTERN = /^(start|shape|activity|destination|round)/;
+const DISTANCE_KEYS = ['length', 'distance_bounds'];
+
+/** "to Helvellyn from Glenridding". A lake that shares the start's name is not named twice. */
+function describeLocation({ destination, via, startLabel }: RouteRequest): string {
+  const lakeNames = via
+    .filter(({ isEncircled }) => isEncircled)
+    .map(({ name }) => (startLabel.startsWith(name) ? 'the lake' : name));
+  return [
+    ...(lakeNames.length > 0 ? [`round ${joinList(lakeNames, 'and')}`] : []),
+    ...(destination ? [`to ${destination.name}`] : []),
+    `from ${startLabel}`,
+  ].join(' ');
+}
 
 function describeRequest(request: RouteRequest, constraints: Constraint[], optionCount: number): string {
   const shape = request.shape === 'circular' ? 'circular' : 'there-and-back';
   const noun = optionCount > 1 ? `${request.activity}s` : request.activity;
-  const opening = `Here ${COUNT_PHRASES[optionCount - 1]} ${shape} ${noun} from ${request.startLabel}`;
-  const phrases = constraints.filter(({ key }) => !OPENING_KEY_PATTERN.test(key)).map(({ phrase }) => phrase);
-  return phrases.length > 0 ? `${opening}: ${phrases.join(', ')}.` : `${opening}.`;
+  const opening = `Here ${COUNT_PHRASES[optionCount - 1]} ${shape} ${noun} ${describeLocation(request)}`;
+  const details = constraints.filter(({ key }) => !OPENING_KEY_PATTERN.test(key));
+  if (details.length === 0) return `${opening}.`;
+  const separator = DISTANCE_KEYS.includes(details[0].key) ? ':' : ',';
+  return `${opening}${separator} ${details.map(({ phrase }) => phrase).join(', ')}.`;
 }
 
 /** Those of `constraints` that the request in force lacks, as one comma-separated list; empty if there are none. */

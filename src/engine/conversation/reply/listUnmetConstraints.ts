@@ -16,13 +16,12 @@ interface UnmetConstraint {
 /** A stop before this share of the route is not at its finish. */
 const MIN_FINISH_SHARE = 0.75;
 
-export const PREFERENCE_NOUNS: Record<RoutePreference, string> = {
+export const PREFERENCE_NOUNS: Record<Exclude<RoutePreference, 'fewer_roads'>, string> = {
   water: 'a good stretch by water',
   coast: 'a good stretch of coast',
   woods: 'a good stretch of woodland',
   green: 'plenty of green space',
   views: 'a summit or viewpoint',
-  fewer_roads: 'little road walking',
   rights_of_way: 'mostly confirmed rights of way',
   paved: 'mostly hard surfaces',
   no_steps: 'no mapped steps',
@@ -75,11 +74,18 @@ function describeUnmetClimb({ climbPreference }: RouteRequest, options: RouteOpt
   return isUnchecked ? "I have no heights for this area, so I couldn't check the climbing." : null;
 }
 
+function describeRoadWalking(isOffRoadByOption: boolean[]): string | null {
+  const letters = OPTION_LETTERS.filter((_, index) => isOffRoadByOption[index] === false);
+  if (letters.length === 0) return null;
+  const scope = letters.length < isOffRoadByOption.length ? ` on ${joinList(letters, 'and')}` : '';
+  return `I couldn't avoid some road walking${scope}.`;
+}
+
 export function describeUnmetPreference(preference: RoutePreference, options: RouteOption[]): string | null {
-  return describeCoverage(
-    PREFERENCE_NOUNS[preference],
-    options.map((option) => option.satisfiedPreferences.includes(preference)),
-  );
+  const isMetByOption = options.map((option) => option.satisfiedPreferences.includes(preference));
+  return preference === 'fewer_roads'
+    ? describeRoadWalking(isMetByOption)
+    : describeCoverage(PREFERENCE_NOUNS[preference], isMetByOption);
 }
 
 export function listUnmetConstraints(
