@@ -76,6 +76,13 @@ describe('when no loop fits', () => {
     expect(option.notes).toEqual([{ kind: 'repeated_path', lengthM: 800 }]);
   });
 
+  it('leaves out off-target loops when an accepted one is on target', async () => {
+    const ways = ['0,0 400,0 800,0 1400,0 1400,600 800,600 800,0', '0,0 -1300,0 -1300,1300 0,1300 0,0'];
+    const graph = buildTestGraph({ ways: ways.map((pointList) => createWay(pointList)) });
+    const options = await planTestOptions(graph, {}, { acceptClosest: true });
+    expect(options).toMatchObject([{ distanceKm: expect.closeTo(4) }]);
+  });
+
   it('never closes a loop with a long stretch of A road', async () => {
     const ways = [
       createWay('0,0 0,500 750,500 1500,500 1500,0'),
@@ -98,6 +105,13 @@ describe('main roads', () => {
       ),
     ];
     expect(await planTestRoutes(buildTestGraph({ ways }))).toMatchObject({ status: 'failed' });
+  });
+
+  it('are skipped as a start in favour of a path that is a little further away', async () => {
+    const road = createWay('3000,0 3400,0', { kind: EdgeKind.ARoad });
+    const graph = buildTestGraph({ ways: [...createGridWays(3000, 250), road] });
+    const [option] = await planTestOptions(graph, { start: toPosition([3400, 100]) });
+    expect(option.notes).toEqual([{ kind: 'distant_start', distanceM: 400 }]);
   });
 
   it('are skipped as a start when the nearest exit is beyond the link limit', async () => {

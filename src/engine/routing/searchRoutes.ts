@@ -1,6 +1,7 @@
 import type { RoutingFailure, RoutingQuery } from '@/types/routing';
 
 import { chooseOptions, type ChosenOptions } from './chooseOptions';
+import type { DraftOption } from './option/buildOption';
 import { CLOSEST_TOLERANCE, createLengthGoal, STRICT_TOLERANCE, type Tolerance } from './ranking/lengthGoal';
 import type { SearchContext } from './searchContext';
 import { planStops, type StopPlan } from './stops/planStops';
@@ -24,6 +25,12 @@ function listTolerances({ request, acceptClosest }: RoutingQuery): Tolerance[] {
   return acceptClosest ? [STRICT_TOLERANCE, CLOSEST_TOLERANCE] : [STRICT_TOLERANCE];
 }
 
+/** The options that are within the length tolerance, or all of them if none is. */
+function filterOnTarget(options: DraftOption[]): DraftOption[] {
+  const onTargetOptions = options.filter(({ notes }) => notes.every(({ kind }) => kind !== 'off_target'));
+  return onTargetOptions.length > 0 ? onTargetOptions : options;
+}
+
 /** Searches with each tolerance that the query allows, strictest first. `options` is empty if none succeeds. */
 export async function searchRoutes(
   baseContext: SearchContext,
@@ -35,7 +42,8 @@ export async function searchRoutes(
   for (const tolerance of listTolerances(query)) {
     const goal = createLengthGoal(context, stops.targetKm, tolerance);
     const chosen = await chooseOptions({ ...context, goal, stops }, query);
-    if (chosen.options.length > 0) return { ...chosen, context, stops };
+    if (chosen.options.length > 0)
+      return { ...chosen, options: filterOnTarget(chosen.options), context, stops };
   }
   return { options: [], anchoredOption: null, context, stops };
 }

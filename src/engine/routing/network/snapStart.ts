@@ -13,7 +13,7 @@ const SNAP_RADII_M = [150, 2000];
 /** A start this close to a path is on it, which matters on a bridge. */
 const ON_PATH_DISTANCE_M = 10;
 const MIN_SPLIT_LENGTH_M = 5;
-const MAIN_ROAD_PENALTY_M = 100;
+const MAIN_ROAD_PENALTY = { fixedM: 100, perMetreAway: 4 };
 /** An isolated network is used only when the connected one is much further away, as on a real island. */
 const COMPONENT_PENALTY_M: Record<ComponentClass, number> = {
   connected: 0,
@@ -24,6 +24,13 @@ const COMPONENT_PENALTY_M: Record<ComponentClass, number> = {
 interface SnappedStart {
   network: Network;
   startNode: number;
+}
+
+/** A main road suits a start that is already on it, but not one in a field or lake nearby. */
+function getMainRoadPenaltyM(graph: PathGraph, { edge, distanceM }: EdgePoint): number {
+  return (
+    getRoadLinkWeight(graph, edge) * (MAIN_ROAD_PENALTY.fixedM + MAIN_ROAD_PENALTY.perMetreAway * distanceM)
+  );
 }
 
 /** The point with the least distance plus penalty, among those on the same bank as `start`. */
@@ -41,8 +48,7 @@ function findNearestPoint(
     for (const { edge, minDistanceM } of nearbyEdges) {
       if (minDistanceM >= nearestCostM) break;
       const point = findNearestPointOnEdge(graph, edge, start);
-      const costM =
-        point.distanceM + getPenaltyM(edge) + MAIN_ROAD_PENALTY_M * getRoadLinkWeight(graph, edge);
+      const costM = point.distanceM + getPenaltyM(edge) + getMainRoadPenaltyM(graph, point);
       if (point.distanceM > radiusM || costM >= nearestCostM) continue;
       if (point.distanceM > ON_PATH_DISTANCE_M && graph.isAcrossWater(start, point.position)) continue;
       nearest = point;

@@ -109,6 +109,7 @@ describe('the name of an option', () => {
     ['is well off the path', { ...summit, at: [500, 500] }],
     ['is beside the start', { at: [0, 0], kind: 'pub', name: 'The Crown' }],
     ['has a description for a name', { ...summit, name: 'Viewing gallery' }],
+    ['is a rock climb', { ...summit, name: 'Tower Gully' }],
     ['has too long a name', { ...summit, name: 'Llan'.repeat(15) }],
   ])('is its direction when the only place %s', async (_description, feature) => {
     expect((await planSquare({ features: [feature] })).name).toBe('Loop to the north-east');

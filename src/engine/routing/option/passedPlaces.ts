@@ -39,6 +39,8 @@ const SIGHT_NAME_PATTERN =
 const SIGHT_PROMINENCE = 3;
 /** "Viewing gallery", "Pond 2" and "Trigpoint;Roundhill" are a mapper's descriptions, and not names. */
 const DESCRIPTION_PATTERN = /^[a-z]| [a-z]+$|[\d;:()?]/;
+/** A title that named a climb would suggest that the route goes up it. */
+const CLIMB_NAME_PATTERN = /\b(arete|arête|bad step|buttress|gully|pinnacle)\b/i;
 /** A place this close to the start, as a share of the route's length, is on every option and describes none. */
 const MIN_START_DISTANCE_SHARE = 0.05;
 /** Named points closer than this are one place under two names, such as Snowdon and Yr Wyddfa. */
@@ -65,7 +67,8 @@ function getExtraProminence({ network }: SearchContext, feature: GraphFeature): 
 function createNameSources(context: SearchContext, feature: GraphFeature): NameSource[] {
   const { name, kind, lat, lon, offsetM } = feature;
   const rule = NAMING_RULES[kind];
-  if (!name || !rule || offsetM > rule.maxOffsetM || DESCRIPTION_PATTERN.test(name)) return [];
+  if (!name || !rule || offsetM > rule.maxOffsetM) return [];
+  if (DESCRIPTION_PATTERN.test(name) || CLIMB_NAME_PATTERN.test(name)) return [];
   // The card names the requested pub, and another in the title would contradict it.
   if (kind === 'pub' && context.request.finishPoi) return [];
   // A lake that shares its name with the start, such as Grasmere, is still worth naming.
