@@ -13,7 +13,7 @@ export interface Step {
   matches: RouteMatch[];
   accuracyM: number;
   straightLineM: number;
-  /** The most likely distance along the route since the last matched step. */
+  /** The most likely distance along the route. */
   expectedM: number;
   /** A longer distance along the route cannot have been walked, and means that a section was skipped. */
   maxM: number;
@@ -30,6 +30,7 @@ const MOVING_THRESHOLD = { minM: 20, accuracyFactor: 2 };
 const STATIONARY_THRESHOLD = { minM: 45, accuracyFactor: 5 };
 const MAX_MOVING_STEP_MS = 40_000;
 const MAX_MOVING_ACCURACY_M = 15;
+/** Over a longer time, drift alone can exceed STATIONARY_THRESHOLD between two extremes. */
 const MAX_TURN_MS = 80_000;
 
 const MAX_LENGTH_FACTOR = 2;

@@ -109,7 +109,8 @@ export function createPackManager(
   async function recoverPack(pack: OfflinePack): Promise<void> {
     if (isPackUsable(pack) && (await hasSentinelTile(files, pack))) return;
     const scan = await reconcilePackFiles(files, pack.id, listTiles(pack.bbox));
-    if (scan.bytes === 0 && pack.bytes > 0) return deletePacks([pack]);
+    const wereFilesDeleted = scan.bytes === 0 && pack.bytes > 0;
+    if (wereFilesDeleted) return deletePacks([pack]);
     catalog.setProgress(pack.id, scan);
     if (isPackUsable(pack)) await catalog.markFailed(pack.id, 'damaged');
   }

@@ -37,7 +37,7 @@ export function createPlaceholderFilter(
     return tile.containsRoute || hasPathsInTile(pathSource, tile).catch(() => false);
   }
 
-  /** A provider in good health repeats the uniform image for `tile`, and still sends detail for `controlTile`. */
+  /** A working provider repeats the uniform image for `tile`, and still sends detail for `controlTile`. */
   async function isConfirmedByProvider(tile: PlannedTile, imageKey: string): Promise<boolean> {
     return !(await requestTile(controlTile)).isUniform && getImageKey(await requestTile(tile)) === imageKey;
   }
