@@ -54,8 +54,8 @@ export const FULL_EFFORT: SearchEffort = {
   nodeBudgets: { complete: 10_000, partial: 120_000, empty: 1_000_000 },
 };
 
-/** For a route that follows an anchor: one turning point in each direction along it is enough. */
+/** For a route that follows an anchor: one turning point in each direction along it is usually enough. */
 export const ANCHORED_EFFORT: SearchEffort = {
-  rounds: ROUNDS.map((round) => ({ ...round, maxTurningPointCount: 2 })),
-  nodeBudgets: { complete: 3000, partial: 3000, empty: 40_000 },
+  rounds: [{ ...ROUNDS[0], maxTurningPointCount: 2 }, ...ROUNDS],
+  nodeBudgets: { complete: 2000, partial: 2000, empty: 120_000 },
 };

@@ -38,6 +38,11 @@ describe('a waypoint', () => {
     });
   });
 
+  it('is unreachable when it is a hill that paths only pass below', async () => {
+    const via = [{ ...createWaypoint('The Tooth', [1125, 625], 0), kind: 'hill' }];
+    expect(await planTestRoutes(grid, { via })).toMatchObject({ reason: 'waypoint_unreachable' });
+  });
+
   it('fails by name when no connected path comes near it', async () => {
     const graph = buildTestGraph({ ways: [...ways, createWay('4000,0 4000,300')] });
     const result = await planTestRoutes(graph, { via: [createWaypoint('The Holm', [4000, 0])] });

@@ -30,9 +30,10 @@ export function listShoreFeatures({ features }: PathGraph, water: Waypoint): Gra
 }
 
 function getMaxDistanceM({ request, nodeFeatures }: SearchContext, waypoint: Waypoint, node: number): number {
-  if (waypoint !== request.destination) return waypoint.radiusM + MAX_VIA_GAP_M;
-  if (waypoint.kind !== 'hill') return Math.max(waypoint.radiusM, MAX_DESTINATION_DISTANCE_M);
-  return MAX_HILL_DISTANCE_M[nodeFeatures[node] & NodeFeature.View ? 'summitNode' : 'otherNode'];
+  if (waypoint.kind === 'hill')
+    return MAX_HILL_DISTANCE_M[nodeFeatures[node] & NodeFeature.View ? 'summitNode' : 'otherNode'];
+  if (waypoint === request.destination) return Math.max(waypoint.radiusM, MAX_DESTINATION_DISTANCE_M);
+  return waypoint.radiusM + MAX_VIA_GAP_M;
 }
 
 /** The circle round a long lake is mostly dry land, so only its shore counts. */
