@@ -8,7 +8,7 @@ import {
 import { formatDistance, formatHeight, formatShortDistance } from '@/engine/format/units';
 import { getDistanceM, toLatLon } from '@/engine/geo/measure';
 import type { QuestionSubject } from '@/types/changes';
-import type { PoiKind, RouteOption, RoutePreference, RouteRequest } from '@/types/route';
+import type { PoiKind, RouteOption, RouteRequest } from '@/types/route';
 
 import { getSelectedOption } from '../conversationState';
 import { formatClockTime, getSunset } from '../daylight';
@@ -55,7 +55,7 @@ function describeStops(context: TurnContext, request: RouteRequest, kind: PoiKin
 function describePreference(
   { state }: TurnContext,
   request: RouteRequest,
-  preference: RoutePreference,
+  preference: keyof typeof PREFERENCE_NOUNS,
 ): string {
   const noun = PREFERENCE_NOUNS[preference];
   if (!request.preferences.includes(preference))
