@@ -3,7 +3,7 @@ import { formatCoordinates, formatPosition } from '@/engine/places/coordinates';
 import { formatLabel } from '@/engine/places/gazetteerFormat';
 import { toNameKey } from '@/engine/places/nameKeys';
 import { isSettlement, isTownOrCity, isVenue, type StoredKind } from '@/engine/places/placeKinds';
-import { MIN_WINNING_MARGIN } from '@/engine/places/rankCandidates';
+import { MIN_SCORE_MARGIN } from '@/engine/places/rankCandidates';
 
 import { createSpatialIndex, type SpatialIndex } from './createSpatialIndex';
 import { groupBy } from './groupBy';
@@ -84,12 +84,12 @@ export function labelPlaces(places: SourcePlace[]): SourcePlace[] {
       const suffix = getSuffix(place);
       return suffix === null ? [] : [{ place, suffix }];
     });
-    const minMargin = getSuffix === rules.at(-1) ? 0 : MIN_WINNING_MARGIN;
-    for (const [key, [best, runnerUp]] of groupBy(claims, ({ place, suffix }) =>
+    const minMargin = getSuffix === rules.at(-1) ? 0 : MIN_SCORE_MARGIN;
+    for (const [key, [best, secondBest]] of groupBy(claims, ({ place, suffix }) =>
       toNameKey(getLabel(place, suffix)),
     )) {
-      const isClearWinner = !runnerUp || best.place.prominence - runnerUp.place.prominence >= minMargin;
-      if (isClearWinner && !usedKeys.has(key)) {
+      const isUnambiguous = !secondBest || best.place.prominence - secondBest.place.prominence >= minMargin;
+      if (isUnambiguous && !usedKeys.has(key)) {
         best.place.labelSuffix = best.suffix;
         unlabelled.delete(best.place);
       }

@@ -48,12 +48,12 @@ export function isPubReference(words: string[], records: PlaceRecord[], near: La
   return pubs.length >= MIN_COMMON_PUB_NAME_COUNT || pubs.some((pub) => isLocal(pub, near));
 }
 
-/** A settlement, hill or lake beats the pubs, cafés and car parks that are named after it. */
+/** A settlement, hill or lake outranks the pubs, cafés and car parks that are named after it. */
 export function removeOutrankedVenues<Item extends PlaceRecord>(records: Item[]): Item[] {
   return records.every(isMinorPlace) ? records : records.filter(({ place }) => !isVenue(place.kind));
 }
 
-/** The highest rank of foreign namesake that a UK place beats. */
+/** The highest rank of foreign namesake that a UK place outranks. */
 function getMaxOutrankedForeignRank(record: PlaceRecord): number {
   const { kind } = record.place;
   if (isTownOrCity(kind) || kind === 'region') return FOREIGN_RANK.major;
@@ -61,7 +61,7 @@ function getMaxOutrankedForeignRank(record: PlaceRecord): number {
   return isMinorPlace(record) ? FOREIGN_RANK.none : FOREIGN_RANK.minor;
 }
 
-/** Paris beats a hamlet; a village beats all but capitals and cities of a million; a town beats them all. */
+/** Paris outranks a hamlet; a village outranks all but capitals and cities of a million; a town outranks them all. */
 export function isOutrankedByForeignPlace(records: PlaceRecord[], foreignRank: number): boolean {
   return (
     foreignRank > FOREIGN_RANK.none &&

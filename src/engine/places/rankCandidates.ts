@@ -13,9 +13,10 @@ const WALKER_DISTANCE_OFFSET_KM = 3;
 const VENUE_DISTANCE_OFFSET_KM = 0.5;
 /** Beyond a day trip, one distance is as likely as another. */
 const MAX_PENALISED_DISTANCE_KM = 100;
-/** A smaller lead than this is a toss-up. */
-export const MIN_WINNING_MARGIN = 5;
-/** A namesake this far behind, in both fame and score, is not worth offering. */
+/** Scores that differ by less than this are tied. */
+export const MIN_SCORE_MARGIN = 5;
+const MIN_TIE_BREAK_DISTANCE_RATIO = 5;
+/** A namesake this far below the best, in both prominence and score, is not offered. */
 const MAX_ALTERNATIVE_MARGIN = 28;
 const SAME_LOCATION_DISTANCE_M = 2500;
 const MAX_RESULT_COUNT = 4;
@@ -58,14 +59,39 @@ function selectDistinctCandidates(sortedCandidates: Candidate[]): Candidate[] {
 }
 
 /** The best known of eighty Newtons is still less likely than all the others together. */
-function isOutweighed(winner: Candidate, candidates: Candidate[]): boolean {
-  const rivalWeight = candidates
-    .filter(({ place }) => !isVenue(place.kind) && !isSameLocation(winner.place, place))
-    .reduce((sum, rival) => sum + 10 ** ((rival.score - winner.score) / 10), 0);
-  return rivalWeight > 1;
+function isOutweighed(best: Candidate, candidates: Candidate[]): boolean {
+  const otherWeight = candidates
+    .filter(({ place }) => !isVenue(place.kind) && !isSameLocation(best.place, place))
+    .reduce((sum, other) => sum + 10 ** ((other.score - best.score) / 10), 0);
+  return otherWeight > 1;
 }
 
-/** Takes the clearly nearest or best-known candidate, or reports a toss-up. */
+/** Returns the candidate that is many times closer to `near` than every other, if there is one. */
+function findClearlyNearest(candidates: Candidate[], near: LatLon): Candidate | undefined {
+  return candidates.find((candidate) => {
+    const minOtherDistanceM = Math.max(
+      MAX_PENALISED_DISTANCE_KM * 1000,
+      getDistanceM(near, candidate.place) * MIN_TIE_BREAK_DISTANCE_RATIO,
+    );
+    return candidates.every(
+      (other) => other === candidate || getDistanceM(near, other.place) >= minOtherDistanceM,
+    );
+  });
+}
+
+/** Returns undefined when the name is ambiguous. Both lists are sorted by descending score. */
+function selectBestCandidate(
+  distinctCandidates: Candidate[],
+  allCandidates: Candidate[],
+  near: LatLon | null,
+): Candidate | undefined {
+  const [first] = distinctCandidates;
+  const tiedCandidates = distinctCandidates.filter(({ score }) => first.score - score < MIN_SCORE_MARGIN);
+  if (tiedCandidates.length > 1) return near ? findClearlyNearest(tiedCandidates, near) : undefined;
+  return isOutweighed(first, allCandidates) ? undefined : first;
+}
+
+/** Selects the clearly nearest or best-known candidate, or reports the name as ambiguous. */
 export function rankCandidates(
   candidates: Candidate[],
   near: LatLon | null,
@@ -74,18 +100,16 @@ export function rankCandidates(
   const sortedCandidates = candidates
     .map((candidate) => (near ? applyDistancePenalty(candidate, near) : candidate))
     .sort((first, second) => second.score - first.score);
-  const best = selectDistinctCandidates(sortedCandidates);
-  if (best.length === 0) return NOT_FOUND;
-  const [winner, ...others] = best;
-  const isCloseContest = others.length > 0 && winner.score - others[0].score < MIN_WINNING_MARGIN;
-  if (isCloseContest || isOutweighed(winner, sortedCandidates)) {
-    return { status: 'ambiguous', candidates: best.map(({ place }) => place) };
-  }
-  const alternatives = others
+  const distinctCandidates = selectDistinctCandidates(sortedCandidates);
+  if (distinctCandidates.length === 0) return NOT_FOUND;
+  const best = selectBestCandidate(distinctCandidates, sortedCandidates, near);
+  if (!best) return { status: 'ambiguous', candidates: distinctCandidates.map(({ place }) => place) };
+  const alternatives = distinctCandidates
     .filter(
       (other) =>
-        Math.min(winner.score - other.score, winner.prominence - other.prominence) <= MAX_ALTERNATIVE_MARGIN,
+        other !== best &&
+        Math.min(best.score - other.score, best.prominence - other.prominence) <= MAX_ALTERNATIVE_MARGIN,
     )
     .map(({ place }) => place);
-  return { status: 'found', place: winner.place, alternatives, isSpellingCorrected };
+  return { status: 'found', place: best.place, alternatives, isSpellingCorrected };
 }

@@ -22,7 +22,7 @@ function isAbroad({ records, entries, isSpellingCorrected }: NameMatches, query:
   if (query.maxDistanceKm !== undefined && records.length > 0) return false;
   if (isSpellingCorrected && !records.every(isMinorPlace)) return false;
   const foreignRank = getForeignRank(entries);
-  // A country beats even a town's short name: "Holland" is not Holland-on-Sea.
+  // A country outranks even a town's short name: "Holland" is not Holland-on-Sea.
   const isCountry = foreignRank === FOREIGN_RANK.major && entries.some((entry) => entry.isForeignArea);
   return isCountry || isOutrankedByForeignPlace(records, foreignRank);
 }

@@ -9,6 +9,7 @@ import { createGeocoder } from './createGeocoder';
 import { listResultPlaces } from './searchResults';
 
 const EDALE = { lat: 53.368, lon: -1.816 };
+const BANCHORY = { lat: 57.051, lon: -2.505 };
 
 describeWithUkData('the UK gazetteer', () => {
   let geocoder;
@@ -76,6 +77,11 @@ describeWithUkData('the UK gazetteer', () => {
     ['shorter', 'not_found'],
   ])('resolves "%s" to %s', async (text, expected) => {
     expect(describeResult(await geocoder.search(text, { near: null }))).toBe(expected);
+  });
+
+  it('breaks a tie between namesakes in favour of the clearly nearer one', async () => {
+    const result = await geocoder.search('Alford', { near: BANCHORY });
+    expect(describeResult(result)).toBe('Alford, Aberdeenshire');
   });
 
   it('reports Newton as ambiguous', async () => {
