@@ -1,5 +1,5 @@
 import type { LatLon } from './geo';
-import type { PlaceKind } from './places';
+import type { NamedHazard, PlaceKind } from './places';
 import type { Activity, ClimbPreference, FinishPoi, PoiKind, RoutePreference, RouteShape } from './route';
 
 export type LengthUnit = 'km' | 'mi' | 'minutes' | 'hours';
@@ -149,6 +149,7 @@ export type ReplyOnlyChange =
   | { type: 'question'; subject: QuestionSubject }
   | { type: 'place_question'; text: string }
   | { type: 'caveat'; caveat: Caveat }
+  | { type: 'hazard'; hazard: NamedHazard }
   | { type: 'small_talk'; kind: SmallTalk }
   | { type: 'unknown'; text: string };
 

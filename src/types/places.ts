@@ -29,6 +29,14 @@ export interface Place extends NamedPoint {
   radiusM: number;
 }
 
+/** A scramble or tidal crossing that the path network omits. */
+export interface NamedHazard {
+  name: string;
+  kind: 'scramble' | 'tidal_crossing';
+  /** True when a safe path still reaches a place of this name, such as the foot of Gordale Scar. */
+  isReachable: boolean;
+}
+
 export interface PlaceQuery {
   /** Reference position for ranking places of the same name. */
   near: LatLon | null;

@@ -1,5 +1,6 @@
 import { offsetPosition } from '@/engine/geo/measure';
 import { EdgeKind } from '@/engine/graph/edgeCodes';
+import type { Zone } from '@/engine/places/hazardZones';
 import type { LatLon, LatLonTuple } from '@/types/geo';
 
 import type { EdgeList } from '../network/EdgeList';
@@ -9,7 +10,6 @@ import type { Terrain } from '../sources/readTerrain';
 import { toDegrees } from '../spatial/units';
 import { createGradientSampler, getElevationRange } from '../terrain/gradient';
 import { createZoneMask } from './createZoneMask';
-import type { Zone } from './hazardZones';
 import { isOnWalkingRoute } from './isOnWalkingRoute';
 import type { HazardDetector } from './removeHazards';
 

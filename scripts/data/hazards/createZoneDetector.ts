@@ -1,6 +1,7 @@
+import { SCRAMBLE_ZONES, TIDAL_ZONES } from '@/engine/places/hazardZones';
+
 import type { EdgeList } from '../network/EdgeList';
 import { createZoneMask } from './createZoneMask';
-import { SCRAMBLE_ZONES, TIDAL_ZONES } from './hazardZones';
 import type { HazardDetector } from './removeHazards';
 
 /** Detects every vertex in a listed zone, whatever its tags say. */

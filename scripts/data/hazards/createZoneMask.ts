@@ -1,5 +1,6 @@
+import type { Zone } from '@/engine/places/hazardZones';
+
 import { AreaMaskBuilder, type AreaMask } from '../spatial/AreaMask';
-import type { Zone } from './hazardZones';
 
 export function createZoneMask(zones: Zone[]): AreaMask {
   const builder = new AreaMaskBuilder();

@@ -1,7 +1,7 @@
+import { WALKING_ROUTE_ZONES } from '@/engine/places/hazardZones';
 import type { LatLon } from '@/types/geo';
 
 import { createZoneMask } from './createZoneMask';
-import { WALKING_ROUTE_ZONES } from './hazardZones';
 
 const WALKING_ROUTE_MASK = createZoneMask(WALKING_ROUTE_ZONES);
 

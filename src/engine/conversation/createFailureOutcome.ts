@@ -4,6 +4,8 @@ import type { Change } from '@/types/changes';
 import type { ConversationState, PendingChanges } from '@/types/chat';
 
 import { GeocoderTimeoutError } from './addGeocoderTimeout';
+import { describeHazards } from './reply/describeHazards';
+import { joinSentences } from './reply/sentences';
 import { TurnFailure, type TurnOutcome } from './turn';
 
 const MAX_PENDING_CHANGE_COUNT = 40;
@@ -26,7 +28,7 @@ function convertToFailure(error: unknown, attempt: Attempt): TurnFailure {
 
 function trimPendingChanges({ question, changes }: PendingChanges): PendingChanges {
   const constraints = changes.filter(
-    (change) => !hasChange([change], 'unknown', 'question', 'place_question'),
+    (change) => !hasChange([change], 'unknown', 'hazard', 'question', 'place_question'),
   );
   return { question, changes: constraints.slice(-MAX_PENDING_CHANGE_COUNT) };
 }
@@ -43,6 +45,7 @@ export function createFailureOutcome(
   if ('text' in attempt) return { ...outcome, chips: chips.length > 0 ? chips : state.chipActions };
   return {
     ...outcome,
+    reply: joinSentences([...describeHazards(attempt.changes), reply]),
     stateUpdate: { pending: trimPendingChanges(pending ?? { question: null, changes: attempt.changes }) },
   };
 }

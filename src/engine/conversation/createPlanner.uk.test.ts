@@ -28,6 +28,13 @@ describeWithUkData('a start in the UK gazetteer', () => {
     expect(await getReply(text)).toContain(`around ${label}.`);
   });
 
+  test.each(['Helvellyn by Striding Edge', 'from Striding Edge, Cumbria'])(
+    '"%s" is recognised as a scramble',
+    async (text) => {
+      expect(await getReply(text)).toMatch(/^Striding Edge involves a scramble/);
+    },
+  );
+
   test.each(['6 km from the Red Lion in Edale', '6 km from Castleton, Cornwall'])(
     '"%s" is not replaced by a namesake elsewhere',
     async (text) => {

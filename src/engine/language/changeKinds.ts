@@ -25,7 +25,7 @@ export function isLengthChange(change: Change): change is LengthChange {
 }
 
 function isReplyOnlyChange(change: Change): change is ReplyOnlyChange {
-  return hasChange([change], 'question', 'place_question', 'caveat', 'small_talk', 'unknown');
+  return hasChange([change], 'question', 'place_question', 'caveat', 'hazard', 'small_talk', 'unknown');
 }
 
 /** True for a change that may set the start. */

@@ -9,9 +9,8 @@ import {
   type PlaceMatch,
 } from './placeCandidates';
 
-export interface MatchedName extends Candidate {
+export interface MatchedName extends Candidate, Pick<PlaceMatch, 'kind' | 'hazard'> {
   cue: PlaceCue;
-  kind: PlaceMatch['kind'];
 }
 
 /** Limits per message, by cue strength. Weak cues run out first, so that a stated start is still looked up. */
@@ -57,7 +56,7 @@ export async function findLongestName(
     const match = await message.matchPlace(getSourceText(message, candidate), cue.role, !allowsTypos);
     const isName =
       match && isPlausibleMatch(candidate, cue, match) && !(await isPartialMatch(message, candidate, match));
-    if (isName) return { ...candidate, cue, kind: match.kind };
+    if (isName) return { ...candidate, cue, kind: match.kind, hazard: match.hazard };
     if (allowsTypos) message.typoSearchCount += 1;
   }
   return null;

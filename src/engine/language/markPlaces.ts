@@ -12,12 +12,13 @@ const MAX_UNCUED_WORD_COUNT = 4;
 /** Replaces the span's terms with one place term, and matches again any phrase that the span cuts. */
 function insertPlace(message: Message, terms: Term[], span: PlaceSpan | null): Term[] {
   if (!span) return terms;
-  const { startIndex, endIndex, cue, kind, isRequired } = span;
+  const { startIndex, endIndex, cue, kind, hazard, isRequired } = span;
   const text = getSourceText(message, span);
   const place: PlaceMention = {
     change: { type: 'place', role: cue.role, text, isRequired, isEncircled: cue.isEncircled },
     cue,
     kind,
+    hazard,
   };
   const before = terms.filter((term) => term.endIndex <= startIndex);
   const after = terms.filter((term) => term.startIndex >= endIndex);

@@ -1,5 +1,5 @@
 import type { Amount, Change, LengthUnit, NamedPlaceChange, PlaceRole } from '@/types/changes';
-import type { PlaceKind } from '@/types/places';
+import type { NamedHazard, PlaceKind } from '@/types/places';
 
 /** The user's attitude to a topic: "hills", "no hills", "hills are fine", "forget hills", "is it hilly?". */
 export type Stance = 'requested' | 'rejected' | 'accepted' | 'withdrawn' | 'asked';
@@ -21,6 +21,7 @@ export interface PlaceMention {
   cue: PlaceCue;
   /** Null when the gazetteer lacks the name. */
   kind: PlaceKind | 'foreign' | null;
+  hazard?: NamedHazard;
 }
 
 type BoundSide = 'min' | 'max';

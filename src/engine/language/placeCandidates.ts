@@ -1,5 +1,5 @@
 import { isSettlement } from '@/engine/places/placeKinds';
-import type { PlaceKind } from '@/types/places';
+import type { NamedHazard, PlaceKind } from '@/types/places';
 
 import { getTopicType, isArticle, isClauseEnd, type PlaceCue, type Term } from './meaning';
 import type { Token } from './tokenise';
@@ -17,6 +17,7 @@ export interface PlaceMatch {
   kind: PlaceKind | 'foreign';
   label: string;
   isSpellingCorrected: boolean;
+  hazard?: NamedHazard;
 }
 
 const MAX_NAME_TOKEN_COUNT = 9;

@@ -33,7 +33,7 @@ async function findAddressSpan(
   const span = { startIndex, endIndex: lastWord.endIndex, cue, isRequired: true };
   const match = await message.matchPlace(getSourceText(message, span), cue.role, true);
   // The geocoder calls any text that ends in a country foreign, so that says nothing of where the name begins.
-  return match && match.kind !== 'foreign' ? { ...span, kind: match.kind } : null;
+  return match && match.kind !== 'foreign' ? { ...span, kind: match.kind, hazard: match.hazard } : null;
 }
 
 export async function findCuedSpan(

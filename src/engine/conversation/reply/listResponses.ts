@@ -4,6 +4,7 @@ import type { Change, SmallTalk } from '@/types/changes';
 import type { TurnContext } from '../turn';
 import { answerPlaceQuestion, answerQuestion } from './answerQuestion';
 import { describeCaveats } from './describeCaveats';
+import { describeHazards } from './describeHazards';
 import { FIRST_REQUEST_PROMPT, joinList, quoteText } from './sentences';
 
 const MAX_QUOTED_RUN_COUNT = 3;
@@ -56,6 +57,7 @@ export async function listResponses(context: TurnContext): Promise<string[]> {
     ? [await answerPlaceQuestion(context, placeQuestion.text)]
     : filterChanges(changes, 'question').map(({ subject }) => answerQuestion(context, subject));
   const responses = [
+    ...describeHazards(changes),
     ...answers,
     ...describeCaveats(filterChanges(changes, 'caveat').map(({ caveat }) => caveat)),
   ];

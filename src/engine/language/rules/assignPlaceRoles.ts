@@ -1,5 +1,5 @@
 import { isSettlement } from '@/engine/places/placeKinds';
-import type { NamedPlaceChange } from '@/types/changes';
+import type { Change, NamedPlaceChange } from '@/types/changes';
 import type { PlaceKind } from '@/types/places';
 
 import { createFixedTopic, createTopic, getTopicType, isArticle, type Term } from '../meaning';
@@ -80,9 +80,14 @@ function addTopic(term: Term, index: number, terms: Term[]): Term {
   if (!term.place) return term;
   if (term.place.cue.relation === 'view')
     return { ...term, topic: createFixedTopic({ type: 'caveat', caveat: 'sightlines' }) };
-  const { change } = term.place;
+  const { change, hazard } = term.place;
   const { text } = change;
-  const topic = createTopic([change], {
+  const hazardChanges: Change[] = hazard ? [{ type: 'hazard', hazard }] : [];
+  if (hazard && !hazard.isReachable) {
+    const startChanges: Change[] = change.role === 'start' ? [{ type: 'ask_start' }] : [];
+    return { ...term, topic: createFixedTopic(...hazardChanges, ...startChanges) };
+  }
+  const topic = createTopic([change, ...hazardChanges], {
     rejected: [{ type: 'place', role: 'avoid', text, isRequired: false }],
     withdrawn: [{ type: 'remove_place', text }],
     asked: [{ type: 'place_question', text }],

@@ -1,8 +1,15 @@
 import type { LatLonTuple } from '@/types/geo';
 
-/** The ground within `bufferM` of `line`. */
-export interface Zone {
+export interface ZoneNames {
+  /** "Name[ and Name][, locality]". The chat recognises each name in a message. */
   name: string;
+  aliases?: string[];
+  /** The name also means somewhere that a safe path reaches, so it stays in the request. */
+  isReachable?: boolean;
+}
+
+/** The ground within `bufferM` of `line`. */
+export interface Zone extends ZoneNames {
   bufferM: number;
   line: LatLonTuple[];
 }
@@ -22,7 +29,7 @@ export const SCRAMBLE_ZONES: Zone[] = [
   { name: 'Mynydd Drws-y-coed', bufferM: 30, line: [[53.045, -4.1656], [53.0464, -4.165]] },
   { name: 'Cyfrwy Arête', bufferM: 50, line: [[52.7033, -3.918], [52.7043, -3.917]] },
   // The Lake District
-  { name: 'Striding Edge', bufferM: 80, line: [[54.5257, -3.0125], [54.5255, -3.0045]] },
+  { name: 'Striding Edge', aliases: ['High Spying How'], bufferM: 80, line: [[54.5257, -3.0125], [54.5255, -3.0045]] },
   { name: 'Swirral Edge', bufferM: 50, line: [[54.529, -3.0183], [54.5302, -3.0158]] },
   { name: 'Sharp Edge', bufferM: 60, line: [[54.6453, -3.046], [54.6459, -3.0431], [54.6456, -3.0416]] },
   { name: "Hall's Fell Ridge", bufferM: 50, line: [[54.6388, -3.049], [54.6349, -3.0455]] },
@@ -34,10 +41,10 @@ export const SCRAMBLE_ZONES: Zone[] = [
   { name: 'The Napes, Great Gable', bufferM: 40, line: [[54.4791, -3.2235], [54.4783, -3.2205]] },
   { name: 'Pillar Rock', bufferM: 40, line: [[54.4993, -3.2806], [54.4991, -3.2783]] },
   // The Pennines
-  { name: 'Crowden Clough', bufferM: 18, line: [[53.3812, -1.8589], [53.3816, -1.8586]] },
+  { name: 'Crowden Clough', isReachable: true, bufferM: 18, line: [[53.3812, -1.8589], [53.3816, -1.8586]] },
   { name: 'Red Brook, Kinder Scout', bufferM: 20, line: [[53.3898, -1.8836], [53.3894, -1.8823]] },
   { name: 'Birchen Clough', bufferM: 30, line: [[53.5405, -1.9439], [53.539, -1.9423]] },
-  { name: 'Gordale Scar', bufferM: 30, line: [[54.0723, -2.1312], [54.0726, -2.1316]] },
+  { name: 'Gordale Scar', isReachable: true, bufferM: 30, line: [[54.0723, -2.1312], [54.0726, -2.1316]] },
   // Scotland
   { name: 'Elie Chain Walk', bufferM: 25, line: [[56.187, -2.8641], [56.1868, -2.8625]] },
   { name: "Stùc a' Chroin buttress", bufferM: 50, line: [[56.3341, -4.2348], [56.3338, -4.2366]] },
@@ -47,7 +54,7 @@ export const SCRAMBLE_ZONES: Zone[] = [
   { name: 'Curved Ridge', bufferM: 70, line: [[56.6471, -4.8957], [56.648, -4.8925]] },
   { name: 'Tower Ridge', bufferM: 70, line: [[56.7984, -5.0064], [56.8025, -5.005]] },
   { name: 'Ledge Route', bufferM: 80, line: [[56.8035, -5.0105], [56.8048, -5.015]] },
-  { name: 'Càrn Mòr Dearg Arête', bufferM: 120, line: [[56.802, -4.9865], [56.7965, -4.989], [56.795, -4.9945]] },
+  { name: 'Càrn Mòr Dearg Arête', aliases: ['CMD Arête'], bufferM: 120, line: [[56.802, -4.9865], [56.7965, -4.989], [56.795, -4.9945]] },
   { name: 'Fiacaill Ridge', bufferM: 40, line: [[57.1064, -3.6718], [57.109, -3.6717]] },
   { name: 'Forcan Ridge', bufferM: 80, line: [[57.1619, -5.4082], [57.1626, -5.401]] },
   { name: 'Am Fasarinen, Liathach', bufferM: 200, line: [[57.5615, -5.4675], [57.5605, -5.479]] },
@@ -57,7 +64,7 @@ export const SCRAMBLE_ZONES: Zone[] = [
   { name: 'Stac Pollaidh west top', bufferM: 60, line: [[58.0442, -5.2075], [58.0438, -5.2058]] },
   { name: 'Clach Glas', bufferM: 80, line: [[57.2215, -6.0862], [57.2255, -6.0868]] },
   { name: 'The Bad Step, Loch Scavaig', bufferM: 50, line: [[57.194, -6.148], [57.1958, -6.1498]] },
-  { name: 'Cuillin ridge, south', bufferM: 350, line: [[57.189, -6.1928], [57.1958, -6.211], [57.2067, -6.2237], [57.214, -6.2348], [57.221, -6.2417], [57.2309, -6.2318]] },
+  { name: 'Cuillin ridge, south', aliases: ['Inaccessible Pinnacle'], bufferM: 350, line: [[57.189, -6.1928], [57.1958, -6.211], [57.2067, -6.2237], [57.214, -6.2348], [57.221, -6.2417], [57.2309, -6.2318]] },
   { name: 'Cuillin ridge, north', bufferM: 350, line: [[57.2309, -6.2318], [57.2352, -6.2161], [57.2469, -6.2107], [57.2478, -6.2025], [57.2486, -6.1929], [57.2507, -6.1917]] },
 ];
 
@@ -74,8 +81,20 @@ export const TIDAL_ZONES: Zone[] = [
   { name: 'Three Cliffs Bay', bufferM: 30, line: [[51.5705, -4.1104], [51.5722, -4.1104]] },
   { name: "St Cwyfan's causeway", bufferM: 35, line: [[53.1858, -4.4912], [53.1862, -4.4908]] },
   { name: 'Duddon marsh', bufferM: 50, line: [[54.208, -3.2455], [54.205, -3.2416]] },
-  { name: 'Oronsay, Skye', bufferM: 60, line: [[57.3385, -6.4597], [57.3395, -6.4587]] },
+  { name: 'Oronsay, Skye', isReachable: true, bufferM: 60, line: [[57.3385, -6.4597], [57.3395, -6.4587]] },
   { name: 'Holm of Grimbister', bufferM: 40, line: [[59.0013, -3.0878], [59.0019, -3.0858]] },
+];
+
+/** Well-known tidal crossings that the coastline test or their tags remove, so they need no zone. */
+export const DETECTED_TIDAL_CROSSINGS: ZoneNames[] = [
+  { name: 'The Broomway', aliases: ['Broomway'] },
+  { name: 'Hilbre Island', aliases: ['Hilbre'] },
+  { name: 'Cramond Island' },
+  { name: "Worm's Head" },
+  { name: 'Sully Island' },
+  { name: 'Osea Island' },
+  { name: 'Burgh Island' },
+  { name: "St Michael's Mount" },
 ];
 
 /** Usual walking routes that would be removed for their terrain, for a `sac_scale` of T3, or as approaches. */
