@@ -16,6 +16,7 @@ describe('a named scramble or tidal crossing', () => {
 
   test.each([
     ['6 km from Edale via Tryfan', 'Tryfan involves a scramble'],
+    ['6 km up Stac Pollaidh from Edale', 'Stac Pollaidh involves a scramble'],
     ['6 km to Hilbre Island from Edale', 'Hilbre Island involves a tidal crossing'],
     ['walk the Broomway from Edale, 6 km', 'The Broomway involves a tidal crossing'],
   ])('is not claimed for "%s"', async (text, expectedSentence) => {

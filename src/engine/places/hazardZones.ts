@@ -61,7 +61,7 @@ export const SCRAMBLE_ZONES: Zone[] = [
   { name: 'The Horns of Alligin', bufferM: 60, line: [[57.5895, -5.554], [57.5917, -5.5597]] },
   { name: 'The Black Carls, Beinn Eighe', bufferM: 50, line: [[57.5858, -5.3772], [57.5878, -5.3761]] },
   { name: 'Corrag Bhuidhe, An Teallach', bufferM: 120, line: [[57.7995, -5.259], [57.7969, -5.2574], [57.795, -5.254]] },
-  { name: 'Stac Pollaidh west top', bufferM: 60, line: [[58.0442, -5.2075], [58.0438, -5.2058]] },
+  { name: 'Stac Pollaidh west top', aliases: ['Stac Pollaidh', 'Stac Polly'], bufferM: 60, line: [[58.0442, -5.2075], [58.0438, -5.2058]] },
   { name: 'Clach Glas', bufferM: 80, line: [[57.2215, -6.0862], [57.2255, -6.0868]] },
   { name: 'The Bad Step, Loch Scavaig', bufferM: 50, line: [[57.194, -6.148], [57.1958, -6.1498]] },
   { name: 'Cuillin ridge, south', aliases: ['Inaccessible Pinnacle'], bufferM: 350, line: [[57.189, -6.1928], [57.1958, -6.211], [57.2067, -6.2237], [57.214, -6.2348], [57.221, -6.2417], [57.2309, -6.2318]] },
