@@ -61,6 +61,10 @@ describe('a first request', () => {
     },
   );
 
+  test('goes up a hill, and not to the pub named after it', async () => {
+    expect((await runMessages('up the Wrekin from Edale')).state.request.destination.kind).toBe('hill');
+  });
+
   test('only starts at a lake that is too large to circle', async () => {
     expect(summariseRequest(await runMessages('2 km round Mermaid Pool'))).toBe('From Mermaid Pool, 2 km');
   });

@@ -50,6 +50,8 @@ const PLACE_ROWS: [string, PlaceKind, Offset][] = [
   ['Box Hill', 'hill', [1500, 500]],
   ['Fox and Hounds', 'pub', [500, 0]],
   ['The Bull', 'pub', [0, 500]],
+  ['The Wrekin', 'pub', [-4500, -4500]],
+  ['Wrekin', 'hill', [-1500, 500]],
   ['Penny Pot', 'cafe', [-500, 0]],
   ['Edale car park', 'car_park', [250, -250]],
   ['Edale station', 'station', [-250, -250]],

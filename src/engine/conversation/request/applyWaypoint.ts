@@ -1,5 +1,6 @@
 import { getDistanceM } from '@/engine/geo/measure';
 import { isLengthChange } from '@/engine/language/changeKinds';
+import { isVenue } from '@/engine/places/placeKinds';
 import { listResultPlaces } from '@/engine/places/searchResults';
 import type { NamedPlaceChange } from '@/types/changes';
 import type { LatLon } from '@/types/geo';
@@ -55,6 +56,9 @@ async function findWaypointPlace(
   start: LatLon,
 ): Promise<Place | null> {
   const place = await lookUpNearby(context, text, start);
+  // "Up the Wrekin" means the hill, although The Wrekin Inn is nearer.
+  if (role === 'summit' && place && isVenue(place.kind))
+    return (await lookUpNearby(context, text, start, ['hill'])) ?? place;
   const prefersVenue = (role === 'finish' || role === 'stop') && /^the /i.test(text);
   if (!prefersVenue) return place;
   const venue = await lookUpNearby(context, text, start, ['pub', 'cafe']);
