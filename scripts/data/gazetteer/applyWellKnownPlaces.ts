@@ -31,6 +31,11 @@ export function applyWellKnownPlaces(places: SourcePlace[]): void {
     if (match) {
       match.otherNames.push(...names);
       match.isWellKnown = true;
+      // GeoNames can be 1 km out, and a route to a hill must reach its summit.
+      if (match.source === 'geonames' && reference.kind === 'hill') {
+        match.lat = reference.lat;
+        match.lon = reference.lon;
+      }
     } else {
       missingPlaces.push(reference);
     }

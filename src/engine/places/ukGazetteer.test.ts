@@ -43,6 +43,11 @@ describeWithUkData('the UK gazetteer', () => {
     }
   });
 
+  it('puts Whernside at its summit, although GeoNames does not', async () => {
+    const { place } = await geocoder.search('Whernside', { near: EDALE });
+    expect(getDistanceM(place, { lat: 54.2275, lon: -2.4026 })).toBeLessThan(100);
+  });
+
   it.each(Object.entries(NAME_VARIANTS))('finds every name written with %s', async (_name, mutateName) => {
     expect(await listMissedTexts(mutateName)).toEqual([]);
   });

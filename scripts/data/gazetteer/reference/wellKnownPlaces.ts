@@ -2,7 +2,8 @@ import type { StoredKind } from '@/engine/places/placeKinds';
 
 /**
  * Places that walkers know better than the sources suggest, or by another name. `names` are separated by "|".
- * The grid references are approximate: one is used as a position only where no source has the place.
+ * The grid references are approximate: one is used as a position only where no source has the place, or for a
+ * hill that only GeoNames has.
  */
 export const WELL_KNOWN_PLACES: [names: string, kind: StoredKind, gridReference: string][] = [
   ['Birmingham|Brum', 'city', 'SP 067 869'],
@@ -24,6 +25,7 @@ export const WELL_KNOWN_PLACES: [names: string, kind: StoredKind, gridReference:
   ['Old Man of Coniston|Coniston Old Man', 'hill', 'SD 272 978'],
   ['Sugar Loaf|Y Fâl', 'hill', 'SO 272 187'],
   ['The Skirrid|Skirrid Fawr|Ysgyryd Fawr', 'hill', 'SO 331 182'],
+  ['Whernside', 'hill', 'SD 7385 8142'],
   ['Yr Wyddfa|Snowdon|Wyddfa', 'hill', 'SH 609 543'],
 
   ['Aber Falls|Rhaeadr Fawr', 'landmark', 'SH 668 701'],
