@@ -30,8 +30,7 @@ function confirmCommand(context: TurnContext, sentence: string): void {
 }
 
 export function resetConversation(context: TurnContext): void {
-  const { sunsetNoteDate } = context.state;
-  context.state = { ...EMPTY_CONVERSATION, sunsetNoteDate, undoHistory: pushUndoEntry(context.state) };
+  context.state = { ...EMPTY_CONVERSATION, undoHistory: pushUndoEntry(context.state) };
   confirmCommand(context, 'Starting again. What sort of walk would you like?');
 }
 

@@ -291,6 +291,11 @@ describe('daylight', () => {
     expect((await sendMessages(planner, '2 km', '10 km')).reply).not.toContain('Sunset');
   });
 
+  test('the note comes again for a new start', async () => {
+    const { reply } = await sendMessages(createWinterPlanner('15:00'), '8 km from here', 'from Castleton');
+    expect(reply).toContain('Sunset');
+  });
+
   test('the note comes again on another day', async () => {
     const { state } = await sendMessages(createWinterPlanner('15:00'), '8 km from here');
     const planner = createTestPlanner({ getCurrentTime: () => new Date('2026-12-22T15:00Z') }, state);

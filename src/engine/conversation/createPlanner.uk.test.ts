@@ -1,3 +1,4 @@
+import { createPathSource } from '@/engine/graph/createPathSource';
 import { createGeocoder } from '@/engine/places/createGeocoder';
 
 import { describeWithUkData, openUkBundle } from '../../../test/support/bundles';
@@ -41,4 +42,28 @@ describeWithUkData('a start in the UK gazetteer', () => {
       expect(await getReply(text)).toMatch(/^I couldn't find that place/);
     },
   );
+});
+
+describeWithUkData('a hill in the UK gazetteer', () => {
+  function sendUkMessage(text) {
+    const bundle = openUkBundle();
+    const planner = createTestPlanner({
+      geocoder: createGeocoder(bundle),
+      pathSource: createPathSource(bundle),
+    });
+    return sendMessages(planner, text);
+  }
+
+  test.each([
+    ['up An Teallach from Dundonnell', "Bidein a' Ghlas Thuill"],
+    ['up An Stuc from Lawers', 'An Stùc'],
+    ["up A' Mhaighdean from Kinlochewe", "A' Mhaighdean"],
+  ])('the Gaelic article in "%s" is read as part of the name', async (text, expectedName) => {
+    expect((await sendUkMessage(text)).reply).toContain(`to ${expectedName}`);
+  });
+
+  test('every option is named after the destination', async () => {
+    const { newOptions } = await sendUkMessage('up Whernside from Ribblehead');
+    expect(newOptions.filter(({ name }) => name.includes('Whernside'))).toHaveLength(3);
+  });
 });

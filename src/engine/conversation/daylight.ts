@@ -14,7 +14,7 @@ export function formatClockTime(time: Dayjs): string {
   return time.format('h:mm a');
 }
 
-/** Warns, at most once a day, that an option started now would end after sunset. */
+/** Warns, once a day for each start, that an option started now would end after sunset. */
 export function addSunsetNote(context: TurnContext): void {
   const { request, options, sunsetNoteDate } = context.state;
   const now = context.services.getCurrentTime();

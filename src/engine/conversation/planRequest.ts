@@ -18,10 +18,14 @@ function isSameRequest(first: RouteRequest, second: RouteRequest | null): boolea
   );
 }
 
+function hasSameStart(request: RouteRequest, previous: RouteRequest | null): boolean {
+  return previous !== null && getDistanceM(previous.start, request.start) === 0;
+}
+
 function createQuery({ state, changes }: TurnContext, request: RouteRequest): SearchQuery {
   const previous = state.request;
   const acceptClosest = hasChange(changes, 'accept_closest');
-  if (!previous || getDistanceM(previous.start, request.start) > 0) return { request, acceptClosest };
+  if (!previous || !hasSameStart(request, previous)) return { request, acceptClosest };
   if (hasChange(changes, 'different')) return { request, acceptClosest, excludedOptions: state.options };
 
   const isOnlyClimbChanged =
@@ -68,5 +72,6 @@ export async function planRequest(context: TurnContext, signal: CancellationSign
     undoHistory: pushUndoEntry(previous),
     lastRelativeChanges: previous.request ? filterChanges(changes, 'scale', 'adjust', 'climb') : [],
     lastLengthUnit: getLastLengthUnit(context),
+    sunsetNoteDate: hasSameStart(request, previous.request) ? previous.sunsetNoteDate : null,
   };
 }

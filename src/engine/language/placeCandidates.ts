@@ -107,9 +107,8 @@ export function isPossibleName({ terms, article }: Candidate, cue: PlaceCue): bo
   const isAnyOfKind =
     terms[0].isFeature && (article === 'indefinite' || (cue.role === 'avoid' && isKindNearPlace));
   if (isAnyOfKind && cue.role !== 'start' && cue.role !== 'area') return false;
-  if (article === 'indefinite')
-    return (terms.length > 1 || cue.strength === 'certain') && terms.some(isOutOfVocabulary);
   if (terms.some(isOutOfVocabulary)) return true;
+  if (article === 'indefinite') return false;
   if (terms.length > 1) return cue.strength !== 'possible' || terms.some((term) => term.isFeature);
   if (cue.strength === 'certain') return !terms[0].isFeature || (cue.role === 'start' && article === null);
   return terms[0].topic !== undefined && !terms[0].isFeature && article === null;
@@ -140,6 +139,9 @@ function isPlausibleOutOfVocabularyName(
   match: PlaceMatch,
 ): boolean {
   if (cue.strength === 'certain') return true;
+  // The Gaelic article is spelt like the English indefinite one: "An Teallach", but not "a windmill".
+  if (article === 'indefinite' && terms.length === 1)
+    return !match.isSpellingCorrected && !MINOR_KINDS.includes(match.kind);
   const isLikely = cue.strength === 'likely';
   if (match.isSpellingCorrected) {
     return (

@@ -53,9 +53,10 @@ function createNoMatchFailure(
   const route = `${query.excludedOptions ? 'another' : 'a'} ${SHAPE_NOUNS[request.shape]}`;
   const targetKm = request.targetDistanceKm;
   const length = targetKm === null ? '' : ` of ${formatDistance(targetKm, context.settings.units)}`;
+  const destination = request.destination ? ` to ${request.destination.name}` : '';
   const suggestion = chips.length > 0 ? 'Try the closest fit instead.' : 'Try another length or start.';
   return new TurnFailure(
-    `The paths around ${request.startLabel} don't make ${route}${length}. ${suggestion}`,
+    `The paths around ${request.startLabel} don't make ${route}${length}${destination}. ${suggestion}`,
     chips,
   );
 }

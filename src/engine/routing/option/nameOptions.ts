@@ -8,6 +8,7 @@ import { listPassedPlaces, type PassedPlace } from './passedPlaces';
 
 /** About two lines of a card, and well inside the limit for a saved route's name. */
 const MAX_NAME_LENGTH = 44;
+const MAX_DESTINATION_NAME_LENGTH = MAX_NAME_LENGTH - ' from the north-west'.length;
 
 /** Names that English gives a definite article. */
 const ARTICLE_NAME_PATTERN = /^(The|River) | (Canal|Navigation|River)$/;
@@ -68,9 +69,12 @@ function listPlaceNames(context: SearchContext, { geometry, distanceKm, shape }:
   ];
 }
 
-function getDirectionName({ geometry, shape }: DraftOption): string {
+function getDirectionName({ request }: SearchContext, { geometry, shape }: DraftOption): string {
   const [minLon, minLat, maxLon, maxLat] = getBoundingBox(geometry);
   const center = { lat: (minLat + maxLat) / 2, lon: (minLon + maxLon) / 2 };
+  const { destination } = request;
+  if (destination && destination.name.length <= MAX_DESTINATION_NAME_LENGTH)
+    return `${destination.name} from the ${formatCompassPoint(getBearingDeg(destination, center))}`;
   const direction = formatCompassPoint(getBearingDeg(toLatLon(geometry[0]), center));
   return `${shape === 'circular' ? 'Loop' : 'There and back'} to the ${direction}`;
 }
@@ -87,7 +91,7 @@ export async function nameOptions(context: SearchContext, options: DraftOption[]
   const names: string[] = [];
   for (const option of options) {
     await context.yieldIfDue();
-    const directionName = getDirectionName(option);
+    const directionName = getDirectionName(context, option);
     const choices = [
       ...listPlaceNames(context, option).filter(({ name }) => name.length <= MAX_NAME_LENGTH),
       { name: directionName, key: directionName },
