@@ -16,7 +16,7 @@ interface PlanCamera {
 }
 
 /** Leaves room for the map buttons on the right and for "Use this route" below. */
-const PADDING: MapPadding = { top: 22, right: 64, bottom: 76, left: 24 };
+const PADDING: MapPadding = { top: 42, right: 64, bottom: 76, left: 24 };
 const UK_CAMERA: MapCamera = { kind: 'center', center: { lat: 54.3, lon: -3.2 }, zoom: 5 };
 const LOCAL_ZOOM = 13;
 

@@ -18,7 +18,7 @@ import type { MapTiles, MapViewProps } from '@/types/map';
 import type { Route } from '@/types/route';
 
 const PREVIEW_HEIGHT = 232;
-const CAMERA_PADDING = { top: 24, right: 32, bottom: 32, left: 32 };
+const CAMERA_PADDING = { top: 42, right: 32, bottom: 32, left: 32 };
 const ARROW_COUNT = 4;
 
 interface RouteMapProps {
