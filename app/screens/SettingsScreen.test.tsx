@@ -94,3 +94,9 @@ test('the credits come from the bundle manifest and the tile source', async () =
   expect(screen.getByText('© Test survey')).toBeOnTheScreen();
   expect(screen.getByText('© Test tiles')).toBeOnTheScreen();
 });
+
+test('the credits name the open-source libraries and their licences', async () => {
+  await renderAppOnTab('Settings', context);
+
+  expect(screen.getByText(/React Native.*MIT licence/)).toBeOnTheScreen();
+});
