@@ -42,6 +42,15 @@ test('only a route with a downloaded map has the offline tick', async () => {
   );
 });
 
+test('a row shows that its map is downloading', async () => {
+  context = await createTestContext({ fetchTile: () => new Promise(() => {}) });
+  await context.stores.packs.getState().startDownload(await saveTestRoute(context));
+
+  await renderAppOnTab('Routes', context);
+
+  expect(screen.getByText('Downloading')).toBeOnTheScreen();
+});
+
 test('the route opened last is listed first', async () => {
   await saveTestRoute(context, { name: 'Older walk' });
   await saveTestRoute(context, { name: 'Newer walk' });

@@ -77,6 +77,20 @@ test('a broken tile server fails the download, and Retry finishes it', async ({ 
   await expectHeading(page, 'Map ready');
 });
 
+test('a download that fails after its screen is closed is marked in the Routes list', async ({
+  page,
+  simulator,
+}) => {
+  await simulator.setState({ tileFault: 'slow' });
+  await pressButton(page, 'Download map');
+  await pressButton(page, 'Back');
+  await returnToRoutesTab(page);
+
+  await simulator.setState({ tileFault: 'broken' });
+
+  await expect(page.getByRole('button', { name: /Map incomplete$/ })).toBeVisible();
+});
+
 test('a download resumes by itself when the connection returns', async ({ page, simulator }) => {
   await simulator.setState({ isAirplaneMode: true });
   await pressButton(page, 'Download map');

@@ -9,10 +9,10 @@ import { IconButton } from '@/components/layout/IconButton';
 import { SIZES, SPACING } from '@/constants/theme';
 import { SHAPE_LABELS } from '@/engine/format/routeText';
 import { formatDistance } from '@/engine/format/units';
-import { isPackUsable } from '@/engine/tiles/packRules';
 import { useSettings, useStoreState } from '@/hooks/useAppContext';
 import type { RouteSummary } from '@/types/routeSummary';
 
+import { getPackIndicator } from './getPackIndicator';
 import { RouteThumbnail } from './RouteThumbnail';
 
 interface RouteRowProps {
@@ -23,7 +23,7 @@ interface RouteRowProps {
 
 export const RouteRow = memo(function RouteRow({ summary, onOpen, onDelete }: RouteRowProps): ReactElement {
   const { units } = useSettings();
-  const isAvailableOffline = useStoreState('packs', (state) => isPackUsable(state.packs[summary.id]));
+  const packIndicator = useStoreState('packs', (state) => getPackIndicator(state.packs[summary.id]));
   const figures = `${formatDistance(summary.distanceKm, units)} · ${SHAPE_LABELS[summary.shape]}`;
   const start = `From ${summary.startLabel}`;
 
@@ -31,7 +31,9 @@ export const RouteRow = memo(function RouteRow({ summary, onOpen, onDelete }: Ro
     <Card style={styles.card}>
       <TouchableRipple
         role="button"
-        aria-label={`${summary.name}, ${figures}, ${start}${isAvailableOffline ? ', Available offline' : ''}`}
+        aria-label={[summary.name, figures, start, packIndicator?.accessibilityLabel]
+          .filter(Boolean)
+          .join(', ')}
         onPress={() => onOpen(summary.id)}
       >
         <View style={styles.row}>
@@ -45,11 +47,11 @@ export const RouteRow = memo(function RouteRow({ summary, onOpen, onDelete }: Ro
               <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.start}>
                 {start}
               </AppText>
-              {isAvailableOffline && (
-                <View style={styles.offlineTick}>
-                  <Icon name="checkmark-circle" size={15} color="tealText" />
-                  <AppText variant="caption" color="tealText">
-                    Offline
+              {packIndicator && (
+                <View style={styles.packIndicator}>
+                  <Icon name={packIndicator.icon} size={15} color={packIndicator.color} />
+                  <AppText variant="caption" color={packIndicator.color}>
+                    {packIndicator.label}
                   </AppText>
                 </View>
               )}
@@ -80,6 +82,6 @@ const styles = StyleSheet.create({
   text: { flex: 1, gap: 2 },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm, rowGap: 2 },
   start: { maxWidth: '100%' },
-  offlineTick: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  packIndicator: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   deleteButton: { position: 'absolute', right: SPACING.xs },
 });
