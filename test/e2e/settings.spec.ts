@@ -23,3 +23,10 @@ test('Settings has no serious accessibility violation', async ({ page }) => {
     await expect.poll(() => listAccessibilityViolations(page)).toEqual([]);
   }
 });
+
+test('the sample prompts use the chosen units', async ({ page, plan }) => {
+  await page.getByRole('radio', { name: 'miles' }).click();
+  await page.getByRole('tab', { name: 'Plan' }).click();
+
+  await expect(plan.suggestions).toHaveText([/^5 mile loop/, /hour/, /^3 miles/]);
+});

@@ -14,7 +14,7 @@ import { SuggestionChips } from './SuggestionChips';
 
 export function EmptyChat(): ReactElement {
   const colors = useColors();
-  const { safetyAcknowledged } = useSettings();
+  const { safetyAcknowledged, units } = useSettings();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <View style={styles.header}>
@@ -34,7 +34,7 @@ export function EmptyChat(): ReactElement {
         </View>
       </View>
       {!safetyAcknowledged && <SafetyNotice />}
-      <SuggestionChips labels={SAMPLE_PROMPTS} overflow="wrap" />
+      <SuggestionChips labels={SAMPLE_PROMPTS[units]} overflow="wrap" />
     </ScrollView>
   );
 }

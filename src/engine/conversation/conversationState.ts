@@ -1,5 +1,6 @@
 import type { ConversationState, UndoEntry } from '@/types/chat';
 import type { RouteOption } from '@/types/route';
+import type { Units } from '@/types/settings';
 
 import { OFFLINE_CHIP_LABEL } from './reply/replayChips';
 import { suggestChips } from './reply/suggestChips';
@@ -42,10 +43,14 @@ function needsSuggestions({ isFailure, chips }: TurnOutcome): boolean {
   return chips.length === 1 && !isOfflineOffer;
 }
 
-export function applyOutcome(previous: ConversationState, outcome: TurnOutcome): ConversationState {
+export function applyOutcome(
+  previous: ConversationState,
+  outcome: TurnOutcome,
+  units: Units,
+): ConversationState {
   const state = { ...previous, ...outcome.stateUpdate };
   const chips = outcome.chips.slice(0, MAX_CHIP_COUNT);
-  const suggestions = needsSuggestions(outcome) ? suggestChips(state) : [];
+  const suggestions = needsSuggestions(outcome) ? suggestChips(state, units) : [];
   const labels = chips.map((chip) => (typeof chip === 'string' ? chip : chip.label));
   return {
     ...state,

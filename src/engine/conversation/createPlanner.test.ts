@@ -10,15 +10,25 @@ import {
 } from '../../../test/support/conversation/createTestPlanner';
 import { createGridWays, toPosition } from '../../../test/support/testGraphs';
 import { listRequestChips } from './listRequestChips';
-import { SAMPLE_PROMPTS } from './samplePrompts';
+import { EXAMPLE_REQUEST, SAMPLE_PROMPTS } from './samplePrompts';
 
 /** Sunset at the test origin is at about 15:52 UTC on this day. */
 const createWinterPlanner = (time) =>
   createTestPlanner({ getCurrentTime: () => new Date(`2026-12-21T${time}Z`) });
 
 describe('a first request', () => {
-  test.each(SAMPLE_PROMPTS)('plans the sample prompt "%s"', async (prompt) => {
-    expect((await runMessages(prompt)).newOptions.length).toBeGreaterThan(0);
+  test.each([...new Set([...SAMPLE_PROMPTS.km, ...SAMPLE_PROMPTS.mi, EXAMPLE_REQUEST])])(
+    'plans the sample prompt "%s"',
+    async (prompt) => {
+      expect((await runMessages(prompt)).newOptions.length).toBeGreaterThan(0);
+    },
+  );
+
+  test.each([
+    ['0.6 miles there and back', 1],
+    ['24.9 miles', 40],
+  ])('of %s, a limit as it is shown in miles, targets %i km', async (length, expectedKm) => {
+    expect((await runMessages(`${length} from here`)).state.request.targetDistanceKm).toBe(expectedKm);
   });
 
   test('says what was understood', async () => {
@@ -256,7 +266,7 @@ describe('a question', () => {
     ['how far is Hope?', /^Hope is 3 km from the start/],
     ['compare them', /^A is [\d.]+ km and climbs \d+ m\. B is/],
     ["I think we're lost", /call 999/],
-    ['help', /^Tell me how far and from where/],
+    ['help', /^Tell me a distance or a time/],
     ["thanks, that's great", /^You're welcome/],
   ])('"%s" is answered without planning again', async (question, expectedReply) => {
     const { reply, newOptions } = await runMessages('8 km from here with a pub', question);

@@ -39,7 +39,7 @@ export function createPlanner(
   let supersededTurns: SupersededTurn[] = [];
 
   function commitOutcome(outcome: TurnOutcome): PlannerTurn {
-    state = applyOutcome(state, outcome);
+    state = applyOutcome(state, outcome, services.getSettings().units);
     // Each superseded message is still one step of undo.
     const undoEntries = supersededTurns.map(({ request }) => ({ request, options: [] }));
     state = { ...state, undoHistory: undoEntries.reduce(appendUndoEntry, state.undoHistory) };

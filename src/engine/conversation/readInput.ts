@@ -5,6 +5,7 @@ import type { Change } from '@/types/changes';
 import type { ChipAction, ConversationState, PlannerInput, PlannerServices } from '@/types/chat';
 
 import { createPlaceMatcher } from './createPlaceMatcher';
+import { EXAMPLE_REQUEST } from './samplePrompts';
 import { TurnFailure } from './turn';
 
 const MAX_MESSAGE_LENGTH = 500;
@@ -37,7 +38,7 @@ async function readText(
     );
   }
   if (!/[a-z\d]/i.test(text)) {
-    throw new TurnFailure('Tell me in a few words what you would like, such as “8 km loop from here”.');
+    throw new TurnFailure(`Tell me in a few words what you would like, such as “${EXAMPLE_REQUEST}”.`);
   }
   const action = findChipAction(state, text);
   if (action && 'changes' in action) return action.changes;

@@ -1,6 +1,7 @@
 import { filterChanges, findLastChange } from '@/engine/language/changeKinds';
 import type { Change, SmallTalk } from '@/types/changes';
 
+import { EXAMPLE_REQUEST } from '../samplePrompts';
 import type { TurnContext } from '../turn';
 import { answerPlaceQuestion, answerQuestion } from './answerQuestion';
 import { describeCaveats } from './describeCaveats';
@@ -13,7 +14,7 @@ const MAX_QUOTED_RUN_COUNT = 3;
 const SMALL_TALK_REPLIES: [SmallTalk, string][] = [
   [
     'help',
-    'Tell me how far and from where, such as “8 km loop from here”. Then try “shorter”, “less climbing”, “add a pub” or “undo”.',
+    `Tell me a distance or a time, and where from, such as “${EXAMPLE_REQUEST}”. Then try “shorter”, “less climbing”, “add a pub” or “undo”.`,
   ],
   ['thanks', "You're welcome. Enjoy your walk."],
   ['greeting', 'Hello. Tell me how far you would like to walk, and from where.'],
@@ -44,7 +45,7 @@ function createFallbackReply({ state, changes }: TurnContext): string {
   if (reply && !unknown)
     return `${reply} ${state.request ? 'Tap “Use this route” to save one, or tell me what to change.' : FIRST_REQUEST_PROMPT}`;
 
-  const examples = state.request ? '“shorter”, “less climbing” or “add a pub”' : '“8 km loop from here”';
+  const examples = state.request ? '“shorter”, “less climbing” or “add a pub”' : `“${EXAMPLE_REQUEST}”`;
   return `${describeUnknownWords(changes) ?? "I didn't understand that."} Try ${examples}.`;
 }
 

@@ -1,4 +1,5 @@
 import type { ConversationState } from '@/types/chat';
+import type { Units } from '@/types/settings';
 
 import { SAMPLE_PROMPTS } from '../samplePrompts';
 
@@ -8,8 +9,8 @@ const MAX_KM_TO_LENGTHEN = 30;
 const HILLY_CLIMB_M_PER_KM = 10;
 
 /** Likely next messages, most useful first. */
-export function suggestChips({ request, options, pending }: ConversationState): string[] {
-  if (!request) return pending?.changes.length ? ['From here', 'Start again', 'Help'] : SAMPLE_PROMPTS;
+export function suggestChips({ request, options, pending }: ConversationState, units: Units): string[] {
+  if (!request) return pending?.changes.length ? ['From here', 'Start again', 'Help'] : SAMPLE_PROMPTS[units];
   const distanceKm = request.targetDistanceKm ?? options[0].distanceKm;
   const isHilly = options.some((option) => (option.climbM ?? 0) / option.distanceKm > HILLY_CLIMB_M_PER_KM);
   const refinements = [

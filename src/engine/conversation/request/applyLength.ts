@@ -1,6 +1,8 @@
+import { formatDistance } from '@/engine/format/units';
 import { getBaseValue, isDuration } from '@/engine/language/amounts';
 import { type ChangeOf, findLastChange, isLengthChange } from '@/engine/language/changeKinds';
 import { getPaceKmh } from '@/engine/routing/estimateMinutes';
+import { MAX_TARGET_KM, MIN_TARGET_KM } from '@/engine/routing/ranking/lengthGoal';
 import type { Amount, LengthChange, LengthUnit } from '@/types/changes';
 import type { LengthBounds, RouteRequest } from '@/types/route';
 import type { Units } from '@/types/settings';
@@ -45,6 +47,14 @@ function convertToBounds(minimums: Amount[], maximums: Amount[]): LengthBounds {
   return bounds;
 }
 
+/** Replies give the limits as 0.6 and 24.9 mi, which lie just outside them and must still be accepted. */
+function getStatedDistanceKm(amount: Amount): number {
+  const distanceKm = getBaseValue(amount);
+  const clampedKm = Math.min(Math.max(distanceKm, MIN_TARGET_KM), MAX_TARGET_KM);
+  const isSameInMiles = formatDistance(clampedKm, 'mi') === formatDistance(distanceKm, 'mi');
+  return amount.unit === 'mi' && isSameInMiles ? clampedKm : distanceKm;
+}
+
 function applyStatedLength(
   request: RouteRequest,
   change: ChangeOf<'length'>,
@@ -54,8 +64,9 @@ function applyStatedLength(
   const { targetDistanceKm, targetMinutes } = request;
   let target = deriveTarget(stated, paceKmh);
   if (change.target) {
-    const value = getBaseValue(change.target);
-    target = isDuration(change.target) ? createDurationTarget(value, paceKmh) : createDistanceTarget(value);
+    target = isDuration(change.target)
+      ? createDurationTarget(getBaseValue(change.target), paceKmh)
+      : createDistanceTarget(getStatedDistanceKm(change.target));
   } else if (targetDistanceKm !== null && (change.minimums.length === 0 || change.maximums.length === 0)) {
     // A new bound that the current target already meets leaves the target alone, unless it replaces an older one.
     const current = { targetDistanceKm, targetMinutes };
