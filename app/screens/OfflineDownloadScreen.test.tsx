@@ -78,3 +78,14 @@ test('a download that cannot be recorded says so', async () => {
 
   expect(await screen.findByText(/start the download/)).toBeOnTheScreen();
 });
+
+test('the second tap of a double tap does not press the button that replaces the first', async () => {
+  await renderNewRoute(await createTestContext({ fetchTile: stallRequest }));
+  const firstTapTime = Date.now();
+  await pressButton('Cancel');
+
+  jest.setSystemTime(firstTapTime + 150);
+  await pressButton('Download map');
+
+  expect(screen.getByText('Map not downloaded')).toBeOnTheScreen();
+});

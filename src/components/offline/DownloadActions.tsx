@@ -3,6 +3,7 @@ import type { ComponentProps, ReactElement } from 'react';
 
 import { Button } from '@/components/layout/Button';
 import { ButtonRow } from '@/components/layout/ButtonRow';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 
 import type { DownloadAction } from './describeDownload';
 import { usePackActions } from './usePackActions';
@@ -15,6 +16,7 @@ interface DownloadActionsProps {
 export function DownloadActions({ routeId, actions }: DownloadActionsProps): ReactElement {
   const navigation = useNavigation();
   const { startDownload, cancelDownload } = usePackActions(routeId);
+  const detectDoubleTap = useDoubleTapGuard();
   const buttons: Record<DownloadAction, ComponentProps<typeof Button>> = {
     download: { label: 'Download map', icon: 'download-outline', onPress: startDownload },
     retry: { label: 'Retry', icon: 'refresh-outline', onPress: startDownload },
@@ -27,10 +29,16 @@ export function DownloadActions({ routeId, actions }: DownloadActionsProps): Rea
     },
     done: { label: 'Done', onPress: navigation.goBack },
   };
+
+  // Cancel replaces Retry under the finger, so a double tap would discard the downloaded tiles.
+  function runAction(action: DownloadAction): void {
+    if (!detectDoubleTap()) buttons[action].onPress();
+  }
+
   return (
     <ButtonRow>
       {actions.map((action) => (
-        <Button key={action} {...buttons[action]} />
+        <Button key={action} {...buttons[action]} onPress={() => runAction(action)} />
       ))}
     </ButtonRow>
   );

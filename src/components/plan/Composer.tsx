@@ -2,6 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { MAX_BAR_FONT_SCALE, RADII, SIZES, SPACING } from '@/constants/theme';
+import { EXAMPLE_REQUEST } from '@/engine/conversation/samplePrompts';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { createStylesHook, useColors } from '@/hooks/useTheme';
 
 import { AppText } from '../layout/AppText';
@@ -17,6 +19,7 @@ export function Composer({ placeholder, onSend }: ComposerProps): ReactElement {
   const colors = useColors();
   const [draft, setDraft] = useState('');
   const [isEmptyHintVisible, setIsEmptyHintVisible] = useState(false);
+  const detectDoubleTap = useDoubleTapGuard();
 
   function updateDraft(text: string): void {
     setDraft(text);
@@ -25,8 +28,9 @@ export function Composer({ placeholder, onSend }: ComposerProps): ReactElement {
 
   function submitDraft(): void {
     const text = draft.trim();
+    const isDoubleTap = detectDoubleTap();
     setDraft('');
-    setIsEmptyHintVisible(text === '');
+    setIsEmptyHintVisible(text === '' && !isDoubleTap);
     if (text !== '') onSend(text);
   }
 
@@ -34,7 +38,7 @@ export function Composer({ placeholder, onSend }: ComposerProps): ReactElement {
     <View style={styles.composer}>
       {isEmptyHintVisible && (
         <AppText role="alert" variant="caption" color="textSecondary">
-          Type a walk first, such as “5 km from here”.
+          Type a walk first, such as “{EXAMPLE_REQUEST}”.
         </AppText>
       )}
       <View style={styles.row}>
