@@ -12,6 +12,7 @@ const LOCATION_PATTERNS = [
   /-?\b\d{2}\.\d+ ?°? ?[ns]?(?: ?, ?| )[-−–]?\d{1,3}\.\d+(?: ?°)?(?: ?[ew]\b)?/,
   /\b\d{2}°[\d .'′’"″”]*[ns][, ]*\d{1,3}°[\d .'′’"″”]*[ew]\b/,
   /\b(?:[ns][a-z]|h[l-z]|t[abfglmqrvw]) ?(?:\d{5},? \d{5}|\d{4},? \d{4}|\d{3},? \d{3}|\d\d \d\d|(?:\d\d){2,5})\b/,
+  /\b[0-6]\d{5}(?: ?, ?| )\d{5,7}\b/,
   /\b[a-z]{1,2}\d[a-z\d]? ?\d[abd-hjlnp-uw-z]{2}\b/,
 ];
 const NUMBER_PATTERN =
