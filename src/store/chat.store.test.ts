@@ -31,6 +31,15 @@ test('a restart restores the messages and the conversation', async () => {
   expect(restoredState.conversation.options).toHaveLength(3);
 });
 
+test('a restart during a turn asks for the message again', async () => {
+  services.location.getCurrentPosition = () => new Promise(() => {});
+  void sendText(await openChat(), '5 km from here');
+
+  const [latestMessage] = (await openChat()).getState().messages;
+
+  expect(latestMessage).toMatchObject({ author: 'app', text: expect.stringContaining('send that again') });
+});
+
 test('a restart reads nothing from the bundle', async () => {
   await sendText(await openChat(), ROUTE_REQUEST);
   const readRange = jest.spyOn(services.bundle, 'readRange');

@@ -14,6 +14,8 @@ import type {
 
 export const MESSAGE_PAGE_SIZE = 30;
 
+const INTERRUPTED_REPLY = 'Fingerpost closed before I could answer. Please send that again.';
+
 /** Actions reject if the database does; the stored conversation then remains at its last complete turn. */
 export interface ChatState {
   /** Newest first. A reply has a `requestSnapshotId` only if it produced options. */
@@ -50,13 +52,13 @@ export async function createChatStore({
   const latestMessages = await repository.listMessages(session.id, MESSAGE_PAGE_SIZE);
 
   return createStore<ChatState>((set, get) => {
-    function addMessage(
+    function createMessage(
       author: ChatMessage['author'],
       text: string,
       requestSnapshotId: string | null = null,
     ): ChatMessage {
       const createdAt = plannerServices.getCurrentTime().toISOString();
-      const message = {
+      return {
         id: plannerServices.createId(),
         sessionId: session.id,
         author,
@@ -64,12 +66,16 @@ export async function createChatStore({
         requestSnapshotId,
         createdAt,
       };
+    }
+
+    function addMessage(message: ChatMessage): ChatMessage {
       set((state) => ({ messages: [message, ...state.messages] }));
       return message;
     }
 
     function applyTurn({ reply, state, newOptions }: PlannerTurn): Promise<void> {
-      const replies = reply === null ? [] : [addMessage('app', reply, newOptions[0]?.requestId)];
+      const replies =
+        reply === null ? [] : [addMessage(createMessage('app', reply, newOptions[0]?.requestId))];
       set({ conversation: state });
       return repository.saveTurn(session.id, state, replies);
     }
@@ -83,14 +89,18 @@ export async function createChatStore({
       if (turnSession === session) await applyTurn(turn);
     }
 
+    const wasTurnInterrupted = latestMessages[0]?.author === 'user';
+
     return {
-      messages: latestMessages,
+      messages: wasTurnInterrupted
+        ? [createMessage('app', INTERRUPTED_REPLY), ...latestMessages]
+        : latestMessages,
       hasOlderMessages: latestMessages.length === MESSAGE_PAGE_SIZE,
       conversation: session.planner.getState(),
       pendingTurnCount: 0,
 
       async sendInput(input, displayText) {
-        const messageWrite = repository.appendMessage(addMessage('user', displayText));
+        const messageWrite = repository.appendMessage(addMessage(createMessage('user', displayText)));
         const turn = runTurn(input);
         // A failed write must not stop the turn, so its error is reported afterwards.
         await messageWrite.finally(() => turn);
