@@ -10,10 +10,16 @@ const STEM_HEIGHT = 12;
 /** Side of the square view; the tip of the stem is at its centre. */
 export const MAP_PIN_SIZE = 2 * (HEAD_SIZE + STEM_HEIGHT);
 
-/** A badge raised above its position, so that a marker at the same position does not hide it. */
-export function MapPin({ icon, color }: { icon: IconName; color: string }): ReactElement {
+interface MapPinProps {
+  icon: IconName;
+  color: string;
+  side: 'above' | 'below';
+}
+
+/** A badge offset from its position, so that a marker at the same position does not hide it. */
+export function MapPin({ icon, color, side }: MapPinProps): ReactElement {
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, side === 'below' && styles.below]}>
       <MapBadge icon={icon} color={color} size={HEAD_SIZE} />
       <View style={[styles.stem, { backgroundColor: color }]} />
     </View>
@@ -22,5 +28,6 @@ export function MapPin({ icon, color }: { icon: IconName; color: string }): Reac
 
 const styles = StyleSheet.create({
   container: { width: MAP_PIN_SIZE, height: MAP_PIN_SIZE, alignItems: 'center' },
+  below: { flexDirection: 'column-reverse' },
   stem: { width: 3, height: STEM_HEIGHT },
 });

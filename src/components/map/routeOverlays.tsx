@@ -53,9 +53,11 @@ export function createStartMarker(position: LatLon): MapMarker {
   return createBadgeMarker('start', position, { icon: 'flag', color: LIGHT_COLORS.text, size: MARKER_SIZE });
 }
 
-export function createPoiMarker(poi: RoutePoi): MapMarker {
-  const view = <MapPin icon={POI_ICONS[poi.kind]} color={LIGHT_COLORS.amberText} />;
-  return { id: `poi-${poi.id}`, position: poi, size: MAP_PIN_SIZE, view };
+/** The badge is on the side away from `start`, whose marker would otherwise cover it. */
+export function createPoiMarker(poi: RoutePoi, start: LatLon): MapMarker {
+  const side = poi.lat < start.lat ? 'below' : 'above';
+  const view = <MapPin icon={POI_ICONS[poi.kind]} color={LIGHT_COLORS.amberText} side={side} />;
+  return { id: `poi-${poi.id}-${side}`, position: poi, size: MAP_PIN_SIZE, view };
 }
 
 export function createLetterMarker(letter: string, color: string, position: LatLon): MapMarker {

@@ -27,6 +27,10 @@ interface OptionCardProps {
   onPress: () => void;
 }
 
+function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00a0');
+}
+
 function DetailLine({
   icon,
   color,
@@ -81,7 +85,7 @@ export function OptionCard({ option, index, isSelected, onPress }: OptionCardPro
           color={isSelected ? 'primary' : 'fieldBorder'}
         />
       </View>
-      <AppText variant="bodyStrong">{figures.join(' · ')}</AppText>
+      <AppText variant="bodyStrong">{figures.map(preventLineBreaks).join(' · ')}</AppText>
       <DetailLine
         icon={option.shape === 'circular' ? 'refresh-outline' : 'swap-horizontal-outline'}
         color="textSecondary"

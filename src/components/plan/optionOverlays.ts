@@ -63,10 +63,11 @@ export function createOptionMarkers(
     : [];
   const pois = selectedOption?.pois ?? options.flatMap((option) => option.pois);
   const distinctPois = pois.filter((poi, index) => pois.findIndex(({ id }) => id === poi.id) === index);
+  const start = toLatLon(options[0].geometry[0]);
   return [
     ...arrows,
-    ...distinctPois.map(createPoiMarker),
-    createStartMarker(toLatLon(options[0].geometry[0])),
+    ...distinctPois.map((poi) => createPoiMarker(poi, start)),
+    createStartMarker(start),
     ...letters,
   ];
 }

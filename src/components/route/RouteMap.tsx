@@ -18,7 +18,7 @@ import type { MapTiles, MapViewProps } from '@/types/map';
 import type { Route } from '@/types/route';
 
 const PREVIEW_HEIGHT = 232;
-const CAMERA_PADDING = { top: 42, right: 32, bottom: 32, left: 32 };
+const CAMERA_PADDING = { top: 42, right: 32, bottom: 42, left: 32 };
 const ARROW_COUNT = 4;
 
 interface RouteMapProps {
@@ -42,7 +42,7 @@ export function RouteMap({ route, isExpanded, onToggleExpanded }: RouteMapProps)
       lines: createRouteLines({ id, points: geometry, color: ROUTE_COLORS[0] }),
       markers: [
         ...createArrowMarkers({ geometry, shape }, ROUTE_COLORS[0], ARROW_COUNT),
-        ...pois.map(createPoiMarker),
+        ...pois.map((poi) => createPoiMarker(poi, toLatLon(geometry[0]))),
         createStartMarker(toLatLon(geometry[0])),
       ],
     }),

@@ -67,7 +67,7 @@ export function useRouteOverlays(
   const markers = useMemo(
     () => [
       ...createArrowMarkers({ geometry: upcomingPoints, shape: 'circular' }, MAP_COLORS.route, arrowCount),
-      ...pois.map(createPoiMarker),
+      ...pois.map((poi) => createPoiMarker(poi, toLatLon(geometry[0]))),
       createStartMarker(toLatLon(geometry[0])),
     ],
     [upcomingPoints, arrowCount, pois, geometry],
