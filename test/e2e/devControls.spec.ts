@@ -29,3 +29,13 @@ test('dragging the cards with a mouse scrolls them and selects none', async ({ p
   await expect(plan.optionCards.last()).toBeInViewport();
   await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);
 });
+
+test('a second tab waits until the first is closed', async ({ page, context }) => {
+  const secondPage = await context.newPage();
+  await secondPage.goto(page.url());
+  await expect(secondPage.getByText('Fingerpost is open in another tab')).toBeVisible();
+
+  await page.close();
+
+  await expect(secondPage.getByRole('textbox', { name: 'Message' })).toBeVisible();
+});
