@@ -39,6 +39,7 @@ module.exports = defineConfig([
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   // The asset tables exist only after `npm run data`.
   { rules: { 'import/no-unresolved': ['error', { ignore: ['/data/bundle/', '/generated/'] }] } },
+  { files: ['app/**', 'src/**'], rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] } },
   restrictImports(['app/**', 'src/**', 'index.ts'], []),
   restrictImports(['src/components/**', 'src/hooks/**'], ['app']),
   restrictImports(['src/store/**'], ['app', 'components', 'hooks']),

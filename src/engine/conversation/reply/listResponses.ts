@@ -1,14 +1,13 @@
 import { filterChanges, findLastChange } from '@/engine/language/changeKinds';
-import type { Change, SmallTalk } from '@/types/changes';
+import type { SmallTalk } from '@/types/changes';
 
 import { EXAMPLE_REQUEST } from '../samplePrompts';
 import type { TurnContext } from '../turn';
 import { answerPlaceQuestion, answerQuestion } from './answerQuestion';
 import { describeCaveats } from './describeCaveats';
 import { describeHazards } from './describeHazards';
-import { FIRST_REQUEST_PROMPT, joinList, quoteText } from './sentences';
-
-const MAX_QUOTED_RUN_COUNT = 3;
+import { describeMissingPlace, describeUnknownWords } from './describeUnrecognisedText';
+import { FIRST_REQUEST_PROMPT } from './sentences';
 
 /** In order of precedence, since a message gets at most one of these. */
 const SMALL_TALK_REPLIES: [SmallTalk, string][] = [
@@ -20,19 +19,6 @@ const SMALL_TALK_REPLIES: [SmallTalk, string][] = [
   ['greeting', 'Hello. Tell me how far you would like to walk, and from where.'],
   ['acknowledgement', 'Right you are.'],
 ];
-
-export function describeMissingPlace(text: string): string {
-  const advice = /^bt\d/i.test(text)
-    ? 'I have no postcodes for Northern Ireland, so try a place name.'
-    : 'Check the spelling, or try a nearby village or a postcode.';
-  return `I couldn't find that place (${quoteText(text)}). ${advice}`;
-}
-
-export function describeUnknownWords(changes: Change[]): string | null {
-  const texts = new Set(filterChanges(changes, 'unknown').map(({ text }) => text));
-  const quotes = [...texts].slice(0, MAX_QUOTED_RUN_COUNT).map(quoteText);
-  return quotes.length > 0 ? `I didn't understand ${joinList(quotes, 'or')}.` : null;
-}
 
 /** The reply to a message that neither changed nor asked anything. */
 function createFallbackReply({ state, changes }: TurnContext): string {

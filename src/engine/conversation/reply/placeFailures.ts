@@ -7,7 +7,7 @@ import type { Place } from '@/types/places';
 import type { RouteRequest } from '@/types/route';
 
 import { type Chip, type TurnContext, TurnFailure } from '../turn';
-import { describeMissingPlace, describeUnknownWords } from './listResponses';
+import { describeMissingPlace, describeUnknownWords } from './describeUnrecognisedText';
 import { createReplayChip } from './replayChips';
 import { joinSentences, quoteText } from './sentences';
 
