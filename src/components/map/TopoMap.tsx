@@ -2,6 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
+import { getPackDirectory } from '@/engine/tiles/packRules';
 import { useServices } from '@/hooks/useAppContext';
 import { createStylesHook } from '@/hooks/useTheme';
 import type { MapTiles, MapViewProps } from '@/types/map';
@@ -9,23 +10,26 @@ import type { MapTiles, MapViewProps } from '@/types/map';
 import { AppText } from '../layout/AppText';
 
 interface TopoMapProps extends Omit<MapViewProps, 'tiles'> {
-  /** Defaults to the online tile source. */
-  tiles?: MapTiles;
+  /** The offline pack to read tiles from. Without it, tiles come from the online tile source. */
+  packId?: string;
   /** Height of whatever covers the bottom of the map; the attribution is drawn above it. */
   bottomInset?: number;
 }
 
 /** The injected map view with the tile attribution. It fills its parent. */
-export function TopoMap({ tiles, bottomInset = 0, ...mapProps }: TopoMapProps): ReactElement {
+export function TopoMap({ packId, bottomInset = 0, ...mapProps }: TopoMapProps): ReactElement {
   const styles = useStyles();
   const { MapView, tileSource } = useServices();
-  const onlineTiles = useMemo<MapTiles>(
-    () => ({ kind: 'online', urlTemplate: tileSource.urlTemplate }),
-    [tileSource],
+  const tiles = useMemo<MapTiles>(
+    () =>
+      packId === undefined
+        ? { kind: 'online', urlTemplate: tileSource.urlTemplate }
+        : { kind: 'pack', directory: getPackDirectory(packId) },
+    [packId, tileSource],
   );
   return (
     <View style={styles.container}>
-      <MapView {...mapProps} tiles={tiles ?? onlineTiles} />
+      <MapView {...mapProps} tiles={tiles} />
       <AppText
         color="textSecondary"
         maxFontSizeMultiplier={1.2}

@@ -5,10 +5,9 @@ import { createRouteLines, createStartMarker } from '@/components/map/routeOverl
 import { TopoMap } from '@/components/map/TopoMap';
 import { LIGHT_COLORS, ROUTE_COLORS, SPACING } from '@/constants/theme';
 import { toLatLon } from '@/engine/geo/measure';
-import { getPackDirectory } from '@/engine/tiles/packRules';
 import { useIsOnline } from '@/hooks/useAppContext';
 import type { BoundingBox, LatLonTuple } from '@/types/geo';
-import type { MapCamera, MapLine, MapTiles, MapViewProps } from '@/types/map';
+import type { MapCamera, MapLine, MapViewProps } from '@/types/map';
 
 interface PackAreaMapProps {
   geometry: LatLonTuple[];
@@ -42,10 +41,6 @@ export const PackAreaMap = memo(function PackAreaMap({
 }: PackAreaMapProps): ReactElement {
   const isOnline = useIsOnline();
   const [camera, setCamera] = useState(() => createCamera(bbox));
-  const tiles = useMemo<MapTiles | undefined>(
-    () => (packId && !isOnline ? { kind: 'pack', directory: getPackDirectory(packId) } : undefined),
-    [packId, isOnline],
-  );
   const overlays = useMemo<Pick<MapViewProps, 'lines' | 'markers'>>(
     () => ({
       lines: [
@@ -59,7 +54,7 @@ export const PackAreaMap = memo(function PackAreaMap({
   // The panel below changes height with its message, so the box is fitted again after each layout.
   return (
     <View style={styles.container} onLayout={() => setCamera(createCamera(bbox))}>
-      <TopoMap {...overlays} camera={camera} tiles={tiles} />
+      <TopoMap {...overlays} camera={camera} packId={isOnline ? undefined : packId} />
     </View>
   );
 });

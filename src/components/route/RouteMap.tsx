@@ -11,10 +11,10 @@ import {
 import { TopoMap } from '@/components/map/TopoMap';
 import { RADII, ROUTE_COLORS, SPACING } from '@/constants/theme';
 import { getBoundingBox, toLatLon } from '@/engine/geo/measure';
-import { getPackDirectory, isPackUsable } from '@/engine/tiles/packRules';
+import { isPackUsable } from '@/engine/tiles/packRules';
 import { useStoreState } from '@/hooks/useAppContext';
 import { createStylesHook } from '@/hooks/useTheme';
-import type { MapTiles, MapViewProps } from '@/types/map';
+import type { MapViewProps } from '@/types/map';
 import type { Route } from '@/types/route';
 
 const PREVIEW_HEIGHT = 232;
@@ -32,10 +32,6 @@ export function RouteMap({ route, isExpanded, onToggleExpanded }: RouteMapProps)
   const styles = useStyles();
   const { id, geometry, shape, pois } = route;
   const packId = useStoreState('packs', ({ packs }) => (isPackUsable(packs[id]) ? packs[id]?.id : undefined));
-  const tiles = useMemo<MapTiles | undefined>(
-    () => (packId === undefined ? undefined : { kind: 'pack', directory: getPackDirectory(packId) }),
-    [packId],
-  );
   const mapContent = useMemo<Pick<MapViewProps, 'camera' | 'lines' | 'markers'>>(
     () => ({
       camera: { kind: 'bounds', bbox: getBoundingBox(geometry), padding: CAMERA_PADDING },
@@ -52,7 +48,7 @@ export function RouteMap({ route, isExpanded, onToggleExpanded }: RouteMapProps)
   return (
     <View style={isExpanded ? styles.fill : styles.preview}>
       <View style={[styles.fill, !isExpanded && styles.static]}>
-        <TopoMap tiles={tiles} {...mapContent} />
+        <TopoMap packId={packId} {...mapContent} />
       </View>
       <View style={styles.button}>
         <MapButton

@@ -35,7 +35,7 @@ export function MapLayers({
         <TopoMap
           key={baseMap.tileMapKey}
           {...mapProps}
-          tiles={baseMap.packTiles}
+          packId={baseMap.packId}
           onReady={baseMap.markTileMapReady}
         />
       )}

@@ -1,8 +1,6 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 
-import { getPackDirectory } from '@/engine/tiles/packRules';
 import { useIsOnline, useStoreState } from '@/hooks/useAppContext';
-import type { MapTiles } from '@/types/map';
 
 const MAP_READY_TIMEOUT_MS = 4000;
 /** Tiles along the route are downloaded first, so a pack this complete is more reliable than a signal. */
@@ -10,7 +8,7 @@ const MIN_PARTIAL_PACK_PROGRESS = 0.5;
 
 export interface BaseMap {
   /** Undefined for the online tile source. */
-  packTiles: MapTiles | undefined;
+  packId: string | undefined;
   canToggleMap: boolean;
   /** Null when no tile map is mounted. One that times out stays mounted, and takes over if it becomes ready. */
   tileMapKey: string | null;
@@ -26,15 +24,11 @@ export function useBaseMap(routeId: string): BaseMap {
   const isOnline = useIsOnline();
   const packId = useStoreState('packs', ({ packs }) => {
     const pack = packs[routeId];
-    return pack && pack.progress >= MIN_PARTIAL_PACK_PROGRESS ? pack.id : null;
+    return pack && pack.progress >= MIN_PARTIAL_PACK_PROGRESS ? pack.id : undefined;
   });
-  const packTiles = useMemo<MapTiles | undefined>(
-    () => (packId === null ? undefined : { kind: 'pack', directory: getPackDirectory(packId) }),
-    [packId],
-  );
   const [prefersVectorMap, setPrefersVectorMap] = useState(false);
   const [tileMapStatus, setTileMapStatus] = useState<'loading' | 'ready' | 'timed_out'>('loading');
-  const hasTiles = packId !== null || isOnline;
+  const hasTiles = packId !== undefined || isOnline;
   const tileMapKey = hasTiles && !prefersVectorMap ? (packId ?? 'online') : null;
   const [previousTileMapKey, setPreviousTileMapKey] = useState(tileMapKey);
   if (tileMapKey !== previousTileMapKey) {
@@ -50,7 +44,7 @@ export function useBaseMap(routeId: string): BaseMap {
   }, [tileMapKey, tileMapStatus]);
 
   return {
-    packTiles,
+    packId,
     canToggleMap: hasTiles && tileMapStatus !== 'timed_out',
     tileMapKey,
     showsVectorMap,
