@@ -1,15 +1,18 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { describeWriteFailure, SAFETY_NOTICE } from '@/constants/text';
-import { SIZES, SPACING } from '@/constants/theme';
+import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { useStoreState } from '@/hooks/useAppContext';
+import { createStylesHook } from '@/hooks/useTheme';
 
+import { AppText } from '../layout/AppText';
+import { Icon } from '../layout/Icon';
 import { IconButton } from '../layout/IconButton';
-import { Notice } from '../layout/Notice';
 import { showToast } from '../layout/toast';
 
 export function SafetyNotice(): ReactElement {
+  const styles = useStyles();
   const updateSettings = useStoreState('settings', (state) => state.updateSettings);
 
   function acknowledgeNotice(): void {
@@ -19,8 +22,9 @@ export function SafetyNotice(): ReactElement {
   }
 
   return (
-    <View style={styles.container}>
-      <Notice tone="warning" icon="compass-outline" message={SAFETY_NOTICE} style={styles.notice} />
+    <View style={styles.notice}>
+      <Icon name="compass-outline" color="amberText" />
+      <AppText style={styles.message}>{SAFETY_NOTICE}</AppText>
       <IconButton
         icon="close"
         accessibilityLabel="Dismiss safety notice"
@@ -32,8 +36,17 @@ export function SafetyNotice(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  container: { marginHorizontal: SPACING.lg, marginTop: SPACING.xs },
-  notice: { paddingRight: SIZES.touchTarget },
+const useStyles = createStylesHook((colors) => ({
+  notice: {
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    marginHorizontal: SPACING.lg,
+    marginTop: SPACING.xs,
+    padding: SPACING.md,
+    paddingRight: SIZES.touchTarget,
+    borderRadius: RADII.control,
+    backgroundColor: colors.amberTint,
+  },
+  message: { flexGrow: 1, flexShrink: 1 },
   dismissButton: { position: 'absolute', top: 0, right: 0 },
-});
+}));
