@@ -50,3 +50,7 @@ export function getBoundingBox(points: LatLonTuple[], bufferM = 0): BoundingBox 
   const lonBuffer = bufferM / getMetresPerLonDegree(maxLat);
   return [minLon - lonBuffer, minLat - latBuffer, maxLon + lonBuffer, maxLat + latBuffer];
 }
+
+export function getBoundingBoxCenter([minLon, minLat, maxLon, maxLat]: BoundingBox): LatLon {
+  return { lat: (minLat + maxLat) / 2, lon: (minLon + maxLon) / 2 };
+}

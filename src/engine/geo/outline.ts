@@ -1,6 +1,6 @@
 import type { LatLonTuple } from '@/types/geo';
 
-import { getBoundingBox } from './measure';
+import { getBoundingBox, getBoundingBoxCenter } from './measure';
 import { createProjection } from './projection';
 
 /** The side of the square that an outline fits. */
@@ -9,8 +9,9 @@ const MIN_POINT_SPACING = 4;
 
 /** A simplified, north-up drawing of `line`, centred in the square, as the `points` of an SVG polyline. */
 export function createOutline(line: LatLonTuple[]): string {
-  const [minLon, minLat, maxLon, maxLat] = getBoundingBox(line);
-  const projection = createProjection({ lat: (minLat + maxLat) / 2, lon: (minLon + maxLon) / 2 });
+  const bbox = getBoundingBox(line);
+  const [, , maxLon, maxLat] = bbox;
+  const projection = createProjection(getBoundingBoxCenter(bbox));
   const halfExtentM = Math.max(projection.toX(maxLon), projection.toY(maxLat), 1);
   const scaleOffset = (offsetM: number): number =>
     Math.round(((1 + offsetM / halfExtentM) * OUTLINE_SIZE) / 2);

@@ -1,6 +1,7 @@
 import type { LatLon } from '@/types/geo';
 import type { MapCamera } from '@/types/map';
 
+import { getBoundingBoxCenter } from './measure';
 import { createProjection, getMetresPerLonDegree } from './projection';
 
 const TILE_SIZE = 256;
@@ -29,9 +30,9 @@ export function getViewport(camera: MapCamera, size: ViewSize): Viewport {
     const { center, zoom = DEFAULT_ZOOM } = camera;
     return { center, metresPerPoint: getMetresPerPoint(center.lat, zoom) };
   }
-  const [minLon, minLat, maxLon, maxLat] = camera.bbox;
+  const [, , maxLon, maxLat] = camera.bbox;
   const { top, right, bottom, left } = camera.padding;
-  const projection = createProjection({ lat: (minLat + maxLat) / 2, lon: (minLon + maxLon) / 2 });
+  const projection = createProjection(getBoundingBoxCenter(camera.bbox));
   // The keyboard can shrink a map to less than its padding.
   const innerWidth = Math.max(size.width - left - right, size.width / 4);
   const innerHeight = Math.max(size.height - top - bottom, size.height / 4);

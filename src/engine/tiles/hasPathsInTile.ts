@@ -1,5 +1,6 @@
 import { tileToBBOX } from '@mapbox/tilebelt';
 
+import { getBoundingBoxCenter } from '@/engine/geo/measure';
 import { METRES_PER_DEGREE, createProjection } from '@/engine/geo/projection';
 import type { PathSource } from '@/types/graph';
 import type { TileCoordinates } from '@/types/offline';
@@ -13,7 +14,7 @@ const MIN_NODE_COUNT = 2;
 /** True when the bundled network has paths near the centre of `tile`, so that a real map of it is not blank. */
 export async function hasPathsInTile(pathSource: PathSource, { z, x, y }: TileCoordinates): Promise<boolean> {
   const [minLon, minLat, maxLon, maxLat] = tileToBBOX([x, y, z]);
-  const center = { lat: (minLat + maxLat) / 2, lon: (minLon + maxLon) / 2 };
+  const center = getBoundingBoxCenter([minLon, minLat, maxLon, maxLat]);
   const radiusM = Math.min(
     (maxLat - minLat) * METRES_PER_DEGREE * SEARCH_RADIUS_FRACTION,
     MAX_SEARCH_RADIUS_M,

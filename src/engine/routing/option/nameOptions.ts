@@ -1,5 +1,5 @@
 import { formatCompassPoint } from '@/engine/geo/compass';
-import { getBearingDeg, getBoundingBox, toLatLon } from '@/engine/geo/measure';
+import { getBearingDeg, getBoundingBox, getBoundingBoxCenter, toLatLon } from '@/engine/geo/measure';
 
 import type { SearchContext } from '../searchContext';
 import { findEncircledLake } from '../stops/requiredStops';
@@ -70,8 +70,7 @@ function listPlaceNames(context: SearchContext, { geometry, distanceKm, shape }:
 }
 
 function getDirectionName({ request }: SearchContext, { geometry, shape }: DraftOption): string {
-  const [minLon, minLat, maxLon, maxLat] = getBoundingBox(geometry);
-  const center = { lat: (minLat + maxLat) / 2, lon: (minLon + maxLon) / 2 };
+  const center = getBoundingBoxCenter(getBoundingBox(geometry));
   const { destination } = request;
   if (destination && destination.name.length <= MAX_DESTINATION_NAME_LENGTH)
     return `${destination.name} from the ${formatCompassPoint(getBearingDeg(destination, center))}`;
