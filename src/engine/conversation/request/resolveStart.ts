@@ -1,7 +1,6 @@
-import { formatGridReference } from '@/engine/geo/gridReference';
 import { getDistanceM } from '@/engine/geo/measure';
 import { filterChanges, findLastChange, hasChange, isFullRequest } from '@/engine/language/changeKinds';
-import { formatCoordinates } from '@/engine/places/coordinates';
+import { formatPosition } from '@/engine/places/coordinates';
 import { isSettlement, SETTLEMENT_KINDS } from '@/engine/places/placeKinds';
 import { listResultPlaces } from '@/engine/places/searchResults';
 import type { Change } from '@/types/changes';
@@ -37,7 +36,7 @@ async function resolvePosition(context: TurnContext, { lat, lon }: LatLon): Prom
   const start = { lat, lon };
   if (!(await geocoder.isInUk(start))) throw createOutsideUkFailure(context);
   const [settlement] = await geocoder.findNearest(start, SETTLEMENT_KINDS, MAX_LABEL_DISTANCE_KM);
-  if (!settlement) return { start, startLabel: formatGridReference(start, 6) ?? formatCoordinates(start) };
+  if (!settlement) return { start, startLabel: formatPosition(start) };
   const isInside = getDistanceM(start, settlement) <= settlement.radiusM;
   return { start, startLabel: isInside ? settlement.name : `a spot near ${settlement.name}` };
 }
