@@ -121,6 +121,11 @@ export function isArticle(term: Term | undefined): boolean {
   return term?.grammar === 'definite' || term?.grammar === 'indefinite';
 }
 
+/** True for a topic that uses up the stance before it, unlike "walk" in "don't walk on roads". */
+export function isSubject(term: Term | undefined): boolean {
+  return term?.topic !== undefined && !term.isModifier && !term.isGenericNoun;
+}
+
 export function definePhrases(meaning: Meaning, ...patterns: string[]): VocabularyEntry {
   return { meaning, patterns };
 }

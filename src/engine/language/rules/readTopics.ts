@@ -1,16 +1,11 @@
 import type { Change } from '@/types/changes';
 
-import { getTopicType, isClauseEnd, type Stance, type Term } from '../meaning';
+import { getTopicType, isClauseEnd, isSubject, type Stance, type Term } from '../meaning';
 
 const SCALE_FACTORS = { small: { shorter: 0.85, longer: 1.15 }, large: { shorter: 0.5, longer: 1.6 } };
 /** The most terms from "a bit" or "much" to the word that it grades. */
 const MAX_DEGREE_DISTANCE = 3;
 const QUESTION_VERBS = ['is', 'are', 'does'];
-
-/** True for a topic that uses up the stance before it, unlike "walk" in "don't walk on roads". */
-function isSubject(term: Term | undefined): boolean {
-  return term?.topic !== undefined && !term.isModifier && !term.isGenericNoun;
-}
 
 /** True when the stance on `terms[index]` also covers what follows: "no steep hills or roads". */
 function isStanceContinued(terms: Term[], index: number): boolean {

@@ -1,10 +1,10 @@
-import { getTopicType, type Term } from '../meaning';
+import { getTopicType, isSubject, type Term } from '../meaning';
 
 /** Removes each "on the way" or "at the end" but the one nearest the pub or café, since the others time other things. */
 function removeUnrelatedTimings(terms: Term[]): Term[] {
   const timings = terms.filter((term) => getTopicType(term) === 'poi_timing');
   const stopIndex = terms.findLastIndex((term) => getTopicType(term) === 'poi');
-  const hasOtherSubject = terms.some((term) => term.topic && !term.isModifier && !term.isGenericNoun);
+  const hasOtherSubject = terms.some(isSubject);
   const getDistance = (term: Term): number => Math.abs(terms.indexOf(term) - stopIndex);
   const [nearest] =
     stopIndex < 0 && hasOtherSubject
