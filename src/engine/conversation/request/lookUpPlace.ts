@@ -34,8 +34,9 @@ async function searchQualifiedName(
 ): Promise<PlaceSearchResult> {
   const { geocoder } = context.services;
   const qualifiedResult = await geocoder.search(`${change.text}, ${qualifierText}`, { near });
+  if (qualifiedResult.status !== 'not_found') return qualifiedResult;
   const [qualifier] = listResultPlaces(await geocoder.search(qualifierText, { near }));
-  if (qualifiedResult.status !== 'not_found' || !qualifier) return qualifiedResult;
+  if (!qualifier) return NOT_FOUND;
 
   const result = await geocoder.search(change.text, { near: qualifier });
   const places = listResultPlaces(result);
