@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
-import { type ColorToken, DISABLED_OPACITY, RADII, SIZES, SPACING } from '@/constants/theme';
+import { type ColorToken, RADII, SIZES, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -20,10 +20,7 @@ interface ButtonProps {
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   icon?: IconName;
-  isDisabled?: boolean;
   isLoading?: boolean;
-  /** Defaults to `label`. */
-  accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -33,9 +30,7 @@ export function Button({
   onPress,
   variant = 'primary',
   icon,
-  isDisabled = false,
   isLoading = false,
-  accessibilityLabel = label,
   style,
 }: ButtonProps): ReactElement {
   const colors = useColors();
@@ -43,17 +38,12 @@ export function Button({
   return (
     <TouchableRipple
       role="button"
-      aria-label={accessibilityLabel}
+      aria-label={label}
       aria-busy={isLoading}
-      disabled={isDisabled || isLoading}
+      disabled={isLoading}
       onPress={() => onPress()}
       borderless
-      style={[
-        styles.button,
-        { backgroundColor: colors[fill], borderColor: colors[border] },
-        isDisabled && styles.disabled,
-        style,
-      ]}
+      style={[styles.button, { backgroundColor: colors[fill], borderColor: colors[border] }, style]}
     >
       <View style={styles.content}>
         {isLoading && <ActivityIndicator color={colors[content]} aria-hidden />}
@@ -68,7 +58,6 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: { minHeight: SIZES.button, justifyContent: 'center', borderRadius: RADII.control, borderWidth: 1 },
-  disabled: { opacity: DISABLED_OPACITY },
   content: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -12,7 +12,6 @@ interface ChipProps {
   /** Without it the chip is static text. */
   onPress?: () => void;
   variant?: 'outlined' | 'tinted';
-  icon?: IconName;
   trailingIcon?: IconName;
   /** Defaults to `label`. */
   accessibilityLabel?: string;
@@ -24,14 +23,12 @@ export function Chip({
   label,
   onPress,
   variant = 'outlined',
-  icon,
   trailingIcon,
   accessibilityLabel = label,
 }: ChipProps): ReactElement {
   const styles = useStyles();
   const renderContent = (isPressed: boolean): ReactElement => (
     <View style={[styles.chip, styles[variant], isPressed && styles.pressed]}>
-      {icon && <Icon name={icon} size={ICON_SIZE} color="primary" />}
       <AppText variant="bodyStrong" color="primary" style={styles.label}>
         {label}
       </AppText>

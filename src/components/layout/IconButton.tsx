@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
-import { type ColorToken, DISABLED_OPACITY, RADII, SIZES } from '@/constants/theme';
+import { type ColorToken, RADII, SIZES } from '@/constants/theme';
 
 import { Icon, type IconName } from './Icon';
 
@@ -11,7 +11,6 @@ interface IconButtonProps {
   accessibilityLabel: string;
   onPress: () => void;
   color?: ColorToken;
-  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -20,17 +19,15 @@ export function IconButton({
   accessibilityLabel,
   onPress,
   color,
-  isDisabled = false,
   style,
 }: IconButtonProps): ReactElement {
   return (
     <TouchableRipple
       role="button"
       aria-label={accessibilityLabel}
-      disabled={isDisabled}
       onPress={() => onPress()}
       borderless
-      style={[styles.button, isDisabled && styles.disabled, style]}
+      style={[styles.button, style]}
     >
       <Icon name={icon} size={22} color={color} />
     </TouchableRipple>
@@ -45,5 +42,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADII.round,
   },
-  disabled: { opacity: DISABLED_OPACITY },
 });

@@ -12,12 +12,10 @@ import { AppText } from '../layout/AppText';
 interface TopoMapProps extends Omit<MapViewProps, 'tiles'> {
   /** The offline pack to read tiles from. Without it, tiles come from the online tile source. */
   packId?: string;
-  /** Height of whatever covers the bottom of the map; the attribution is drawn above it. */
-  bottomInset?: number;
 }
 
 /** The injected map view with the tile attribution. It fills its parent. */
-export function TopoMap({ packId, bottomInset = 0, ...mapProps }: TopoMapProps): ReactElement {
+export function TopoMap({ packId, ...mapProps }: TopoMapProps): ReactElement {
   const styles = useStyles();
   const { MapView, tileSource } = useServices();
   const tiles = useMemo<MapTiles>(
@@ -30,11 +28,7 @@ export function TopoMap({ packId, bottomInset = 0, ...mapProps }: TopoMapProps):
   return (
     <View style={styles.container}>
       <MapView {...mapProps} tiles={tiles} />
-      <AppText
-        color="textSecondary"
-        maxFontSizeMultiplier={1.2}
-        style={[styles.attribution, { bottom: bottomInset }]}
-      >
+      <AppText color="textSecondary" maxFontSizeMultiplier={1.2} style={styles.attribution}>
         {tileSource.attribution}
       </AppText>
     </View>
@@ -46,6 +40,7 @@ const useStyles = createStylesHook((colors) => ({
   attribution: {
     position: 'absolute',
     right: 0,
+    bottom: 0,
     maxWidth: '100%',
     paddingHorizontal: SPACING.xs,
     fontSize: 9,
