@@ -70,10 +70,10 @@ async function searchExactly(
   query: PlaceQuery,
 ): Promise<PlaceSearchResult> {
   const place = await findByLabel(gazetteer, words);
-  if (!place || !satisfiesQuery(place, query)) return searchPhrase(gazetteer, words, query, NO_EDITS);
+  const result = await searchPhrase(gazetteer, words, query, NO_EDITS);
+  if (!place || !satisfiesQuery(place, query)) return result;
 
-  const namesakes = listResultPlaces(await searchPhrase(gazetteer, words, query, NO_EDITS));
-  const alternatives = namesakes.filter(({ label }) => label !== place.label);
+  const alternatives = listResultPlaces(result).filter(({ label }) => label !== place.label);
   return { status: 'found', place, alternatives, isSpellingCorrected: false };
 }
 
