@@ -2,23 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { jest } from '@jest/globals';
 
-import type { LocationService } from '@/types/location';
 import type { AppServices } from '@/types/services';
 
 import { createMemoryFileStore } from './createMemoryFileStore';
+import { createScriptedLocation } from './createScriptedLocation';
 import { createTestConnection } from './createTestDatabase';
 import { createDetailedPng } from './tileImages';
-
-function createFakeLocation(): LocationService {
-  return {
-    requestPermission: async () => 'granted',
-    getPermission: async () => 'granted',
-    getCurrentPosition: async () => ({ status: 'unavailable' }),
-    getLastKnownPosition: async () => null,
-    watchPosition: () => () => {},
-    watchHeading: () => () => {},
-  };
-}
 
 /** `openDatabase` always returns one connection, so creating the stores again simulates a restart. */
 export function createFakeServices(overrides: Partial<AppServices> = {}): AppServices {
@@ -48,7 +37,7 @@ export function createFakeServices(overrides: Partial<AppServices> = {}): AppSer
       arrayBuffer: async () => new Uint8Array(createDetailedPng()).buffer,
     }),
     files: createMemoryFileStore(),
-    location: createFakeLocation(),
+    location: createScriptedLocation(),
     watchNetwork: (onChange) => {
       onChange(true);
       return () => {};
