@@ -3,6 +3,7 @@ import { createProjection } from '@/engine/geo/projection';
 import { EdgeAccess, EdgeKind } from '@/engine/graph/edgeCodes';
 import type { LatLon, LatLonTuple } from '@/types/geo';
 import type { EdgeShape, FeatureKind, GraphFeature, PathGraph } from '@/types/graph';
+import { parsePoints } from './simulateWalk';
 
 /** Metres east and north of the origin. */
 export type Offset = [x: number, y: number];
@@ -57,7 +58,7 @@ export function createGridWays(
 
 /** A way through points written as "0,0 500,0 500,500". */
 export function createWay(pointList: string, attributes: Omit<TestWay, 'points'> = {}): TestWay {
-  return { points: pointList.split(' ').map((pair) => pair.split(',').map(Number) as Offset), ...attributes };
+  return { points: parsePoints(pointList), ...attributes };
 }
 
 function attachFeatures(nodes: Offset[], features: TestGraphInput['features'] = []): GraphFeature[] {
