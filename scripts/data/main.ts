@@ -1,6 +1,7 @@
 import { statSync } from 'node:fs';
 import path from 'node:path';
 
+import { BYTES_PER_MEGABYTE } from '@/engine/format/formatMegabytes';
 import { ensureBundle } from './buildBundle';
 import { DataBuildError, isSystemError } from './DataBuildError';
 import { DOWNLOAD_DIRECTORY } from './directories';
@@ -10,7 +11,6 @@ import { parseOptions, USAGE, type CommandOptions } from './parseOptions';
 import { runWithProgressBar } from './runWithProgressBar';
 import { findSourceFiles, isDirectory, listMissingFileNames, type SourceFiles } from './sources/sourceFiles';
 
-const BYTES_PER_MEGABYTE = 1e6;
 const SIGINT_EXIT_CODE = 130;
 
 async function prepareSourceFiles({
