@@ -1,5 +1,5 @@
 import { formatDistance } from '@/engine/format/units';
-import { MAX_TARGET_KM, MIN_TARGET_KM } from '@/engine/routing/ranking/lengthGoal';
+import { MAX_TARGET_KM } from '@/engine/routing/ranking/lengthGoal';
 import type { RouteRequest, RouteShape } from '@/types/route';
 import type { RoutingFailure } from '@/types/routing';
 
@@ -33,8 +33,7 @@ function createRemovalChips({ changes, settings }: TurnContext, request: RouteRe
     );
 }
 
-function createAlternativeChip(context: TurnContext, shape: RouteShape, exactDistanceKm: number): Chip {
-  const distanceKm = Math.min(MAX_TARGET_KM, Math.max(MIN_TARGET_KM, exactDistanceKm));
+function createAlternativeChip(context: TurnContext, shape: RouteShape, distanceKm: number): Chip {
   return createReplayChip(
     `Closest ${SHAPE_NOUNS[shape]}, ${formatDistance(distanceKm, context.settings.units)}`,
     [...context.changes, { type: 'size', distanceKm }, { type: 'shape', shape }, { type: 'accept_closest' }],
