@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { showToast } from '@/components/layout/toast';
 import { describeWriteFailure } from '@/constants/text';
+import { MAX_MESSAGE_LENGTH } from '@/engine/conversation/readInput';
 import type { PlannerInput, RequestChip } from '@/types/chat';
 import type { LatLon } from '@/types/geo';
 
@@ -15,10 +16,8 @@ interface ChatActions {
 }
 
 /** The planner refuses longer messages, so the rest is neither shown nor stored. */
-const MAX_DISPLAYED_LENGTH = 500;
-
 function truncateText(text: string): string {
-  return text.length > MAX_DISPLAYED_LENGTH ? `${text.slice(0, MAX_DISPLAYED_LENGTH)}…` : text;
+  return text.length > MAX_MESSAGE_LENGTH ? `${text.slice(0, MAX_MESSAGE_LENGTH)}…` : text;
 }
 
 function reportWriteFailure(): void {

@@ -8,7 +8,7 @@ import { createPlaceMatcher } from './createPlaceMatcher';
 import { EXAMPLE_REQUEST } from './samplePrompts';
 import { TurnFailure } from './turn';
 
-const MAX_MESSAGE_LENGTH = 500;
+export const MAX_MESSAGE_LENGTH = 500;
 /** The words around the county in "I meant the one in Cheshire". */
 const ANSWER_STOP_WORDS = new Set('i mean meant one in near its that no sorry please'.split(' '));
 const CONSENT_PATTERN = /^(yes|yeah|yep|ok|okay|sure|goon|goahead|retry|tryagain)(please|then)?$/;
