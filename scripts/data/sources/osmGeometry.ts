@@ -1,4 +1,4 @@
-import { getBoundingBox, getDistanceM } from '@/engine/geo/measure';
+import { getBoundingBox, getBoundingBoxCenter, getDistanceM } from '@/engine/geo/measure';
 import type { LatLon, LatLonTuple } from '@/types/geo';
 
 import type { OsmWay } from './osmTypes';
@@ -9,7 +9,8 @@ export function isClosedWay({ nodeIndexes }: OsmWay): boolean {
 
 /** The centre of the bounding box of `points`, and half its diagonal. */
 export function getEnclosingCircle(points: LatLonTuple[]): LatLon & { radiusM: number } {
-  const [minLon, minLat, maxLon, maxLat] = getBoundingBox(points);
-  const center = { lat: (minLat + maxLat) / 2, lon: (minLon + maxLon) / 2 };
+  const boundingBox = getBoundingBox(points);
+  const center = getBoundingBoxCenter(boundingBox);
+  const [, , maxLon, maxLat] = boundingBox;
   return { ...center, radiusM: getDistanceM(center, { lat: maxLat, lon: maxLon }) };
 }
